@@ -1,0 +1,8 @@
+module.exports = {
+    presets: ['module:@react-native/babel-preset'],
+    plugins: [
+        ['module-resolver', {alias: {app: './src/app', core: './src/core', infra: './src/infra', server: './server', test: './test'}}],
+        '@babel/plugin-transform-export-namespace-from',
+        'react-native-worklets/plugin',
+    ],
+};
