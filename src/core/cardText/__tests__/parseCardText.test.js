@@ -1,0 +1,52 @@
+import {convertToPlainText, parseCardText, parseSymbols} from '../parseCardText';
+
+describe('parseCardText', () => {
+    it('splits text at bold spans and symbols', () => {
+        expect(parseCardText('{wild} **Jolt**: gain 1')).toEqual([
+            {type: 'symbol', text: 'wild', symbol: 'wild', isBold: false},
+            {type: 'text', text: ' ', isBold: false},
+            {type: 'text', text: 'Jolt', isBold: true},
+            {type: 'text', text: ': gain 1', isBold: false},
+        ]);
+    });
+
+    it('parses a symbol inside a bold span', () => {
+        expect(parseCardText('**{hit}**')).toEqual([{type: 'symbol', text: 'hit', symbol: 'hit', isBold: true}]);
+    });
+
+    it('continues a bold span across a line break', () => {
+        expect(parseCardText('**First\nSecond**')).toEqual([{type: 'text', text: 'First\nSecond', isBold: true}]);
+    });
+
+    it('ignores case and padding in a symbol name', () => {
+        expect(parseCardText('{ Power }')).toMatchObject([{symbol: 'power'}]);
+    });
+
+    it.each(['2 ** 3', 'an open { brace', 'empty {} braces'])('keeps the unpaired markup of %p as text', (text) => {
+        expect(parseCardText(text)).toEqual([{type: 'text', text, isBold: false}]);
+    });
+
+    it.each(['', null, undefined])('returns no tokens for %p', (text) => {
+        expect(parseCardText(text)).toEqual([]);
+    });
+});
+
+describe('parseSymbols', () => {
+    it('leaves bold markup in the text', () => {
+        expect(parseSymbols('**a** {hit}').map((token) => token.text)).toEqual(['**a** ', 'hit']);
+    });
+});
+
+describe('convertToPlainText', () => {
+    it('replaces markup with words', () => {
+        expect(convertToPlainText('**Jolt**: gain 1 {power}.')).toBe('Jolt: gain 1 power.');
+    });
+
+    it('separates a symbol from an adjacent word or symbol', () => {
+        expect(convertToPlainText('2{wild}{hit}x')).toBe('2 wild hit x');
+    });
+
+    it('returns an empty string for null', () => {
+        expect(convertToPlainText(null)).toBe('');
+    });
+});

@@ -1,0 +1,4 @@
+/** Returns a keyword without its parameter: `Immunity [Stun]` gives `Immunity`. */
+export function getKeywordBaseName(keyword) {
+    return keyword.split('[')[0].trim();
+}
