@@ -1,0 +1,21 @@
+import {drizzle} from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+/** Opens a connection pool. A broken connection is replaced by the next query that needs one. */
+export function connectDatabase(databaseUrl, {logger, poolSize, statementTimeoutMs} = {}) {
+    const pool = new pg.Pool({
+        connectionString: databaseUrl,
+        connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+        max: poolSize,
+        statement_timeout: statementTimeoutMs,
+    });
+
+    // An `error` event without a listener ends the process. The pool emits it for idle connections, a client while it is checked out.
+    const logConnectionError = (error) => logger?.warn({error}, 'database connection lost');
+    pool.on('error', logConnectionError);
+    pool.on('connect', (client) => client.on('error', logConnectionError));
+
+    return {database: drizzle(pool), pool, close: () => pool.end()};
+}

@@ -1,0 +1,25 @@
+import {once} from 'node:events';
+import {createApp} from './app.js';
+import {systemClock} from './clock.js';
+import {loadConfig} from './config.js';
+import {createRepositories} from './createRepositories.js';
+import {connectDatabase} from './db/connectDatabase.js';
+import {closeServer, waitForShutdownSignal} from './httpServer.js';
+import {loadEnvironment} from './loadEnvironment.js';
+import {createLogger} from './logger.js';
+
+const STATEMENT_TIMEOUT_MS = 10_000;
+
+const config = loadConfig(loadEnvironment());
+const logger = createLogger(config.logLevel);
+const connection = connectDatabase(config.databaseUrl, {logger, poolSize: config.databasePoolSize, statementTimeoutMs: STATEMENT_TIMEOUT_MS});
+const app = createApp({repositories: createRepositories(connection.database), clock: systemClock, config, logger});
+
+const server = app.listen(config.port, config.host);
+await once(server, 'listening');
+logger.info({port: server.address().port}, 'listening');
+
+const signal = await waitForShutdownSignal();
+logger.info({signal}, 'shutting down');
+await closeServer(server);
+await connection.close();

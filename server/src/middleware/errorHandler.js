@@ -1,0 +1,38 @@
+import {ApiError} from '../ApiError.js';
+import {isDatabaseUnavailableError} from '../db/databaseErrors.js';
+
+const ERROR_CODES_BY_STATUS = {404: 'not_found', 405: 'method_not_allowed', 415: 'unsupported_media_type'};
+
+function convertToApiError(error) {
+    if (error instanceof ApiError) {
+        return error;
+    }
+    if (error.type === 'entity.too.large') {
+        return new ApiError(413, 'body_too_large', `request body exceeds the limit of ${error.limit / 1024} KB`);
+    }
+    // Express, its body parser and the OpenAPI validator set `status` on the errors that a request causes.
+    if (error.status >= 400 && error.status < 500) {
+        const details = error.errors && {fields: error.errors.map(({path, message}) => ({path, message}))};
+        return new ApiError(error.status, ERROR_CODES_BY_STATUS[error.status] ?? 'invalid_request', error.message, details);
+    }
+    if (isDatabaseUnavailableError(error)) {
+        return new ApiError(503, 'service_unavailable', 'database is unavailable; retry the request');
+    }
+    return new ApiError(500, 'internal_error', 'internal server error');
+}
+
+export function handleUnknownRoute(request) {
+    throw new ApiError(404, 'not_found', `no route matches ${request.method} ${request.path}`);
+}
+
+export function handleError(error, request, response, next) {
+    if (response.headersSent) {
+        next(error);
+        return;
+    }
+    const {status, code, message, details} = convertToApiError(error);
+    if (status >= 500) {
+        request.log.error({error}, code);
+    }
+    response.status(status).json({error: {code, message, details}});
+}
