@@ -1,0 +1,39 @@
+import {ApiError} from 'core/api/ApiError';
+import {applyCatalogUpdate} from 'core/catalog/snapshot';
+import {selectCatalogSnapshot, setCatalogSnapshot} from 'app/store/catalogSlice';
+import {selectCatalogSyncStatus, setCatalogSyncStatus} from 'app/store/statusSlice';
+
+/** Downloads the rows that changed since the stored version. It never rejects: a failure keeps the old data and sets the status to `failed`. */
+export const syncCatalog =
+    () =>
+    async (dispatch, getState, {services}) => {
+        if (selectCatalogSyncStatus(getState()) === 'syncing') {
+            return;
+        }
+        dispatch(setCatalogSyncStatus('syncing'));
+        try {
+            const snapshot = selectCatalogSnapshot(getState());
+            const update = await fetchCatalogUpdate(services.api, snapshot);
+            if (update) {
+                dispatch(setCatalogSnapshot(applyCatalogUpdate(snapshot, update)));
+            }
+            dispatch(setCatalogSyncStatus('idle'));
+        } catch (error) {
+            if (!(error instanceof ApiError)) {
+                services.crashReporter.reportError(error);
+            }
+            dispatch(setCatalogSyncStatus('failed'));
+        }
+    };
+
+/** Resolves with null when `snapshot` is current. */
+async function fetchCatalogUpdate(api, snapshot) {
+    if (!snapshot) {
+        return api.request('GET', '/catalog', {params: {query: {since: 0}}});
+    }
+    const {versionToken} = await api.request('GET', '/catalog/version');
+    if (versionToken === snapshot.versionToken) {
+        return null;
+    }
+    return api.request('GET', '/catalog', {params: {query: {since: snapshot.version, versionToken: snapshot.versionToken}}});
+}

@@ -1,0 +1,54 @@
+import {createBoxSetEntry, createCardEntry, createCharacterEntry, createMiniatureEntry} from './entries';
+import {TABLE_NAMES} from './snapshot';
+
+/**
+ * Builds the catalog that the rest of the app reads, from a stored snapshot or a catalog file.
+ * Each table is there as an array in no particular order (`cards`) and as a Map (`cardsById`).
+ */
+export function indexCatalog(snapshot) {
+    const tables = indexTables(snapshot);
+    const entriesByType = {
+        character: tables.characters.map((character) => createCharacterEntry(character, tables)),
+        tactic: tables.cards.filter(({kind}) => kind === 'tactic').map((card) => createCardEntry(card, tables)),
+        crisis: tables.cards.filter(({kind}) => kind.startsWith('crisis_')).map((card) => createCardEntry(card, tables)),
+        miniature: tables.miniatures.map((miniature) => createMiniatureEntry(miniature, tables)),
+        boxSet: tables.boxSets.map((boxSet) => createBoxSetEntry(boxSet, tables)),
+    };
+    const entries = Object.values(entriesByType).flat();
+
+    return {
+        version: snapshot.version ?? 0,
+        ...tables,
+        retiredAffiliationsById: indexRetiredRows(snapshot, 'affiliations'),
+        retiredCardsById: indexRetiredRows(snapshot, 'cards'),
+        retiredCharactersById: indexRetiredRows(snapshot, 'characters'),
+        retiredRosterFormatsById: indexRetiredRows(snapshot, 'rosterFormats'),
+        entries,
+        entriesByType,
+        entriesByKey: new Map(entries.map((entry) => [entry.key, entry])),
+        entriesByCardId: new Map(entries.flatMap((entry) => entry.cards.map((card) => [card.id, entry]))),
+    };
+}
+
+function indexTables(snapshot) {
+    const tables = {};
+    for (const table of TABLE_NAMES) {
+        tables[table] = snapshot[table] ?? [];
+        tables[`${table}ById`] = new Map(tables[table].map((row) => [row.id, row]));
+    }
+    return {...tables, ledAffiliationIdsByCharacterId: indexLeaders(tables.affiliations)};
+}
+
+function indexLeaders(affiliations) {
+    const affiliationIdsByLeaderId = new Map();
+    for (const {id, leaderIds} of affiliations) {
+        for (const leaderId of leaderIds) {
+            affiliationIdsByLeaderId.set(leaderId, [...(affiliationIdsByLeaderId.get(leaderId) ?? []), id]);
+        }
+    }
+    return affiliationIdsByLeaderId;
+}
+
+function indexRetiredRows({deletedRows = []}, table) {
+    return new Map(deletedRows.filter((deletedRow) => deletedRow.table === table).map(({id, row}) => [id, row]));
+}

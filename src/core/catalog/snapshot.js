@@ -1,0 +1,41 @@
+/**
+ * A snapshot is the catalog as the device stores it: the version, one array of rows a table, and the rows that editors deleted.
+ */
+export const TABLE_NAMES = ['affiliations', 'characters', 'cards', 'errata', 'glossaryTerms', 'miniatures', 'boxSets', 'rulesDocs', 'rosterFormats'];
+
+/**
+ * Returns the snapshot that results from a `GET /catalog` response. `snapshot` is null before the first sync.
+ * A table that the update leaves alone keeps its identity, so whatever is memoized on it stays valid.
+ */
+export function applyCatalogUpdate(snapshot, update) {
+    const baseSnapshot = update.isReplacement ? null : snapshot;
+    const tables = Object.fromEntries(TABLE_NAMES.map((table) => [table, mergeRows(baseSnapshot?.[table] ?? [], update, table)]));
+
+    return {
+        version: update.version,
+        versionToken: update.versionToken,
+        publishedAt: update.publishedAt,
+        firstSyncAt: snapshot?.firstSyncAt ?? getLatestUpdatedAt(update.cards),
+        ...tables,
+        deletedRows: mergeDeletedRows(snapshot?.deletedRows ?? [], update),
+    };
+}
+
+/** Returns the latest `updatedAt` of `rows`, or null when there are no rows. */
+export function getLatestUpdatedAt(rows) {
+    return rows.reduce((latest, {updatedAt}) => (latest === null || updatedAt > latest ? updatedAt : latest), null);
+}
+
+function getChangedIds(update, table) {
+    return new Set([...update[table], ...update.deletedRows.filter((deletedRow) => deletedRow.table === table)].map(({id}) => id));
+}
+
+function mergeRows(rows, update, table) {
+    const changedIds = getChangedIds(update, table);
+    return changedIds.size === 0 ? rows : [...rows.filter(({id}) => !changedIds.has(id)), ...update[table]];
+}
+
+function mergeDeletedRows(deletedRows, update) {
+    const changedIdsByTable = new Map(TABLE_NAMES.map((table) => [table, getChangedIds(update, table)]));
+    return [...deletedRows.filter(({table, id}) => !changedIdsByTable.get(table)?.has(id)), ...update.deletedRows];
+}

@@ -1,0 +1,18 @@
+import {setCatalogSnapshot} from 'app/store/catalogSlice';
+import {createAppStore} from 'app/store/createAppStore';
+import {applyCatalogUpdate} from 'core/catalog/snapshot';
+import {buildCatalogUpdate} from './builders/catalog';
+import {createFakeServices} from './fakes/createFakeServices';
+
+/** Creates the real store on fake services. With `tables`, it holds a synced catalog of those rows. */
+export async function createTestStore({tables, services = createFakeServices()} = {}) {
+    const store = await createAppStore(services);
+    if (tables) {
+        store.dispatch(setCatalogSnapshot(applyCatalogUpdate(null, buildCatalogUpdate(tables))));
+    }
+    return {store, services};
+}
+
+export function flushStore(store) {
+    return store.dispatch((_dispatch, _getState, {flushStorage}) => flushStorage());
+}

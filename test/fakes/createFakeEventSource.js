@@ -1,0 +1,12 @@
+/** A fake of the `network` and `appLifecycle` services. `emit` calls every subscribed listener. */
+export function createFakeEventSource() {
+    const listeners = new Set();
+
+    return {
+        subscribe(listener) {
+            listeners.add(listener);
+            return () => listeners.delete(listener);
+        },
+        emit: (value) => listeners.forEach((listener) => listener(value)),
+    };
+}
