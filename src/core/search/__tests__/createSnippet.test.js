@@ -1,0 +1,25 @@
+import {createSnippet} from '../createSnippet';
+
+describe('createSnippet', () => {
+    it('starts at a word shortly before the match', () => {
+        const snippet = createSnippet('Once a round this character moves through the storm token.', 'storm');
+
+        expect(snippet).toEqual({text: '…moves through the storm token.', ranges: [{start: 19, end: 24}]});
+    });
+
+    it('ends a long text at a word', () => {
+        expect(createSnippet(`A storm ${'rages '.repeat(100)}`, 'storm').text).toMatch(/^A storm( rages){20}…$/);
+    });
+
+    it('joins lines', () => {
+        expect(createSnippet('A storm.\n\nIt ends.', 'storm').text).toBe('A storm. It ends.');
+    });
+
+    it('centers on the longest matching word', () => {
+        expect(createSnippet('The target is pushed away and then suffers a hurricane.', 'hurricane the').text).toBe('…and then suffers a hurricane.');
+    });
+
+    it('returns the start of a text that has no match', () => {
+        expect(createSnippet('Roll one die.', 'storm')).toEqual({text: 'Roll one die.', ranges: []});
+    });
+});

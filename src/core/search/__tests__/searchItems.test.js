@@ -1,0 +1,173 @@
+import fc from 'fast-check';
+import {createSearchIndex} from '../createSearchIndex';
+import {filterByQuery, searchItems} from '../searchItems';
+
+/** An item is its own search fields; a string is an item that has only a name. */
+function buildIndex(items) {
+    return createSearchIndex(
+        items.map((item) => (typeof item === 'string' ? {name: item} : item)),
+        (item) => item,
+    );
+}
+
+function findNames(items, queryText) {
+    return searchItems(buildIndex(items), queryText).map(({item}) => item.name);
+}
+
+describe('searchItems', () => {
+    describe('matching', () => {
+        const NAMES = ['R.O.O.K.', 'K’Tharr the Exile', 'Ash-Walker', 'Élan', 'The Old Fang'];
+
+        it.each([
+            ['rook', 'R.O.O.K.'],
+            ['R.O.O.K.', 'R.O.O.K.'],
+            ['r o o k', 'R.O.O.K.'],
+            ['ktharr', 'K’Tharr the Exile'],
+            ["K'Tharr", 'K’Tharr the Exile'],
+            ['k tharr', 'K’Tharr the Exile'],
+            ['exile ktharr', 'K’Tharr the Exile'],
+            ['ash walker', 'Ash-Walker'],
+            ['ashwalker', 'Ash-Walker'],
+            ['walker ash', 'Ash-Walker'],
+            ['  ELAN ', 'Élan'],
+            ['oldfang', 'The Old Fang'],
+            ['old-fáng', 'The Old Fang'],
+        ])('finds only the expected name for %j', (queryText, expectedName) => {
+            expect(findNames(NAMES, queryText)).toEqual([expectedName]);
+        });
+
+        it.each(['ash walker', 'ashwalker', 'Ash-Walker'])('finds a hyphenated name in text for %j', (queryText) => {
+            expect(findNames([{name: 'Smoke Screen', texts: ['**Ash-Walker** may move.']}], queryText)).toEqual(['Smoke Screen']);
+        });
+
+        it('finds a symbol by its word', () => {
+            expect(findNames([{name: 'Recharge', texts: ['Gain 2{power}.']}], '2 power')).toEqual(['Recharge']);
+        });
+
+        it('requires every word', () => {
+            expect(findNames(['Old Fang', 'Old Guard'], 'fang old')).toEqual(['Old Fang']);
+        });
+
+        it('matches a two-letter word only at the start of a word', () => {
+            expect(findNames(['Stormcaller', 'Orbit'], 'or')).toEqual(['Orbit']);
+        });
+
+        it('does not match from the middle of one word into the next', () => {
+            expect(findNames(['Plasma Shell'], 'ash')).toEqual([]);
+        });
+    });
+
+    describe('ranking', () => {
+        it('orders exact name, name prefix, words in the name, alias, label and text', () => {
+            const items = [
+                {name: 'Thornhart', texts: ['Place a storm token.']},
+                {name: 'Cinder King', labels: ['Storm Front']},
+                {name: 'Old Fang', aliases: ['Ida Storm']},
+                'Weather the Storm',
+                'Stormcaller',
+                'Storm',
+            ];
+
+            expect(findNames(items, 'storm')).toEqual(['Storm', 'Stormcaller', 'Weather the Storm', 'Old Fang', 'Cinder King', 'Thornhart']);
+        });
+
+        it('prefers the shorter of two names', () => {
+            expect(findNames(['Old Fang, Pack Leader', 'Old Fang'], 'fang old')[0]).toBe('Old Fang');
+        });
+
+        it('prefers a prefix that has the spaces of the query', () => {
+            expect(findNames(['Theory', 'The Old Fang'], 'the o')[0]).toBe('The Old Fang');
+        });
+
+        it('prefers a whole label to the middle of a word in a name', () => {
+            expect(findNames(['Barrage', {name: 'Old Fang', labels: ['Rage']}], 'rage')).toEqual(['Old Fang', 'Barrage']);
+        });
+
+        it('prefers a phrase to scattered words', () => {
+            const items = [
+                {name: 'Scattered', texts: ['Remove a token from the storm.']},
+                {name: 'Phrase', texts: ['Place a storm token.']},
+            ];
+
+            expect(findNames(items, 'storm token')).toEqual(['Phrase', 'Scattered']);
+        });
+
+        it('prefers scattered words that include the name', () => {
+            const items = [
+                {name: 'Pack Hunt', texts: ['Thornhart may move, then push.']},
+                {name: 'Thornhart', texts: ['Then push the target.']},
+            ];
+
+            expect(findNames(items, 'push thornhart')).toEqual(['Thornhart', 'Pack Hunt']);
+        });
+    });
+
+    describe('typos', () => {
+        const NAMES = ['Stormcaller', 'Madame Basilisk', 'Old Fang', 'Weather the Storm'];
+
+        it.each([
+            ['a wrong letter', 'stormcoller', 'Stormcaller'],
+            ['a wrong first letter', 'ztormcaller', 'Stormcaller'],
+            ['a missing letter', 'stormcaler', 'Stormcaller'],
+            ['an extra letter', 'stoormcaller', 'Stormcaller'],
+            ['swapped letters', 'fnag', 'Old Fang'],
+            ['two typos in a long word', 'starmcaler', 'Stormcaller'],
+            ['a typo in an unfinished word', 'stromca', 'Stormcaller'],
+            ['a typo in a short word', 'olf fang', 'Old Fang'],
+            ['a typo in each of two reordered words', 'basilsk madamme', 'Madame Basilisk'],
+        ])('tolerates %s', (_description, queryText, expectedName) => {
+            expect(findNames(NAMES, queryText)[0]).toBe(expectedName);
+        });
+
+        it('tolerates a typo in an alias', () => {
+            expect(findNames([{name: 'Old Fang', aliases: ['Ida Marrow']}], 'ida marow')).toEqual(['Old Fang']);
+        });
+
+        it('prefers a misspelled whole name to a longer name', () => {
+            expect(findNames(['Old Fang, Pack Leader', 'Old Fang'], 'old fung')).toEqual(['Old Fang', 'Old Fang, Pack Leader']);
+        });
+
+        it('returns no typo match beside a literal match', () => {
+            expect(findNames(['Old Fang', {name: 'Turf War', texts: ['Choose a gang.']}], 'gang')).toEqual(['Turf War']);
+        });
+
+        it('returns nothing for an unrelated word', () => {
+            expect(findNames(NAMES, 'quartz')).toEqual([]);
+        });
+    });
+
+    describe('unusual queries', () => {
+        const index = buildIndex([{name: 'Stormcaller', texts: ['Roll (again) \\ twice']}]);
+
+        it.each([
+            ['a parenthesis', '('],
+            ['a backslash', '\\'],
+            ['an emoji', '🔥'],
+            ['a lone surrogate', '\ud83d'],
+            ['one word of 5,000 characters', 'x'.repeat(5000)],
+            ['2,500 words', 'x '.repeat(2500)],
+        ])('returns nothing for %s', (_description, queryText) => {
+            expect(searchItems(index, queryText)).toEqual([]);
+        });
+
+        it('throws for no query', () => {
+            fc.assert(
+                fc.property(fc.oneof(fc.string(), fc.string({unit: 'binary'})), (queryText) => {
+                    expect(() => searchItems(index, queryText)).not.toThrow();
+                }),
+            );
+        });
+    });
+});
+
+describe('filterByQuery', () => {
+    const index = buildIndex(['Weather the Storm', 'Old Fang', 'Stormcaller']);
+
+    it('returns every item for a blank query', () => {
+        expect(filterByQuery(index, ' ')).toEqual([{name: 'Weather the Storm'}, {name: 'Old Fang'}, {name: 'Stormcaller'}]);
+    });
+
+    it('returns the matching items, best first', () => {
+        expect(filterByQuery(index, 'storm')).toEqual([{name: 'Stormcaller'}, {name: 'Weather the Storm'}]);
+    });
+});

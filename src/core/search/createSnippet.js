@@ -1,0 +1,38 @@
+import maxBy from 'lodash/maxBy';
+import {findMatchRanges} from './matchRanges';
+
+const ELLIPSIS = '…';
+/** Short enough that the match is on the first line of a narrow row. */
+const MAX_LEADING_LENGTH = 20;
+const MAX_TRAILING_LENGTH = 120;
+
+function findExcerptStart(text, matchStart) {
+    if (matchStart <= MAX_LEADING_LENGTH) {
+        return 0;
+    }
+    const spaceIndex = text.indexOf(' ', matchStart - MAX_LEADING_LENGTH - 1);
+    return spaceIndex !== -1 && spaceIndex < matchStart ? spaceIndex + 1 : matchStart;
+}
+
+function findExcerptEnd(text, matchEnd) {
+    const maxEnd = matchEnd + MAX_TRAILING_LENGTH;
+    if (text.length <= maxEnd) {
+        return text.length;
+    }
+    const spaceIndex = text.lastIndexOf(' ', maxEnd);
+    return spaceIndex > matchEnd ? spaceIndex : maxEnd;
+}
+
+/**
+ * Cuts plain text, at word boundaries, to a one-paragraph excerpt around its longest match. Without a match, the excerpt is its start.
+ *
+ * @returns {{text: string, ranges: import('./matchRanges').Range[]}}
+ */
+export function createSnippet(plainText, queryText) {
+    const paragraph = plainText.replace(/\s+/g, ' ').trim();
+    const longestRange = maxBy(findMatchRanges(paragraph, queryText), (range) => range.end - range.start) ?? {start: 0, end: 0};
+    const start = findExcerptStart(paragraph, longestRange.start);
+    const end = findExcerptEnd(paragraph, longestRange.end);
+    const text = `${start > 0 ? ELLIPSIS : ''}${paragraph.slice(start, end)}${end < paragraph.length ? ELLIPSIS : ''}`;
+    return {text, ranges: findMatchRanges(text, queryText)};
+}

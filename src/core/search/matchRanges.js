@@ -1,0 +1,80 @@
+import once from 'lodash/once';
+import {getSourceOffsets, normalizeText} from './normalizeText';
+import {MIN_INFIX_LENGTH, parseQuery} from './parseQuery';
+
+/** @typedef {{start: number, end: number}} Range Offsets in the original text. `end` is exclusive. */
+
+const COMBINING_MARK = /[\u0300-\u036f]/;
+
+/** Normalizes `text` once, so that `findPhraseRanges` can run on each keystroke. */
+export function indexText(text) {
+    return {text, normalizedText: normalizeText(text), getOffsets: once(() => getSourceOffsets(text))};
+}
+
+function convertToSourceRange({text, getOffsets}, normalizedStart, normalizedEnd) {
+    const offsets = getOffsets();
+    let end = offsets[normalizedEnd - 1] + 1;
+    while (COMBINING_MARK.test(text.charAt(end))) {
+        end += 1;
+    }
+    return {start: offsets[normalizedStart], end};
+}
+
+/** Returns the range of the first capture group, which must end the pattern, in each match of `pattern`. */
+function findPatternRanges(indexedText, pattern) {
+    return Array.from(indexedText.normalizedText.matchAll(new RegExp(pattern, 'g')), (match) => {
+        const end = match.index + match[0].length;
+        return convertToSourceRange(indexedText, end - match[1].length, end);
+    });
+}
+
+/**
+ * Returns each occurrence of the query's words, adjacent and in order, in a text from `indexText`.
+ *
+ * @returns {Range[]}
+ */
+export function findPhraseRanges(indexedText, queryText) {
+    const {words, phrasePattern} = parseQuery(queryText);
+    return words.length > 0 && indexedText.normalizedText.includes(words[0]) ? findPatternRanges(indexedText, `(${phrasePattern})`) : [];
+}
+
+function findWordRanges(indexedText, word) {
+    if (word.length >= MIN_INFIX_LENGTH && indexedText.normalizedText.includes(word)) {
+        return findPatternRanges(indexedText, `(${word})`);
+    }
+    // "ashwalker" also matches "Ash Walker".
+    return findPatternRanges(indexedText, `(?:^| )(${[...word].join(' ?')})`);
+}
+
+function mergeRanges(ranges) {
+    const mergedRanges = [];
+    for (const range of ranges.sort((first, second) => first.start - second.start)) {
+        const previousRange = mergedRanges[mergedRanges.length - 1];
+        if (previousRange && range.start <= previousRange.end) {
+            previousRange.end = Math.max(previousRange.end, range.end);
+        } else {
+            mergedRanges.push(range);
+        }
+    }
+    return mergedRanges;
+}
+
+/**
+ * Returns the ranges to highlight in a search result: the whole query where it occurs as a phrase, else each of its words.
+ *
+ * @returns {Range[]} Sorted and disjoint.
+ */
+export function findMatchRanges(text, queryText) {
+    const {words} = parseQuery(queryText);
+    const indexedText = indexText(text);
+    const phraseRanges = words.length > 1 ? findPhraseRanges(indexedText, queryText) : [];
+    return mergeRanges(phraseRanges.length > 0 ? phraseRanges : words.flatMap((word) => findWordRanges(indexedText, word)));
+}
+
+/** Splits `text` at sorted, disjoint `ranges` into `{text, start, isMatch}` segments. */
+export function splitByRanges(text, ranges) {
+    const boundaries = [0, ...ranges.flatMap(({start, end}) => [start, end])];
+    return boundaries
+        .map((start, index) => ({text: text.slice(start, boundaries[index + 1]), start, isMatch: index % 2 === 1}))
+        .filter((segment) => segment.text !== '');
+}
