@@ -1,0 +1,45 @@
+import {createSlice, isAnyOf} from '@reduxjs/toolkit';
+import {RECORD_TYPES} from 'core/sync/recordTypes';
+import {applyPushResults, selectRecordTable} from './recordsSlice';
+import {signedIn, signedOut} from './sessionSlice';
+
+/** The progress of user data sync in the current launch. `conflicts` holds those that the player has not been told about. */
+const initialState = {isSyncing: false, errorCode: null, failureCount: 0, conflicts: []};
+
+const syncStatusSlice = createSlice({
+    name: 'syncStatus',
+    initialState,
+    reducers: {
+        syncStarted(state) {
+            state.isSyncing = true;
+        },
+        syncSucceeded: (state) => ({...initialState, conflicts: state.conflicts}),
+        syncFailed(state, {payload: errorCode}) {
+            state.isSyncing = false;
+            state.errorCode = errorCode;
+            state.failureCount += 1;
+        },
+        clearConflicts(state) {
+            state.conflicts = [];
+        },
+    },
+    extraReducers: (builder) =>
+        builder
+            .addCase(applyPushResults, (state, {payload: {recordType, results}}) => {
+                for (const {response} of results.filter((result) => result.response?.conflictCopy?.content)) {
+                    state.conflicts.push({recordType, copyName: response.conflictCopy.content.name, isOriginalDeleted: response.record.content === null});
+                }
+            })
+            .addMatcher(isAnyOf(signedIn, signedOut), () => initialState),
+});
+
+export const syncStatusReducer = syncStatusSlice.reducer;
+export const {syncStarted, syncSucceeded, syncFailed, clearConflicts} = syncStatusSlice.actions;
+
+export const selectIsSyncing = (state) => state.syncStatus.isSyncing;
+export const selectSyncErrorCode = (state) => state.syncStatus.errorCode;
+export const selectSyncFailureCount = (state) => state.syncStatus.failureCount;
+export const selectConflicts = (state) => state.syncStatus.conflicts;
+
+/** Returns whether this device has pulled the signed-in user's records at least once. */
+export const selectHasSynced = (state) => RECORD_TYPES.every((recordType) => selectRecordTable(state, recordType).cursor !== null);

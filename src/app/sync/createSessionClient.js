@@ -1,0 +1,68 @@
+import {ApiError} from 'core/api/ApiError';
+
+/**
+ * Makes API calls with a user's session token, and refreshes it once on a 401.
+ * The stored tokens name their user, so they are never sent on behalf of another one.
+ */
+export function createSessionClient({api, secureStore}) {
+    /** A copy of the SecureStore value, which is slow to read. Undefined until the first read. */
+    let currentTokens;
+    const refreshesByTokens = new WeakMap();
+
+    async function getTokens(userId) {
+        if (currentTokens === undefined) {
+            const storedTokens = await secureStore.getTokens();
+            currentTokens = currentTokens === undefined ? storedTokens : currentTokens;
+        }
+        if (currentTokens?.userId !== userId) {
+            throw new ApiError({code: 'unauthorized', status: 401, message: `SecureStore has no tokens for user ${userId}`});
+        }
+        return currentTokens;
+    }
+
+    async function setTokens(tokens) {
+        currentTokens = tokens;
+        await secureStore.setTokens(tokens);
+    }
+
+    async function requestNewTokens(expiredTokens) {
+        const {sessionToken, refreshToken} = await api.request('POST', '/auth/refresh', {body: {refreshToken: expiredTokens.refreshToken}});
+        if (currentTokens === expiredTokens) {
+            await setTokens({userId: expiredTokens.userId, sessionToken, refreshToken});
+        }
+    }
+
+    /** Calls that were refused with the same tokens share one refresh. */
+    function refreshTokens(expiredTokens) {
+        if (currentTokens === expiredTokens && !refreshesByTokens.has(expiredTokens)) {
+            const refresh = requestNewTokens(expiredTokens).finally(() => refreshesByTokens.delete(expiredTokens));
+            refreshesByTokens.set(expiredTokens, refresh);
+        }
+        return refreshesByTokens.get(expiredTokens);
+    }
+
+    return {
+        /** A rejection with status 401 means that the user must sign in again. */
+        async request(userId, method, path, options) {
+            const sendRequest = ({sessionToken}) => api.request(method, path, {...options, sessionToken});
+            const tokens = await getTokens(userId);
+            try {
+                return await sendRequest(tokens);
+            } catch (error) {
+                if (error.status !== 401) {
+                    throw error;
+                }
+                await refreshTokens(tokens);
+                return sendRequest(await getTokens(userId));
+            }
+        },
+
+        getTokens,
+        setTokens,
+
+        async clearTokens() {
+            currentTokens = null;
+            await secureStore.clearTokens();
+        },
+    };
+}

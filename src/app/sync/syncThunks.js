@@ -1,0 +1,75 @@
+import {ApiError} from 'core/api/ApiError';
+import {RECORD_TYPES} from 'core/sync/recordTypes';
+import {selectIsSessionExpired, selectSessionId, selectUserId, setLastSyncedAt} from 'app/store/sessionSlice';
+import {selectIsOnline} from 'app/store/statusSlice';
+import {selectSyncErrorCode, syncFailed, syncStarted, syncSucceeded} from 'app/store/syncStatusSlice';
+import {pullRecords, pushRecords} from './recordTransfer';
+import {assertSameSession} from './requestWithSession';
+
+/** Pushes local edits, then pulls those of other devices. It never rejects: it resolves with `{error}`, which is null on success. */
+export const syncUserData =
+    () =>
+    (dispatch, _getState, {syncQueue}) =>
+        syncQueue.enqueue('sync', () => dispatch(runSync({isPullRequested: true})));
+
+/** Like `syncUserData`, but it pulls only if the previous sync failed. */
+export const pushUserData =
+    () =>
+    (dispatch, _getState, {syncQueue}) =>
+        syncQueue.enqueue('push', () => dispatch(runSync({isPullRequested: false})));
+
+const runSync =
+    ({isPullRequested}) =>
+    async (dispatch, getState, {services}) => {
+        const sessionId = selectSessionId(getState());
+        if (sessionId === null) {
+            return {error: null};
+        }
+        const isPullNeeded = isPullRequested || selectSyncErrorCode(getState()) !== null;
+
+        dispatch(syncStarted());
+        try {
+            assertCanSync(getState());
+            await dispatch(transferRecords({sessionId, isPullNeeded}));
+            return {error: null};
+        } catch (error) {
+            if (!(error instanceof ApiError)) {
+                services.crashReporter.reportError(error);
+            }
+            if (selectSessionId(getState()) === sessionId) {
+                dispatch(syncFailed(error instanceof ApiError ? error.code : 'device_error'));
+            }
+            return {error};
+        }
+    };
+
+/** While the device is offline, edits stay pending, so that successive edits of one record remain one mutation. */
+function assertCanSync(state) {
+    if (selectIsSessionExpired(state)) {
+        throw new ApiError({code: 'unauthorized', status: 401, message: 'sync skipped: the session has expired'});
+    }
+    if (!selectIsOnline(state)) {
+        throw new ApiError({code: 'unreachable', message: 'sync skipped: the device is offline'});
+    }
+}
+
+const transferRecords =
+    ({sessionId, isPullNeeded}) =>
+    async (dispatch, getState, {services, flushStorage}) => {
+        function dispatchInSession(action) {
+            assertSameSession(getState(), sessionId);
+            return dispatch(action);
+        }
+        const context = {userId: selectUserId(getState()), dispatch: dispatchInSession, getState, flushStorage, createId: services.createId};
+
+        for (const recordType of RECORD_TYPES) {
+            await pushRecords(context, recordType);
+        }
+        if (isPullNeeded) {
+            for (const recordType of RECORD_TYPES) {
+                await pullRecords(context, recordType);
+            }
+        }
+        dispatchInSession(setLastSyncedAt(Date.now()));
+        dispatchInSession(syncSucceeded());
+    };
