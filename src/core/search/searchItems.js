@@ -29,7 +29,7 @@ function matchNameFields({item, namesByField, compactNames}, query) {
         if (compactNames[fieldIndex].includes(query.words[0])) {
             const match = namesByField[fieldIndex].reduce((bestMatch, name) => Math.min(bestMatch, matchName(name, query)), NameMatch.NONE);
             const matchType = NAME_MATCH_TYPES[fieldIndex];
-            const distance = matchType === 'name' ? compactNames[fieldIndex].length : 0;
+            const distance = matchType === 'name' ? namesByField[0][0].compact.length : 0;
             if (match < NameMatch.INFIX) {
                 return {item, matchType, rank: fieldIndex * NameMatch.INFIX + match, distance};
             }

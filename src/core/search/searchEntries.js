@@ -1,0 +1,22 @@
+import {createSearchRecord} from './createSearchIndex';
+import {getPassageFields, listEntryPassages} from './entryPassages';
+import {filterByQuery} from './searchItems';
+
+/** Every list and picker that shows an entry shares its record. A catalog update replaces the entries, which frees their records. */
+const recordsByEntry = new WeakMap();
+
+function getEntryRecord(entry) {
+    if (!recordsByEntry.has(entry)) {
+        recordsByEntry.set(entry, createSearchRecord(entry, getPassageFields(listEntryPassages(entry))));
+    }
+    return recordsByEntry.get(entry);
+}
+
+export function indexEntries(entries) {
+    return entries.map(getEntryRecord);
+}
+
+/** Returns the matching entries, best first, or `entries` itself while `queryText` is blank. */
+export function searchEntries(entries, queryText) {
+    return queryText.trim() === '' ? entries : filterByQuery(indexEntries(entries), queryText);
+}
