@@ -21,3 +21,7 @@ export function getContentColumns(tableName) {
 export function mapContentColumns(tableName, getValue) {
     return Object.fromEntries(Object.entries(getContentColumns(tableName)).map(([field, column]) => [field, getValue(field, column)]));
 }
+
+export function countRows(tables) {
+    return TABLE_NAMES.reduce((rowCount, tableName) => rowCount + tables[tableName].length, 0);
+}

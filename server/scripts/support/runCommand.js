@@ -1,0 +1,62 @@
+import {parseArgs} from 'node:util';
+import {CatalogError, formatProblem} from '../../src/catalog/CatalogError.js';
+
+const FAILURE_EXIT_CODE = 1;
+const USAGE_EXIT_CODE = 2;
+const MAX_PRINTED_PROBLEM_COUNT = 100;
+
+export function formatCount(count, noun) {
+    return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+function formatProblems(problems) {
+    const lines = problems.slice(0, MAX_PRINTED_PROBLEM_COUNT).map(formatProblem);
+    if (problems.length > lines.length) {
+        lines.push(`and ${problems.length - lines.length} more`);
+    }
+    return lines.map((line) => `\n  ${line}`).join('');
+}
+
+export function printWarnings(warnings) {
+    if (warnings.length > 0) {
+        console.warn(`${formatCount(warnings.length, 'warning')}:${formatProblems(warnings)}\n`);
+    }
+}
+
+function parseArguments({options = {}, positionalCount = 0, requiredOptions = []}) {
+    const {values, positionals} = parseArgs({options: {...options, help: {type: 'boolean', short: 'h'}}, allowPositionals: true});
+    const missingOption = requiredOptions.find((name) => !values[name]);
+    if (!values.help && missingOption) {
+        throw new Error(`option --${missingOption} is required`);
+    }
+    if (!values.help && positionals.length !== positionalCount) {
+        throw new Error(`expected ${formatCount(positionalCount, 'file path')}, received ${JSON.stringify(positionals)}`);
+    }
+    return {values, positionals};
+}
+
+/** Parses the process's arguments, calls `run({values, positionals})`, and reports a usage error or a CatalogError without a stack trace. */
+export async function runCommand({usage, run, ...argumentRules}) {
+    let parsedArguments;
+    try {
+        parsedArguments = parseArguments(argumentRules);
+    } catch (error) {
+        console.error(`Error: ${error.message}\n\nUsage: ${usage}`);
+        process.exitCode = USAGE_EXIT_CODE;
+        return;
+    }
+    if (parsedArguments.values.help) {
+        console.log(`Usage: ${usage}`);
+        return;
+    }
+
+    try {
+        await run(parsedArguments);
+    } catch (error) {
+        if (!(error instanceof CatalogError)) {
+            throw error;
+        }
+        console.error(`Error: ${error.message}${formatProblems(error.problems)}`);
+        process.exitCode = FAILURE_EXIT_CODE;
+    }
+}

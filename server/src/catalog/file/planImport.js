@@ -1,0 +1,44 @@
+import {isDeepStrictEqual} from 'node:util';
+import {CatalogError, formatProblem} from '../CatalogError.js';
+import {findCatalogProblems} from '../check/findCatalogProblems.js';
+import {mapTables} from '../contentTables.js';
+
+function diffTable(storedRows, fileRows, shouldReplace) {
+    const storedRowsById = new Map(storedRows.map((row) => [row.id, row]));
+    const fileIds = new Set(fileRows.map(({id}) => id));
+    const absentRows = storedRows.filter(({id}) => !fileIds.has(id));
+    const diff = {added: [], changed: [], unchanged: [], removed: shouldReplace ? absentRows : [], kept: shouldReplace ? [] : absentRows};
+    for (const row of fileRows) {
+        if (!storedRowsById.has(row.id)) {
+            diff.added.push(row);
+        } else if (isDeepStrictEqual(row, storedRowsById.get(row.id))) {
+            diff.unchanged.push(row);
+        } else {
+            diff.changed.push(row);
+        }
+    }
+    return diff;
+}
+
+// A mistake that an editor left in the database must not block an unrelated import.
+function findNewProblems(storedTables, resultingTables) {
+    const problems = findCatalogProblems(resultingTables);
+    const existingProblems = new Set(problems.length === 0 ? [] : findCatalogProblems(storedTables).map(formatProblem));
+    return problems.filter((problem) => !existingProblems.has(formatProblem(problem)));
+}
+
+/**
+ * Sorts each table's rows into `added`, `changed`, `unchanged`, `removed` and `kept` (stored, absent from the file and not removed).
+ *
+ * @throws {CatalogError} If the resulting catalog would have an error that the stored one does not have.
+ */
+export function planImport(storedTables, fileTables, shouldReplace) {
+    const diffsByTable = mapTables((table) => diffTable(storedTables[table], fileTables[table], shouldReplace));
+    const resultingTables = mapTables((table) => [...fileTables[table], ...diffsByTable[table].kept]);
+    const problems = findNewProblems(storedTables, resultingTables);
+    const errors = problems.filter(({isWarning}) => !isWarning);
+    if (errors.length > 0) {
+        throw new CatalogError('the catalog file is invalid', errors);
+    }
+    return {diffsByTable, warnings: problems};
+}
