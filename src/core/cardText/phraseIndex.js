@@ -62,3 +62,8 @@ export function findPhrases(text, phraseIndex) {
 
     return matches;
 }
+
+/** Returns a pattern that every text with one of `phrases` matches. It rejects most texts far faster than `findPhrases` does. */
+export function createPhrasePrefilter(phrases) {
+    return new RegExp(phrases.flatMap((phrase) => phrase.match(WORD_PATTERN)?.[0] ?? []).join('|'), 'i');
+}
