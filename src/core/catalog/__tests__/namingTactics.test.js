@@ -1,0 +1,28 @@
+import {buildAbility, buildCatalog, buildCharacter, buildTacticCard} from 'test/builders/catalog';
+import {getEntry} from '../entries';
+import {findTacticsNamingCharacter} from '../namingTactics';
+
+function isCometNamedBy(tacticFields) {
+    const characters = [buildCharacter({name: 'Kid Comet'}), buildCharacter({name: 'Comet', alterEgo: 'Dara O’Neil'})];
+    const catalog = buildCatalog({characters, cards: [buildTacticCard(tacticFields)]});
+
+    return findTacticsNamingCharacter(catalog, getEntry(catalog, 'character', 'comet')).length === 1;
+}
+
+describe('findTacticsNamingCharacter', () => {
+    it.each(['**Comet** may play this card.', 'During Comet’s activation.', "An allied Dara O'Neil."])('finds the character in %p', (text) => {
+        expect(isCometNamedBy({text})).toBe(true);
+    });
+
+    it('finds the character in an ability that the tactic grants', () => {
+        expect(isCometNamedBy({stats: {timing: 'active', abilities: [buildAbility({text: 'Place Comet.'})]}})).toBe(true);
+    });
+
+    it('ignores a longer name of another character', () => {
+        expect(isCometNamedBy({text: 'Kid Comet may play this card.'})).toBe(false);
+    });
+
+    it('ignores the name used as a common noun', () => {
+        expect(isCometNamedBy({text: 'Place a comet token.'})).toBe(false);
+    });
+});

@@ -1,0 +1,41 @@
+import {createGlossaryIndex} from 'core/cardText/glossaryLinks';
+import {buildAbility, buildCatalog, buildCrisisCard, buildGlossaryTerm, buildSide, buildStatCard, buildTacticCard} from 'test/builders/catalog';
+import {findEntriesMentioningTerm, findMentionSourceNames} from '../termMentions';
+
+const powerTerm = buildGlossaryTerm({term: 'Power', aliases: ['Empowered']});
+const glossaryIndex = createGlossaryIndex([powerTerm, buildGlossaryTerm({term: 'Power Phase'})]);
+
+function findMentioningNames(cards) {
+    return findEntriesMentioningTerm(buildCatalog({cards}), glossaryIndex, powerTerm).map(({name}) => name);
+}
+
+describe('findEntriesMentioningTerm', () => {
+    it.each([
+        ['text', buildTacticCard({text: 'Gain **power**.'})],
+        ['alias', buildTacticCard({text: 'It is Empowered.'})],
+        ['symbol', buildTacticCard({text: 'Gain 1 {power}.'})],
+        ['scoring', buildCrisisCard({stats: {setup: '', scoring: 'Score your Power.'}})],
+        ['ability', buildStatCard({abilities: [buildAbility({text: 'Lose Power.'})]})],
+        ['keyword', buildStatCard({sides: [buildSide({keywords: ['Power [2]']})]})],
+    ])('finds a card by its %s', (_source, card) => {
+        expect(findMentioningNames([card])).toEqual([card.name]);
+    });
+
+    it.each(['Use a superpower.', 'In the Power Phase.'])('skips a card that only says %p', (text) => {
+        expect(findMentioningNames([buildTacticCard({text})])).toEqual([]);
+    });
+
+    it('sorts the cards by name', () => {
+        const cards = ['Zero Hour', 'Élan Vital', 'Air Cover'].map((name) => buildTacticCard({name, text: 'Power'}));
+
+        expect(findMentioningNames(cards)).toEqual(['Air Cover', 'Élan Vital', 'Zero Hour']);
+    });
+});
+
+describe('findMentionSourceNames', () => {
+    it('names each ability that mentions the term once', () => {
+        const abilities = [buildAbility({text: 'Power', side: 'healthy'}), buildAbility({text: 'Power', side: 'injured'}), buildAbility({name: 'Gust'})];
+
+        expect(findMentionSourceNames(buildStatCard({abilities}), glossaryIndex, powerTerm)).toEqual(['Tailwind']);
+    });
+});

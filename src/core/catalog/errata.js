@@ -1,0 +1,50 @@
+import groupBy from 'lodash/groupBy';
+import orderBy from 'lodash/orderBy';
+import partition from 'lodash/partition';
+import {sortEntries} from 'core/browse/sortEntries';
+import {getRowsByIds} from './getRowsByIds';
+
+/**
+ * @typedef {object} CardChange
+ * @property {string} key
+ * @property {object} card
+ * @property {?object} errata Null when the card was edited without an errata entry.
+ */
+
+/** Returns the errata of a card, newest first. */
+export function getCardErrata(catalog, cardId) {
+    return orderBy(
+        catalog.errata.filter((errata) => errata.cardId === cardId),
+        ['date', 'updatedAt'],
+        ['desc', 'desc'],
+    );
+}
+
+/** `seenAt` is the `updatedAt` that the card had when the player last opened it. */
+export function isErrataUnseen(errata, card, seenAt) {
+    return card.updatedAt > seenAt && errata.updatedAt > seenAt;
+}
+
+/**
+ * Splits the errata of current cards into the unseen ones and the others by date, newest first.
+ * An updated card without unseen errata is listed as an unseen change too, so that every "Updated" badge has a row.
+ *
+ * @param {(cardId: string) => string} getSeenAt
+ * @returns {{unseenChanges: CardChange[], dateGroups: {date: string, changes: CardChange[]}[]}}
+ */
+export function listCardChanges(catalog, getSeenAt) {
+    const errataByCardId = groupBy(catalog.errata, 'cardId');
+    const errataChanges = sortEntries(getRowsByIds(catalog.cardsById, Object.keys(errataByCardId))).flatMap((card) =>
+        errataByCardId[card.id].map((errata) => ({key: `errata:${errata.id}`, card, errata})),
+    );
+    const sortedChanges = orderBy(errataChanges, 'errata.date', 'desc');
+    const [unseenErrataChanges, seenChanges] = partition(sortedChanges, ({card, errata}) => isErrataUnseen(errata, card, getSeenAt(card.id)));
+
+    const listedCards = new Set(unseenErrataChanges.map(({card}) => card));
+    const editedCards = catalog.cards.filter((card) => card.updatedAt > getSeenAt(card.id) && !listedCards.has(card));
+
+    return {
+        unseenChanges: [...unseenErrataChanges, ...sortEntries(editedCards).map((card) => ({key: `card:${card.id}`, card, errata: null}))],
+        dateGroups: Object.entries(groupBy(seenChanges, 'errata.date')).map(([date, changes]) => ({date, changes})),
+    };
+}
