@@ -1,0 +1,23 @@
+import {listStatCardSources} from './buildCards.js';
+import {drawEmblemArt} from './drawEmblemArt.js';
+import {readSampleSources} from './readSampleSources.js';
+import {getImagePath, getStatCardId} from './sampleIds.js';
+
+const UNAFFILIATED_COLOR = '#4a5568';
+const CRISIS_COLORS = {crisis_secure: '#2563d9', crisis_extract: '#c42b2b'};
+
+function buildEmblemImage({id, emblem, color = UNAFFILIATED_COLOR, emblemScale}) {
+    return {imagePath: getImagePath(id), svg: drawEmblemArt({emblem, color, emblemScale})};
+}
+
+function listStatCardArt(character) {
+    return listStatCardSources(character).map((source) => ({id: getStatCardId(source), emblem: source.emblem, color: character.color}));
+}
+
+/** Returns `{imagePath, svg}` for every image that the sample catalog refers to. */
+export function listSampleImages() {
+    const {characters, tactics, crises, boxSets} = readSampleSources();
+    const crisisArt = crises.map((crisis) => ({...crisis, color: CRISIS_COLORS[crisis.kind]}));
+
+    return [...characters.flatMap(listStatCardArt), ...tactics, ...crisisArt, ...boxSets].map(buildEmblemImage);
+}
