@@ -1,0 +1,53 @@
+import {splitWords} from 'core/search/normalizeText';
+
+const LINE_BREAKS = /[\n\r\v\f\u0085\u2028\u2029]/;
+/** A horizontal rule or a code fence. */
+const PUNCTUATION_LINE = /^[\s!-/:-@[-`{-~–—•]*$/;
+
+/** "1.", "2)", "1x", "a)" or "[x]". Bullet symbols need no pattern, because names are compared without punctuation. */
+const LIST_MARKER = /^\W{0,4}(?:\d{1,2}(?: ?x)?[.):\s]|[a-z][.)\]]\s)/i;
+/** A threat value, a quantity, a label, or capital letters such as the "R" of a restricted card. */
+const TRAILING_ANNOTATION =
+    /[\s,:;|"([–—-]{1,4}(?:[Tt]?(\d{1,2})(?:pts?)?|x\d|[A-Z]{1,2}|[Tt]hreat|[Pp]ts|[Pp]oints|[Ll]eader|[Rr]estricted)[\s)\]|*_.,;"]{0,4}$/;
+const PARENTHESIZED_NUMBER = /\(\d+\)$/;
+
+const MAX_HEADING_LENGTH = 40;
+const HEADINGS = [
+    {pattern: /^(characters?|heroes|models)( cards?)?$/, sections: ['characters']},
+    {pattern: /^((team )?tactics?|ttcs?)( cards?)?$/, sections: ['tactics']},
+    {pattern: /^secures?( cris[ie]s)?( cards?)?$/, sections: ['secure']},
+    {pattern: /^extract(ion)?s?( cris[ie]s)?( cards?)?$/, sections: ['extract']},
+    {pattern: /^cris[ie]s( cards?)?$/, sections: ['secure', 'extract']},
+];
+
+export function splitLines(text) {
+    return text
+        .split(LINE_BREAKS)
+        .filter((line) => !PUNCTUATION_LINE.test(line))
+        .map((line) => line.trim());
+}
+
+/** Returns the roster sections that a heading such as "Team Tactics (10)" introduces, or null if `text` is not a heading. */
+export function parseHeading(text) {
+    if (text.length > MAX_HEADING_LENGTH) {
+        return null;
+    }
+    const label = splitWords(text.replace(/\d+/g, '')).join(' ');
+    return HEADINGS.find(({pattern}) => pattern.test(label))?.sections ?? null;
+}
+
+/**
+ * Removes the list marker and the trailing annotations of `text` one at a time, because each may be part of the name.
+ * @returns {{nameText: string, threat: ?number}[]} The readings of `text`. The last is the shortest.
+ */
+export function listNameReadings(text) {
+    const readings = [{nameText: text, threat: null}];
+    for (let match = TRAILING_ANNOTATION.exec(text); match; match = TRAILING_ANNOTATION.exec(text.slice(0, match.index))) {
+        readings.push({nameText: text.slice(0, match.index), threat: match[1] ? Number(match[1]) : readings[readings.length - 1].threat});
+    }
+    // "Drone (2)" is Drone with threat 2, not the character "Drone 2".
+    if (readings.length > 1 && PARENTHESIZED_NUMBER.test(text)) {
+        readings.shift();
+    }
+    return LIST_MARKER.test(text) ? readings.flatMap((reading) => [reading, {...reading, nameText: reading.nameText.replace(LIST_MARKER, '')}]) : readings;
+}

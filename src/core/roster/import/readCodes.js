@@ -1,0 +1,32 @@
+import {createMatchedItem, createSkippedItem} from './importItems';
+
+const CODE_LENGTH = 8;
+/** Shorter numbers occur in card names and as threat values. */
+const CODE_DIGITS = /\d{5}/;
+/** Up to 8 digits, with the hyphen that attaches an item to a character. A run of digits therefore splits every 8. */
+const CODE_TOKENS = /-?\d{5,8}|(?<=\d{8})\d{1,4}|(?<=\d{8},\d{8},)\d{1,4}/g;
+/** A link that has passed through a redirect is percent-encoded twice. */
+const PERCENT_ESCAPES = /%(?:25)?([0-9a-f]{2})/gi;
+
+function readCode(token, entriesByCode) {
+    const isAttached = token.startsWith('-');
+    const code = isAttached ? token.slice(1) : token;
+    const entry = entriesByCode.get(code);
+    if (entry) {
+        return createMatchedItem(code, [entry], true);
+    }
+    if (code.length < CODE_LENGTH) {
+        return createSkippedItem(code, 'partial_code');
+    }
+    return createSkippedItem(code, isAttached ? 'item_code' : 'unknown_code');
+}
+
+/** Returns one item for each export code in `line`, which may be a link. */
+export function readCodes(line, entriesByCode) {
+    if (!CODE_DIGITS.test(line)) {
+        return [];
+    }
+    // `decodeURIComponent` would throw on a stray percent sign.
+    const decodedLine = line.replace(PERCENT_ESCAPES, (_escape, hexDigits) => String.fromCharCode(parseInt(hexDigits, 16)));
+    return (decodedLine.match(CODE_TOKENS) ?? []).map((token) => readCode(token, entriesByCode));
+}
