@@ -1,0 +1,36 @@
+import {convertToPlainText} from 'core/cardText/parseCardText';
+import {createSearchIndex} from 'core/search/createSearchIndex';
+import {sortGlossaryTerms} from './glossary';
+import {parseRulesDocument} from './parseRulesDocument';
+import {createRulesLocation} from './resolveRulesLink';
+import {createRulebook} from './rulebook';
+import {getSectionBodyText} from './sections';
+
+/**
+ * A searchable part of the rules. `text` is plain text.
+ *
+ * @typedef {({type: 'rules'|'cheatsheet'} & import('./resolveRulesLink').RulesLocation | {type: 'term', termId: string, aliases: string[]})
+ *     & {key: string, name: string, text: string}} RulesItem
+ */
+
+function createSectionItems(rulesDocument) {
+    const parsedDocument = parseRulesDocument(rulesDocument);
+    return parsedDocument.sections.map((section) => ({
+        type: rulesDocument.kind,
+        key: `section:${rulesDocument.id}#${section.headingSlug ?? ''}`,
+        name: section.headingText ?? rulesDocument.title,
+        text: getSectionBodyText(section),
+        ...createRulesLocation(rulesDocument, section),
+    }));
+}
+
+function createTermItem({id, term, aliases, body}) {
+    return {type: 'term', key: `term:${id}`, name: term, text: convertToPlainText(body), termId: id, aliases: aliases ?? []};
+}
+
+/** Returns an index of `RulesItem`s for `searchItems` and `filterByQuery`: terms, then the sections of chapters, then those of cheatsheets. */
+export function createRulesSearchIndex(rulesDocuments, glossaryTerms) {
+    const {chapters, cheatsheets} = createRulebook(rulesDocuments);
+    const items = [...sortGlossaryTerms(glossaryTerms).map(createTermItem), ...[...chapters, ...cheatsheets].flatMap(createSectionItems)];
+    return createSearchIndex(items, ({name, aliases, text}) => ({name, aliases, texts: [text]}));
+}
