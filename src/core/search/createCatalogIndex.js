@@ -1,0 +1,31 @@
+import orderBy from 'lodash/orderBy';
+import {createSearchIndex} from './createSearchIndex';
+import {getPassageFields, listEntryPassages} from './entryPassages';
+import {indexEntries} from './searchEntries';
+
+function listAffiliationItems({affiliations}) {
+    return affiliations.map((affiliation) => ({key: `affiliation:${affiliation.id}`, type: 'affiliation', affiliation}));
+}
+
+function listErrataItems(catalog) {
+    return orderBy(catalog.errata, 'date', 'desc')
+        .map((errata) => ({key: `errata:${errata.id}`, type: 'errata', errata, entry: catalog.entriesByCardId.get(errata.cardId)}))
+        .filter(({entry}) => entry !== undefined);
+}
+
+/** @returns {import('./createSearchIndex').SearchFields} */
+export function getCatalogSearchFields(item) {
+    switch (item.type) {
+        case 'affiliation':
+            return {name: item.affiliation.name};
+        case 'errata':
+            return {texts: [item.entry.name, item.errata.summary, item.errata.text]};
+        default:
+            return getPassageFields(listEntryPassages(item));
+    }
+}
+
+/** Indexes the entries of every segment, the affiliations and the errata. The rules and the glossary have their own index. */
+export function createCatalogIndex(catalog) {
+    return [...indexEntries(catalog.entries), ...createSearchIndex([...listAffiliationItems(catalog), ...listErrataItems(catalog)], getCatalogSearchFields)];
+}
