@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import {ApiError} from 'core/api/ApiError';
 
 /**
@@ -9,15 +10,21 @@ export function createSessionClient({api, secureStore}) {
     let currentTokens;
     const refreshesByTokens = new WeakMap();
 
-    async function getTokens(userId) {
+    async function loadTokens() {
         if (currentTokens === undefined) {
             const storedTokens = await secureStore.getTokens();
+            // A sign-in or sign-out during the read has the newer value.
             currentTokens = currentTokens === undefined ? storedTokens : currentTokens;
         }
-        if (currentTokens?.userId !== userId) {
+        return currentTokens;
+    }
+
+    async function getTokens(userId) {
+        const tokens = await loadTokens();
+        if (tokens?.userId !== userId) {
             throw new ApiError({code: 'unauthorized', status: 401, message: `SecureStore has no tokens for user ${userId}`});
         }
-        return currentTokens;
+        return tokens;
     }
 
     async function setTokens(tokens) {
@@ -57,11 +64,15 @@ export function createSessionClient({api, secureStore}) {
             }
         },
 
-        getTokens,
         setTokens,
 
-        async clearTokens() {
+        /** Erases the tokens. The server is asked to revoke them without waiting for it: if it is unreachable, they expire unused. */
+        async revokeTokens() {
+            const tokens = await loadTokens();
             currentTokens = null;
+            if (tokens) {
+                api.request('POST', '/auth/sign-out', {body: {refreshToken: tokens.refreshToken}}).catch(noop);
+            }
             await secureStore.clearTokens();
         },
     };

@@ -1,0 +1,66 @@
+import {ApiError} from 'core/api/ApiError';
+import {RecordLimitError} from 'core/sync/RecordLimitError';
+import {CUSTOM_CARD, OWNED_ITEM, ROSTER} from 'core/sync/recordTypes';
+import {MAX_CUSTOM_CARD_COUNT, MAX_OWNED_ITEM_COUNT, MAX_ROSTER_COUNT} from 'server/domain/limits';
+import {selectRecord, selectRecords, selectRoster} from 'app/store/recordSelectors';
+import {editRecord, storeServerRecord} from 'app/store/recordsSlice';
+import {selectUserId} from 'app/store/sessionSlice';
+import {requestWithSession} from './requestWithSession';
+import {pushUserData} from './syncThunks';
+
+const RECORD_LIMITS = {[ROSTER]: MAX_ROSTER_COUNT, [CUSTOM_CARD]: MAX_CUSTOM_CARD_COUNT, [OWNED_ITEM]: MAX_OWNED_ITEM_COUNT};
+
+/**
+ * Saves on the device first, and resolves with the record once it is on disk. A form passes the record that it loaded
+ * as `baseRecord`, so that an edit which arrived from another device meanwhile causes a conflict and is not overwritten.
+ */
+export const saveRecord =
+    ({recordType, id, content, baseRecord}) =>
+    async (dispatch, getState, {flushStorage}) => {
+        assertWithinLimit(getState(), recordType, id);
+        // The JSON round trip drops undefined values, so that the content equals the server's copy of it.
+        dispatch(storeEdit({recordType, id, content: JSON.parse(JSON.stringify(content)), baseRecord}));
+        const record = selectRecord(getState(), recordType, id);
+        await flushStorage();
+        return record;
+    };
+
+export const deleteRecord =
+    ({recordType, id}) =>
+    async (dispatch, _getState, {flushStorage}) => {
+        dispatch(storeEdit({recordType, id, content: null}));
+        await flushStorage();
+    };
+
+/** Calls a share or publish route once the server has the roster's latest content, and resolves with the updated record. */
+export const requestRosterAction = (method, path, rosterId) => async (dispatch, getState) => {
+    const userId = selectUserId(getState());
+    const {error} = await dispatch(pushUserData());
+    if (error) {
+        throw error;
+    }
+    const rejection = selectRoster(getState(), rosterId)?.rejection;
+    if (rejection) {
+        throw new ApiError(rejection);
+    }
+    const serverRecord = await dispatch(requestWithSession(method, path, {params: {path: {id: rosterId}}}));
+    dispatch(storeServerRecord({userId, recordType: ROSTER, serverRecord}));
+    return selectRoster(getState(), rosterId);
+};
+
+const storeEdit =
+    ({recordType, id, content, baseRecord}) =>
+    (dispatch, getState) => {
+        const userId = selectUserId(getState());
+        if (userId === null) {
+            throw new Error(`editing a record of type ${recordType} requires a signed-in user`);
+        }
+        dispatch(editRecord({userId, recordType, id, edit: {content, baseRecord, updatedAt: new Date().toISOString()}}));
+    };
+
+function assertWithinLimit(state, recordType, id) {
+    const limit = RECORD_LIMITS[recordType];
+    if (!selectRecord(state, recordType, id) && selectRecords(state, recordType).length >= limit) {
+        throw new RecordLimitError(recordType, limit);
+    }
+}
