@@ -1,12 +1,14 @@
-import {configureStore} from '@reduxjs/toolkit';
+import {configureStore, createListenerMiddleware} from '@reduxjs/toolkit';
 import zipObject from 'lodash/zipObject';
 import {persistReducer, persistStore} from 'redux-persist';
+import {createSessionClient} from 'app/sync/createSessionClient';
+import {createTaskQueue} from 'app/sync/createTaskQueue';
 import {createPersistConfig} from './createPersistConfig';
 import {createRootReducer, PERSISTED_KEYS} from './rootReducer';
 import {addFailedStorageKey, removeFailedStorageKey, selectFailedStorageKeys} from './statusSlice';
 
 /**
- * Resolves with the rehydrated store. Thunks receive `{services, flushStorage}` as their third argument.
+ * Resolves with the rehydrated store. Thunks receive `{services, flushStorage, sessionClient, syncQueue}` as their third argument.
  *
  * Storage is read before the store exists, and a failed read rejects. Left to itself, redux-persist would
  * start from empty state after a read error and then overwrite the stored data.
@@ -14,9 +16,10 @@ import {addFailedStorageKey, removeFailedStorageKey, selectFailedStorageKeys} fr
 export async function createAppStore(services) {
     const {storage, crashReporter} = services;
     const storedStates = zipObject(PERSISTED_KEYS, await Promise.all(PERSISTED_KEYS.map((key) => storage.getItem(key))));
+    const persistConfigs = {};
 
     function persistSlice(reducer, key) {
-        const config = createPersistConfig({
+        persistConfigs[key] = createPersistConfig({
             key,
             storage,
             storedState: storedStates[key],
@@ -30,23 +33,36 @@ export async function createAppStore(services) {
                 store.dispatch(addFailedStorageKey(key));
             },
         });
-        return persistReducer(config, reducer);
+        return persistReducer(persistConfigs[key], reducer);
+    }
+
+    /** redux-persist writes a slice only when it changes, so it never repeats a failed write itself. */
+    function retryWrite(key) {
+        const config = persistConfigs[key];
+        return config.storage.setItem(key, store.getState()[key]).catch(config.writeFailHandler);
+    }
+
+    function getFailedKeys() {
+        return selectFailedStorageKeys(store.getState()).filter((key) => key !== 'catalog');
     }
 
     /** Resolves once the player's data is on disk, and rejects if a write failed. The catalog can be downloaded again, so it is exempt. */
     async function flushStorage() {
         await persistor.flush();
-        const failedKeys = selectFailedStorageKeys(store.getState()).filter((key) => key !== 'catalog');
+        await Promise.all(getFailedKeys().map(retryWrite));
+        const failedKeys = getFailedKeys();
         if (failedKeys.length > 0) {
             throw new Error(`storage write failed for keys: ${failedKeys.join(', ')}`);
         }
     }
 
+    const extraArgument = {services, flushStorage, sessionClient: createSessionClient(services), syncQueue: createTaskQueue()};
+    const listenerMiddleware = createListenerMiddleware({onError: (error) => crashReporter.reportError(error)});
     const store = configureStore({
         reducer: createRootReducer(persistSlice),
         middleware: (getDefaultMiddleware) =>
             // Both development checks would traverse the whole catalog on every action.
-            getDefaultMiddleware({thunk: {extraArgument: {services, flushStorage}}, immutableCheck: false, serializableCheck: false}),
+            getDefaultMiddleware({thunk: {extraArgument}, immutableCheck: false, serializableCheck: false}).prepend(listenerMiddleware.middleware),
     });
     const persistor = await rehydrateStore(store);
     return store;

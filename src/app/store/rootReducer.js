@@ -1,19 +1,31 @@
 import {combineReducers} from '@reduxjs/toolkit';
 import mapValues from 'lodash/mapValues';
+import {browseReducer} from './browseSlice';
 import {catalogReducer} from './catalogSlice';
 import {lastSeenReducer} from './lastSeenSlice';
+import {readingReducer} from './readingSlice';
+import {recordsReducers} from './recordsSlice';
+import {rosterDraftsReducer} from './rosterDraftsSlice';
+import {sessionReducer} from './sessionSlice';
 import {settingsReducer} from './settingsSlice';
 import {statusReducer} from './statusSlice';
+import {syncStatusReducer} from './syncStatusSlice';
 
 /** Each of these slices is stored under its own key, so a change to one rewrites no other. */
 const PERSISTED_REDUCERS = {
+    browse: browseReducer,
     catalog: catalogReducer,
     lastSeen: lastSeenReducer,
+    reading: readingReducer,
+    rosterDrafts: rosterDraftsReducer,
+    session: sessionReducer,
     settings: settingsReducer,
+    ...recordsReducers,
 };
 
 const TRANSIENT_REDUCERS = {
     status: statusReducer,
+    syncStatus: syncStatusReducer,
 };
 
 export const PERSISTED_KEYS = Object.keys(PERSISTED_REDUCERS);
