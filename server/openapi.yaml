@@ -5,6 +5,9 @@ info:
   description: The catalog, sign-in, offline sync and roster sharing. Each feature's paths and schemas are in openapi/.
 paths:
   /health: {$ref: './openapi/health.yaml#/paths/~1health'}
+  /catalog/version: {$ref: './openapi/catalog.yaml#/paths/~1catalog~1version'}
+  /catalog: {$ref: './openapi/catalog.yaml#/paths/~1catalog'}
+  /images/{imagePath}: {$ref: './openapi/catalog.yaml#/paths/~1images~1{imagePath}'}
   /auth/request-code: {$ref: './openapi/auth.yaml#/paths/~1auth~1request-code'}
   /auth/verify: {$ref: './openapi/auth.yaml#/paths/~1auth~1verify'}
   /auth/refresh: {$ref: './openapi/auth.yaml#/paths/~1auth~1refresh'}

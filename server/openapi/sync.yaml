@@ -134,6 +134,8 @@ components:
       type: integer
       minimum: 0
       maximum: 9007199254740991
+    NoRecord:
+      enum: [null]
 
     RosterMutation:
       type: object
@@ -146,7 +148,7 @@ components:
         updatedAt: {type: string, format: date-time}
         sentAt: {type: string, format: date-time}
         content: {$ref: './content.yaml#/components/schemas/RosterContent'}
-    RosterRecord: &rosterRecord
+    RosterRecord:
       type: object
       additionalProperties: false
       required: [id, revision, contentRevision, content, createdAt, updatedAt, deletedAt, visibility, shareSlug]
@@ -168,7 +170,7 @@ components:
         savedId: {type: string}
         savedRevision: {$ref: '#/components/schemas/Revision'}
         record: {$ref: '#/components/schemas/RosterRecord'}
-        conflictCopy: {<<: *rosterRecord, nullable: true}
+        conflictCopy: {oneOf: [{$ref: '#/components/schemas/RosterRecord'}, {$ref: '#/components/schemas/NoRecord'}]}
     RosterPage:
       type: object
       additionalProperties: false
@@ -189,7 +191,7 @@ components:
         updatedAt: {type: string, format: date-time}
         sentAt: {type: string, format: date-time}
         content: {$ref: './content.yaml#/components/schemas/CustomCardContent'}
-    CustomCardRecord: &customCardRecord
+    CustomCardRecord:
       type: object
       additionalProperties: false
       required: [id, revision, contentRevision, content, createdAt, updatedAt, deletedAt]
@@ -209,7 +211,7 @@ components:
         savedId: {type: string}
         savedRevision: {$ref: '#/components/schemas/Revision'}
         record: {$ref: '#/components/schemas/CustomCardRecord'}
-        conflictCopy: {<<: *customCardRecord, nullable: true}
+        conflictCopy: {oneOf: [{$ref: '#/components/schemas/CustomCardRecord'}, {$ref: '#/components/schemas/NoRecord'}]}
     CustomCardPage:
       type: object
       additionalProperties: false
@@ -250,7 +252,7 @@ components:
         savedId: {type: string}
         savedRevision: {$ref: '#/components/schemas/Revision'}
         record: {$ref: '#/components/schemas/OwnedItemRecord'}
-        conflictCopy: {type: object, nullable: true, description: Always null.}
+        conflictCopy: {$ref: '#/components/schemas/NoRecord'}
     OwnedItemPage:
       type: object
       additionalProperties: false

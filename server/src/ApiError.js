@@ -8,3 +8,7 @@ export class ApiError extends Error {
         this.details = details;
     }
 }
+
+export function createUnauthorizedError(message) {
+    return new ApiError(401, 'unauthorized', message);
+}

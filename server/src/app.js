@@ -1,24 +1,30 @@
 import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
-import {createHealthRouter} from './health/healthRouter.js';
-import {handleError, handleUnknownRoute} from './middleware/errorHandler.js';
+import {createAppLinkRouter} from './appLinks/appLinkRoutes.js';
+import {createImageRouter} from './catalog/imageRoutes.js';
+import {createApiRouters} from './createApiRouters.js';
+import {createErrorHandler, handleUnknownRoute} from './middleware/errorHandler.js';
+import {createJsonBodyParser} from './middleware/jsonBodyParser.js';
 import {createOpenApiValidator} from './middleware/openApiValidator.js';
 import {createRequestLogger} from './middleware/requestLogger.js';
 
-export function createApp({repositories, config, logger}) {
+export function createApp({repositories, mailer, generateCode, clock, config, logger}) {
     const app = express();
     app.set('trust proxy', config.trustedProxyCount);
 
     app.use(createRequestLogger(logger));
-    app.use(helmet({crossOriginResourcePolicy: {policy: 'cross-origin'}}));
+    app.use(helmet());
     app.use(compression());
-    app.use(express.json({limit: '256kb'}));
-    app.use(createOpenApiValidator(config));
 
-    app.use(createHealthRouter({healthRepository: repositories.health}));
+    app.use(createImageRouter(config));
+    app.use(createAppLinkRouter(config));
+
+    app.use(createJsonBodyParser());
+    app.use(createOpenApiValidator(config));
+    app.use(createApiRouters({repositories, mailer, generateCode, clock, config, logger}));
 
     app.use(handleUnknownRoute);
-    app.use(handleError);
+    app.use(createErrorHandler(logger));
     return app;
 }

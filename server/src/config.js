@@ -1,15 +1,66 @@
-import {bool, cleanEnv, num, port, str, url} from 'envalid';
+import {cleanEnv, makeValidator, port, str} from 'envalid';
+
+const MIN_SECRET_LENGTH = 32;
+
+// envalid's own `url` validator would print an invalid value, password included.
+function createUrlValidator(...schemes) {
+    return makeValidator((value) => {
+        if (!URL.canParse(value) || !schemes.some((scheme) => value.startsWith(scheme))) {
+            throw new Error(`must be a URL that starts with ${schemes.join(' or ')}`);
+        }
+        return value;
+    });
+}
+
+function createIntegerValidator(minimum) {
+    return makeValidator((value) => {
+        if (!/^\d+$/.test(value) || Number(value) < minimum) {
+            throw new Error(`must be an integer of at least ${minimum}, received "${value}"`);
+        }
+        return Number(value);
+    });
+}
+
+const secret = makeValidator((value) => {
+    if (value.length < MIN_SECRET_LENGTH) {
+        throw new Error(`must have at least ${MIN_SECRET_LENGTH} characters, received ${value.length}`);
+    }
+    return value;
+});
+
+const sender = makeValidator((value) => {
+    if (!value.includes('@')) {
+        throw new Error(`must contain an email address, received "${value}"`);
+    }
+    return value;
+});
+
+const commaSeparatedList = makeValidator((value) => value.split(/[\s,]+/).filter(Boolean));
+const postgresUrl = createUrlValidator('postgres://', 'postgresql://');
+const smtpUrl = createUrlValidator('smtps://', 'smtp://');
+const httpUrl = createUrlValidator('https://', 'http://');
+const nonNegativeInteger = createIntegerValidator(0);
+const positiveInteger = createIntegerValidator(1);
 
 const VARIABLES = {
-    DATABASE_URL: url({desc: 'PostgreSQL address, such as postgres://user:password@host:5432/rollcall'}),
-    DATABASE_POOL_SIZE: num({default: 10}),
+    DATABASE_URL: postgresUrl({desc: 'PostgreSQL address', example: 'postgres://user:password@host:5432/rollcall'}),
+    HMAC_KEY: secret({desc: 'key for hashing sign-in codes; generate one with `openssl rand -hex 32`'}),
+    SMTP_URL: smtpUrl({desc: 'mail server', example: 'smtps://user:password@host:465'}),
+    MAIL_FROM: sender({desc: 'sender of sign-in emails', example: 'Rollcall <no-reply@example.com>'}),
     HOST: str({default: '0.0.0.0'}),
     PORT: port({default: 3000}),
-    TRUSTED_PROXY_COUNT: num({default: 0}),
+    TRUSTED_PROXY_COUNT: nonNegativeInteger({default: 0}),
+    DATABASE_POOL_SIZE: positiveInteger({default: 10}),
     LOG_LEVEL: str({default: 'info', choices: ['debug', 'info', 'warn', 'error', 'silent']}),
     IMAGE_DIRECTORY: str({default: undefined}),
-    IMAGE_BASE_URL: url({default: undefined}),
-    VALIDATE_RESPONSES: bool({default: false}),
+    IMAGE_BASE_URL: httpUrl({default: undefined}),
+    CODE_RESEND_INTERVAL_SECONDS: nonNegativeInteger({default: 30}),
+    CODE_LIMIT_PER_EMAIL_PER_HOUR: positiveInteger({default: 5}),
+    CODE_LIMIT_PER_EMAIL_PER_DAY: positiveInteger({default: 10}),
+    CODE_LIMIT_PER_IP_PER_HOUR: positiveInteger({default: 100}),
+    IOS_APP_ID: str({default: undefined}),
+    ANDROID_PACKAGE_NAME: str({default: 'com.rollcall.app'}),
+    ANDROID_CERTIFICATE_FINGERPRINTS: commaSeparatedList({default: undefined}),
 };
 
 /** Validates the environment. On a missing or invalid variable, it prints every problem and exits the process. */
@@ -17,13 +68,25 @@ export function loadConfig(environment) {
     const variables = cleanEnv(environment, VARIABLES);
     return {
         databaseUrl: variables.DATABASE_URL,
-        databasePoolSize: variables.DATABASE_POOL_SIZE,
+        hmacKey: variables.HMAC_KEY,
+        smtpUrl: variables.SMTP_URL,
+        mailFrom: variables.MAIL_FROM,
         host: variables.HOST,
         port: variables.PORT,
         trustedProxyCount: variables.TRUSTED_PROXY_COUNT,
+        databasePoolSize: variables.DATABASE_POOL_SIZE,
         logLevel: variables.LOG_LEVEL,
         imageDirectory: variables.IMAGE_DIRECTORY,
         imageBaseUrl: variables.IMAGE_BASE_URL,
-        isResponseValidationEnabled: variables.VALIDATE_RESPONSES,
+        codeRequestLimits: {
+            resendIntervalSeconds: variables.CODE_RESEND_INTERVAL_SECONDS,
+            perEmailPerHour: variables.CODE_LIMIT_PER_EMAIL_PER_HOUR,
+            perEmailPerDay: variables.CODE_LIMIT_PER_EMAIL_PER_DAY,
+            perIpPerHour: variables.CODE_LIMIT_PER_IP_PER_HOUR,
+        },
+        iosAppId: variables.IOS_APP_ID,
+        androidPackageName: variables.ANDROID_PACKAGE_NAME,
+        androidCertificateFingerprints: variables.ANDROID_CERTIFICATE_FINGERPRINTS,
+        isResponseValidationEnabled: false,
     };
 }

@@ -12,10 +12,9 @@ export function connectDatabase(databaseUrl, {logger, poolSize, statementTimeout
         statement_timeout: statementTimeoutMs,
     });
 
-    // An `error` event without a listener ends the process. The pool emits it for idle connections, a client while it is checked out.
-    const logConnectionError = (error) => logger?.warn({error}, 'database connection lost');
-    pool.on('error', logConnectionError);
-    pool.on('connect', (client) => client.on('error', logConnectionError));
+    // An `error` event without a listener ends the process. The pool emits an idle client's error a second time.
+    pool.on('connect', (client) => client.on('error', (error) => logger?.warn({error}, 'database connection lost')));
+    pool.on('error', () => {});
 
     return {database: drizzle(pool), pool, close: () => pool.end()};
 }

@@ -25,14 +25,16 @@ export function handleUnknownRoute(request) {
     throw new ApiError(404, 'not_found', `no route matches ${request.method} ${request.path}`);
 }
 
-export function handleError(error, request, response, next) {
-    if (response.headersSent) {
-        next(error);
-        return;
-    }
-    const {status, code, message, details} = convertToApiError(error);
-    if (status >= 500) {
-        request.log.error({error}, code);
-    }
-    response.status(status).json({error: {code, message, details}});
+export function createErrorHandler(logger) {
+    return function handleError(error, request, response, next) {
+        if (response.headersSent) {
+            next(error);
+            return;
+        }
+        const {status, code, message, details} = convertToApiError(error);
+        if (status >= 500) {
+            logger.error({requestId: request.id, error}, code);
+        }
+        response.status(status).json({error: {code, message, details}});
+    };
 }

@@ -8,8 +8,6 @@ export function createOpenApiValidator({isResponseValidationEnabled}) {
         apiSpec: OPENAPI_PATH,
         $refParser: {mode: 'dereference'},
         fileUploader: false,
-        // Static files have paths of any depth, which OpenAPI cannot describe.
-        ignoreUndocumented: true,
         // Chat apps append tracking parameters to share links.
         validateRequests: {allowUnknownQueryParameters: true},
         validateResponses: isResponseValidationEnabled,

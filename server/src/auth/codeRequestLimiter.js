@@ -1,0 +1,41 @@
+import {RateLimiterRes} from 'rate-limiter-flexible';
+import {ApiError} from '../ApiError.js';
+
+const HOUR_SECONDS = 60 * 60;
+const DAY_SECONDS = 24 * HOUR_SECONDS;
+
+/** Limits code requests by IP address and by email address. Its methods take `keys`, which is `{ipHash, emailHash}`. */
+export function createCodeRequestLimiter(rateLimitRepository, {resendIntervalSeconds, perEmailPerHour, perEmailPerDay, perIpPerHour}) {
+    // The shortest email window comes first, so that requests refused by it do not use up the longer ones.
+    const limits = [
+        {keyName: 'ipHash', keyPrefix: 'ip-hour', points: perIpPerHour, duration: HOUR_SECONDS},
+        {keyName: 'emailHash', keyPrefix: 'email-resend', points: 1, duration: resendIntervalSeconds},
+        {keyName: 'emailHash', keyPrefix: 'email-hour', points: perEmailPerHour, duration: HOUR_SECONDS},
+        {keyName: 'emailHash', keyPrefix: 'email-day', points: perEmailPerDay, duration: DAY_SECONDS},
+    ]
+        .filter(({duration}) => duration > 0)
+        .map(({keyName, ...options}) => ({keyName, limiter: rateLimitRepository.createLimiter(options)}));
+
+    async function createRateLimitError(keys) {
+        const states = await Promise.all(limits.map(({keyName, limiter}) => limiter.get(keys[keyName])));
+        const delaysMs = states.filter((state) => state?.remainingPoints === 0).map((state) => state.msBeforeNext);
+        const retryAfterSeconds = Math.ceil(Math.max(1, ...delaysMs) / 1000);
+        return new ApiError(429, 'rate_limited', `too many code requests; retry after ${retryAfterSeconds} seconds`, {retryAfterSeconds});
+    }
+
+    return {
+        async consumeRequest(keys) {
+            try {
+                for (const {keyName, limiter} of limits) {
+                    await limiter.consume(keys[keyName]);
+                }
+            } catch (rejection) {
+                throw rejection instanceof RateLimiterRes ? await createRateLimitError(keys) : rejection;
+            }
+        },
+
+        async refundRequest(keys) {
+            await Promise.all(limits.map(({keyName, limiter}) => limiter.reward(keys[keyName])));
+        },
+    };
+}

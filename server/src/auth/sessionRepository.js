@@ -1,0 +1,61 @@
+import {and, eq, gt, inArray, lte, ne, sql} from 'drizzle-orm';
+import {users} from '../account/schema.js';
+import {USER_COLUMNS} from '../account/userRepository.js';
+import {sessions, tokenPairs} from './schema.js';
+
+export function createSessionRepository(database) {
+    const sessionTokenQuery = database
+        .select({user: USER_COLUMNS, expiresAt: tokenPairs.sessionTokenExpiresAt})
+        .from(tokenPairs)
+        .innerJoin(sessions, eq(sessions.id, tokenPairs.sessionId))
+        .innerJoin(users, eq(users.id, sessions.userId))
+        .where(eq(tokenPairs.sessionTokenHash, sql.placeholder('sessionTokenHash')))
+        .prepare('find_session_token');
+
+    function hasRefreshToken(refreshTokenHash) {
+        return inArray(sessions.id, database.select({id: tokenPairs.sessionId}).from(tokenPairs).where(eq(tokenPairs.refreshTokenHash, refreshTokenHash)));
+    }
+
+    return {
+        async createSession({userId, expiresAt, tokenPair}) {
+            await database.transaction(async (transaction) => {
+                const [session] = await transaction.insert(sessions).values({userId, expiresAt}).returning();
+                await transaction.insert(tokenPairs).values({...tokenPair, sessionId: session.id, generation: 0});
+            });
+        },
+
+        async findSessionToken(sessionTokenHash) {
+            const [sessionToken] = await sessionTokenQuery.execute({sessionTokenHash});
+            return sessionToken;
+        },
+
+        /**
+         * Adds `tokenPair` as a successor of the presented pair, and revokes that pair's predecessor and siblings.
+         * Resolves with false if `refreshTokenHash` is unknown or expired.
+         */
+        rotateTokens({refreshTokenHash, expiresAt, tokenPair, currentTime}) {
+            return database.transaction(async (transaction) => {
+                // The update locks the session, which serializes its refreshes and its sign-out.
+                const [session] = await transaction
+                    .update(sessions)
+                    .set({expiresAt})
+                    .where(and(hasRefreshToken(refreshTokenHash), gt(sessions.expiresAt, currentTime)))
+                    .returning();
+                const [presentedPair] = await transaction.select().from(tokenPairs).where(eq(tokenPairs.refreshTokenHash, refreshTokenHash));
+                if (!session || !presentedPair) {
+                    return false;
+                }
+                const {sessionId, generation} = presentedPair;
+                await transaction
+                    .delete(tokenPairs)
+                    .where(and(eq(tokenPairs.sessionId, sessionId), lte(tokenPairs.generation, generation), ne(tokenPairs.refreshTokenHash, refreshTokenHash)));
+                await transaction.insert(tokenPairs).values({...tokenPair, sessionId, generation: generation + 1});
+                return true;
+            });
+        },
+
+        async deleteSession(refreshTokenHash) {
+            await database.delete(sessions).where(hasRefreshToken(refreshTokenHash));
+        },
+    };
+}

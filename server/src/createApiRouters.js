@@ -1,0 +1,43 @@
+import {createAccountRouter} from './account/accountRoutes.js';
+import {createAuthenticationMiddleware} from './auth/authentication.js';
+import {createAuthRouter} from './auth/authRoutes.js';
+import {createCodeService} from './auth/codeService.js';
+import {createSessionService} from './auth/sessionService.js';
+import {createCatalogRouter} from './catalog/catalogRoutes.js';
+import {createCatalogService} from './catalog/catalogService.js';
+import {createHealthRouter} from './health/healthRoutes.js';
+import {createSharedRosterRouter} from './sharing/sharedRosterRoutes.js';
+import {createSharedRosterService} from './sharing/sharedRosterService.js';
+import {createVisibilityRouter} from './sharing/visibilityRoutes.js';
+import {createVisibilityService} from './sharing/visibilityService.js';
+import {createSyncRouter} from './sync/syncRoutes.js';
+import {createSyncService} from './sync/syncService.js';
+
+/** Builds each feature's services, and returns the routers of the operations in openapi.yaml. */
+export function createApiRouters({repositories, mailer, generateCode, clock, config, logger}) {
+    const catalogService = createCatalogService(repositories.catalog);
+    const codeService = createCodeService({
+        codeRepository: repositories.codes,
+        rateLimitRepository: repositories.rateLimits,
+        mailer,
+        generateCode,
+        clock,
+        config,
+        logger,
+    });
+    const sessionService = createSessionService({sessionRepository: repositories.sessions, clock});
+    const syncService = createSyncService({recordRepository: repositories.records, catalogService, clock});
+    const visibilityService = createVisibilityService({recordRepository: repositories.records, catalogService, clock});
+    const sharedRosterService = createSharedRosterService({sharedRosterRepository: repositories.sharedRosters, catalogService});
+    const requireUser = createAuthenticationMiddleware(sessionService);
+
+    return [
+        createHealthRouter({healthRepository: repositories.health}),
+        createCatalogRouter(catalogService),
+        createAuthRouter({codeService, sessionService, userRepository: repositories.users, clock}),
+        createAccountRouter({userRepository: repositories.users, requireUser}),
+        createSyncRouter({syncService, requireUser}),
+        createVisibilityRouter({visibilityService, requireUser}),
+        createSharedRosterRouter({sharedRosterService}),
+    ];
+}
