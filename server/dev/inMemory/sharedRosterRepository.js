@@ -1,0 +1,38 @@
+import {CUSTOM_CARD, ROSTER} from '../../src/sync/recordTypes.js';
+import {getRecords} from './recordRepository.js';
+
+export function createInMemorySharedRosterRepository(accountsById) {
+    function listRosters() {
+        return [...accountsById.values()].flatMap(({user, data}) =>
+            getRecords(data, ROSTER).map((roster) => ({
+                ...data.listings.find(({rosterId}) => rosterId === roster.id),
+                slug: roster.shareSlug,
+                ownerId: user.id,
+                ownerDisplayName: user.displayName,
+                content: roster.content,
+                updatedAt: roster.updatedAt,
+            })),
+        );
+    }
+
+    return {
+        async findRosterBySlug(slug) {
+            return listRosters().find((roster) => roster.slug === slug);
+        },
+
+        async searchListings({termGroups, beforeId, limit}) {
+            return listRosters()
+                .filter(({listingId, terms}) => terms && listingId < beforeId && termGroups.every((group) => group.some((term) => terms.includes(term))))
+                .sort((left, right) => right.listingId - left.listingId)
+                .slice(0, limit);
+        },
+
+        async findCustomCards(references) {
+            return references.flatMap(({ownerId, ids}) =>
+                getRecords(accountsById.get(ownerId).data, CUSTOM_CARD)
+                    .filter(({id}) => ids.includes(id))
+                    .map((record) => ({...record, ownerId})),
+            );
+        },
+    };
+}

@@ -1,0 +1,23 @@
+import {randomUUID} from 'node:crypto';
+
+export function createInMemoryUserRepository(accountsById) {
+    return {
+        async findOrCreateUser(newUser) {
+            const account = [...accountsById.values()].find(({user}) => user.email === newUser.email);
+            if (account) {
+                return {user: account.user, isNewUser: false};
+            }
+            const user = {id: randomUUID(), ...newUser};
+            accountsById.set(user.id, {user, data: {lastRevision: 0, records: {}, mutationResults: {}, listings: []}});
+            return {user, isNewUser: true};
+        },
+
+        async updateDisplayName(userId, displayName) {
+            accountsById.get(userId).user.displayName = displayName;
+        },
+
+        async deleteUser(userId) {
+            accountsById.delete(userId);
+        },
+    };
+}
