@@ -1,7 +1,18 @@
 import {isDeepStrictEqual} from 'node:util';
 import {CatalogError, formatProblem} from '../CatalogError.js';
 import {findCatalogProblems} from '../check/findCatalogProblems.js';
-import {mapTables} from '../contentTables.js';
+import {mapTables, TABLE_NAMES} from '../contentTables.js';
+import {parseCatalogFile} from './parseCatalogFile.js';
+
+const OPTIONAL_TABLE_NAME = 'rosterFormats';
+
+// Replacing the catalog with a file that was written as a partial update would empty every table that it omits.
+function assertHasEveryTable(catalogFile) {
+    const missingTables = TABLE_NAMES.filter((table) => table !== OPTIONAL_TABLE_NAME && !catalogFile[table]);
+    if (missingTables.length > 0) {
+        throw new CatalogError(`a file that replaces the catalog must have every table, even if empty; missing: ${missingTables.join(', ')}`);
+    }
+}
 
 function diffTable(storedRows, fileRows, shouldReplace) {
     const storedRowsById = new Map(storedRows.map((row) => [row.id, row]));
@@ -30,9 +41,13 @@ function findNewProblems(storedTables, resultingTables) {
 /**
  * Sorts each table's rows into `added`, `changed`, `unchanged`, `removed` and `kept` (stored, absent from the file and not removed).
  *
- * @throws {CatalogError} If the resulting catalog would have an error that the stored one does not have.
+ * @throws {CatalogError} If the file is invalid, or the resulting catalog would have an error that the stored one does not have.
  */
-export function planImport(storedTables, fileTables, shouldReplace) {
+export function planImport(storedTables, catalogFile, shouldReplace) {
+    const fileTables = parseCatalogFile(catalogFile, shouldReplace ? {} : storedTables);
+    if (shouldReplace) {
+        assertHasEveryTable(catalogFile);
+    }
     const diffsByTable = mapTables((table) => diffTable(storedTables[table], fileTables[table], shouldReplace));
     const resultingTables = mapTables((table) => [...fileTables[table], ...diffsByTable[table].kept]);
     const problems = findNewProblems(storedTables, resultingTables);
