@@ -4,22 +4,28 @@ import {getExportCode} from '../exportRoster';
 
 const indexesByCatalog = new WeakMap();
 
-function groupEntries(records, getKeys) {
-    const entriesByKey = new Map();
+/** Maps each key of each record to the values of the records with that key. */
+function groupRecords(records, getKeys, getValue) {
+    const valuesByKey = new Map();
     for (const record of records) {
         for (const key of new Set(getKeys(record).filter(Boolean))) {
-            entriesByKey.set(key, [...(entriesByKey.get(key) ?? []), record.entry]);
+            if (!valuesByKey.has(key)) {
+                valuesByKey.set(key, []);
+            }
+            valuesByKey.get(key).push(getValue(record));
         }
     }
-    return entriesByKey;
+    return valuesByKey;
 }
 
 function createNameIndex(entries) {
     const records = entries.map((entry) => ({entry, name: indexName(entry.name), alterEgo: indexName(entry.row.alterEgo ?? '')}));
+    const getRecordEntry = ({entry}) => entry;
+    const listWordInitials = ({name, alterEgo}) => [...name.suffixes, ...alterEgo.suffixes].map((suffix) => suffix[0]);
     return {
-        records,
-        entriesByName: groupEntries(records, ({name, alterEgo}) => [name.compact, name.compact + alterEgo.compact]),
-        entriesByAlterEgo: groupEntries(records, ({alterEgo}) => [alterEgo.compact]),
+        entriesByName: groupRecords(records, ({name, alterEgo}) => [name.compact, name.compact + alterEgo.compact], getRecordEntry),
+        entriesByAlterEgo: groupRecords(records, ({alterEgo}) => [alterEgo.compact], getRecordEntry),
+        recordsByWordInitial: groupRecords(records, listWordInitials, (record) => record),
     };
 }
 

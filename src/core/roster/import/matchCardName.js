@@ -25,21 +25,25 @@ function hasWordPrefix(indexedName, word) {
     return indexedName.compact.includes(word) && indexedName.suffixes.some((suffix) => suffix.startsWith(word));
 }
 
-/** Finds an alter ego, or some words of a name ("ion storm"), optionally with words of the alter ego. */
-function findByPartialName(nameText, {records, entriesByAlterEgo}) {
-    const {compact, words} = parseQuery(nameText);
-    const [longestWord] = words;
-    const matchingRecords = records.filter(
-        ({name, alterEgo}) =>
-            (name.compact.includes(longestWord) || alterEgo.compact.includes(longestWord)) &&
-            words.every((word) => hasWordPrefix(name, word) || hasWordPrefix(alterEgo, word)) &&
-            words.some((word) => hasWordPrefix(name, word)),
-    );
-    return [...new Set([...matchingRecords.map(({entry}) => entry), ...(entriesByAlterEgo.get(compact) ?? [])])];
+/** Players seldom mistype a first letter, so only the names with a word of that initial are compared. */
+function getComparableRecords({compact}, {recordsByWordInitial}) {
+    return recordsByWordInitial.get(compact[0]) ?? [];
 }
 
-function findByMisspelledName(nameText, {records}) {
-    const countTypos = createTypoCounter(parseQuery(nameText));
+/** Finds an alter ego, or some words of a name ("ion storm"), optionally with words of the alter ego. */
+function findByPartialName(nameText, nameIndex) {
+    const query = parseQuery(nameText);
+    const matchingRecords = getComparableRecords(query, nameIndex).filter(
+        ({name, alterEgo}) =>
+            query.words.every((word) => hasWordPrefix(name, word) || hasWordPrefix(alterEgo, word)) && query.words.some((word) => hasWordPrefix(name, word)),
+    );
+    return [...new Set([...matchingRecords.map(({entry}) => entry), ...(nameIndex.entriesByAlterEgo.get(query.compact) ?? [])])];
+}
+
+function findByMisspelledName(nameText, nameIndex) {
+    const query = parseQuery(nameText);
+    const records = getComparableRecords(query, nameIndex);
+    const countTypos = createTypoCounter(query);
     const typoCounts = records.map(({name}) => countTypos([name]));
     const lowestCount = typoCounts.reduce((lowest, typoCount) => Math.min(lowest, typoCount), Infinity);
     return lowestCount === Infinity ? [] : records.filter((_record, index) => typoCounts[index] === lowestCount).map(({entry}) => entry);
