@@ -5,9 +5,7 @@ const iconSet = createRequire(import.meta.url)('@iconify-json/game-icons/icons.j
 const IMAGE_SIZE = 768;
 const CENTER = IMAGE_SIZE / 2;
 const RAY_COUNT = 18;
-const DOT_SPACING = 24;
-const MAX_DOT_RADIUS = 6;
-const DEFAULT_EMBLEM_SCALE = 0.62;
+const DEFAULT_EMBLEM_SCALE = 0.68;
 
 function drawRays() {
     const halfWidth = IMAGE_SIZE * Math.tan(Math.PI / RAY_COUNT / 2);
@@ -18,34 +16,32 @@ function drawRays() {
     );
 }
 
-/** Staggered dots whose radius grows with the distance from the center. */
-function drawHalftone() {
-    const cornerDistance = Math.hypot(CENTER, CENTER);
-    const dots = [];
-
-    for (let rowIndex = 0; rowIndex <= (2 * IMAGE_SIZE) / DOT_SPACING; rowIndex++) {
-        const top = (rowIndex * DOT_SPACING) / 2;
-        for (let left = ((rowIndex % 2) * DOT_SPACING) / 2; left <= IMAGE_SIZE; left += DOT_SPACING) {
-            const radius = MAX_DOT_RADIUS * (Math.hypot(left - CENTER, top - CENTER) / cornerDistance) ** 1.5;
-            dots.push(`<circle cx="${left}" cy="${top}" r="${radius.toFixed(1)}"/>`);
-        }
-    }
-    return dots.join('');
+/** The radial gradients fade the halftone dots out toward the center and darken the corners. */
+function drawBurst(color) {
+    return `
+        <pattern id="halftone" width="24" height="24" patternUnits="userSpaceOnUse">
+            <rect width="24" height="24" fill="${color}"/>
+            <circle cx="6" cy="6" r="4.5" fill-opacity="0.24"/>
+            <circle cx="18" cy="18" r="4.5" fill-opacity="0.24"/>
+        </pattern>
+        <radialGradient id="glow" r="0.72">
+            <stop offset="0.35" stop-color="${color}"/>
+            <stop offset="1" stop-color="${color}" stop-opacity="0"/>
+        </radialGradient>
+        <radialGradient id="vignette" r="0.72">
+            <stop offset="0.2" stop-opacity="0"/>
+            <stop offset="1" stop-opacity="0.42"/>
+        </radialGradient>
+        <rect width="100%" height="100%" fill="url(#halftone)"/>
+        <rect width="100%" height="100%" fill="url(#glow)"/>
+        <g fill="#fff" fill-opacity="0.12">${drawRays()}</g>
+        <rect width="100%" height="100%" fill="url(#vignette)"/>`;
 }
 
-const BURST = `
-    <radialGradient id="glow" r="0.72">
-        <stop offset="0" stop-color="#fff" stop-opacity="0.16"/>
-        <stop offset="0.55" stop-color="#fff" stop-opacity="0"/>
-    </radialGradient>
-    <radialGradient id="vignette" r="0.72">
-        <stop offset="0.45" stop-opacity="0"/>
-        <stop offset="1" stop-opacity="0.36"/>
-    </radialGradient>
-    <g fill="#fff" fill-opacity="0.11">${drawRays()}</g>
-    <rect width="100%" height="100%" fill="url(#glow)"/>
-    <rect width="100%" height="100%" fill="url(#vignette)"/>
-    <g fill-opacity="0.15">${drawHalftone()}</g>`;
+/** A translucent stroke softens the edge without the rendering cost of a blur filter. */
+function drawShadow(icon) {
+    return `<g color="#000" opacity="0.38" stroke="#000" stroke-opacity="0.35" stroke-width="5" stroke-linejoin="round" transform="translate(9 12)">${icon.body}</g>`;
+}
 
 /** Returns a square SVG: the game-icons `emblem` in white, `emblemScale` of the width, on a ray burst in `color`. */
 export function drawEmblemArt({emblem, color, emblemScale = DEFAULT_EMBLEM_SCALE}) {
@@ -57,11 +53,9 @@ export function drawEmblemArt({emblem, color, emblemScale = DEFAULT_EMBLEM_SCALE
     const margin = (IMAGE_SIZE - emblemSize) / 2;
 
     return `<svg xmlns="http://www.w3.org/2000/svg" width="${IMAGE_SIZE}" height="${IMAGE_SIZE}">
-        <rect width="100%" height="100%" fill="${color}"/>
-        ${BURST}
-        <filter id="blur" color-interpolation-filters="sRGB"><feGaussianBlur stdDeviation="3"/></filter>
+        ${drawBurst(color)}
         <g transform="translate(${margin} ${margin}) scale(${emblemSize / iconSet.width})">
-            <g color="#000" opacity="0.42" transform="translate(11 14)" filter="url(#blur)">${icon.body}</g>
+            ${drawShadow(icon)}
             <g color="#fff">${icon.body}</g>
         </g>
     </svg>`;

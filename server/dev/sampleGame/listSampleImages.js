@@ -5,6 +5,12 @@ import {getImagePath, getStatCardId} from './sampleIds.js';
 
 const UNAFFILIATED_COLOR = '#4a5568';
 const CRISIS_COLORS = {crisis_secure: '#2563d9', crisis_extract: '#c42b2b'};
+// Cheatsheet tiles crop the square image to about 2:1.
+const CHEATSHEET_EMBLEM_SCALE = 0.38;
+
+function buildDiagramImage({baseName, text}) {
+    return {imagePath: getImagePath(`diagram-${baseName}`), svg: text};
+}
 
 function buildEmblemImage({id, emblem, color = UNAFFILIATED_COLOR, emblemScale}) {
     return {imagePath: getImagePath(id), svg: drawEmblemArt({emblem, color, emblemScale})};
@@ -16,8 +22,10 @@ function listStatCardArt(character) {
 
 /** Returns `{imagePath, svg}` for every image that the sample catalog refers to. */
 export function listSampleImages() {
-    const {characters, tactics, crises, boxSets} = readSampleSources();
+    const {characters, tactics, crises, boxSets, rulesDocs, diagrams} = readSampleSources();
     const crisisArt = crises.map((crisis) => ({...crisis, color: CRISIS_COLORS[crisis.kind]}));
+    const cheatsheetArt = rulesDocs.filter(({emblem}) => emblem).map((rulesDoc) => ({...rulesDoc, emblemScale: CHEATSHEET_EMBLEM_SCALE}));
+    const emblemArt = [...characters.flatMap(listStatCardArt), ...tactics, ...crisisArt, ...boxSets, ...cheatsheetArt];
 
-    return [...characters.flatMap(listStatCardArt), ...tactics, ...crisisArt, ...boxSets].map(buildEmblemImage);
+    return [...emblemArt.map(buildEmblemImage), ...diagrams.map(buildDiagramImage)];
 }

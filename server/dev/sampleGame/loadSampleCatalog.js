@@ -38,20 +38,24 @@ function buildBoxSet({id, name, sku, characterIds = [], miniatureIds = [], cardI
     };
 }
 
+function buildRulesDoc({id, title, kind, order, bodyMarkdown, emblem}) {
+    return {id, title, kind, order, bodyMarkdown, imagePath: emblem ? getImagePath(id) : null};
+}
+
 /** Returns Halcyon City as a catalog file object. Each call reads the files again, so callers may mutate the result. */
 export function loadSampleCatalog() {
-    const {affiliations, characters, tactics, crises, glossaryTerms, miniatures, boxSets, rosterFormats} = readSampleSources();
+    const {affiliations, characters, tactics, crises, errata, glossaryTerms, miniatures, boxSets, rulesDocs, rosterFormats} = readSampleSources();
 
     return {
         schemaVersion: 1,
         affiliations: affiliations.map(({id, name, leaderIds, color}) => ({id, name, leaderIds, color})),
         characters: characters.map(buildCharacter),
         cards: [...characters.flatMap(buildStatCards), ...tactics.map(buildTacticCard), ...crises.map(buildCrisisCard)],
-        errata: [],
-        glossaryTerms: glossaryTerms.map((term) => ({aliases: [], ...term, rulesLink: null})),
+        errata,
+        glossaryTerms: glossaryTerms.map((term) => ({aliases: [], ...term})),
         miniatures: [...characters.flatMap((character) => buildStandardMiniatures(character, characters)), ...miniatures],
         boxSets: boxSets.map((boxSet) => buildBoxSet(boxSet, characters)),
-        rulesDocs: [],
+        rulesDocs: rulesDocs.map(buildRulesDoc),
         rosterFormats,
     };
 }

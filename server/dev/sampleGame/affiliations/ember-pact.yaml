@@ -25,7 +25,7 @@ characters:
         text: Every target gains Burn, damaged or not. A target that already had it is Pushed Short.
       - name: Hearth Tax
         type: innate
-        text: When Cinder King starts his activation, he gains 1 {power} for each enemy with Burn, up to 3.
+        text: When Cinder King starts his activation, he collects 1 {power} for every enemy with Burn, up to 3.
       - name: By Right of Kindling
         type: leadership
         text: '**Ember Pact.** Once a turn, a character in your squad may suffer 1 {damage} to change one of its attack dice from {blank} to {wild}.'
@@ -90,7 +90,7 @@ characters:
         attack: {damageType: energy, range: 3, strength: 5, cost: 0}
         text: |-
           Gain 1 {power}.
-          {wild} Pull a target of Size 2 or less Short.
+          {wild} Pull the target Short if it is Size 2 or less.
       - name: Keep the Tail
         type: reactive
         side: healthy
@@ -148,7 +148,7 @@ characters:
       - name: Bell Jar
         type: active
         cost: 3
-        text: A character of Size 3 or less within range 3 gains both Snare and a Ward.
+        text: Choose anyone within range 3, up to Size 3. It gains both Snare and a Ward.
 
 tactics:
   - id: tactic-fan-the-embers
@@ -175,7 +175,7 @@ tactics:
     name: Coronation by Fire
     timing: reactive
     exportCode: '90300201'
-    emblem: crowned-explosion
+    emblem: crenel-crown
     text: When **Cinder King** turns to his Injured side, he may pay 3 {power}. He has the superpower below for the rest of the game.
     abilities:
       - name: Scorched Procession

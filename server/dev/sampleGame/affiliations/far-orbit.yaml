@@ -9,7 +9,7 @@ characters:
     alterEgo: K’Tharr Vess-Ommon
     threat: 5
     exportCode: '90050101'
-    emblem: alien-stare
+    emblem: triton-head
     text: Once sovereign of eleven moons. Now chairs the tenants’ association.
     healthy: {stamina: 7, speed: medium, size: 3, physicalDefense: 4, energyDefense: 3, mysticDefense: 4, keywords: ['Immunity [Chill]']}
     injured: {stamina: 6, mysticDefense: 5}
@@ -19,7 +19,7 @@ characters:
         text: Gain 1 {power}, or 3 {power} if no ally is within range 3.
       - name: Sentence of Banishment
         attack: {damageType: mystic, range: 3, strength: 7, cost: 5}
-        text: A damaged target Drops every Prize. You then Teleport it within range 3 of where it stands.
+        text: A damaged target Drops any Prize. You then Teleport it within range 3 of where it stands.
       - name: You Will Address Me Properly
         type: reactive
         cost: 2
@@ -40,7 +40,7 @@ characters:
     abilities:
       - name: Equal and Opposite
         attack: {damageType: physical, range: 3, strength: 5, cost: 0}
-        text: Gain 1 {power}. You may Push a target of Size 3 or less Short. If you do, Push Apogee Short away from it.
+        text: Gain 1 {power}. You may Push the target Short if it is Size 3 or less. If you do, Push Apogee Short away from it.
       - name: Re-Entry
         attack: {damageType: energy, range: A1, strength: 7, cost: 5}
         text: |-
@@ -151,7 +151,7 @@ characters:
       - name: Everything Falls Inward
         type: active
         cost: 3
-        text: Pull every other character within range 3 Short, nearest first.
+        text: Everyone else within range 3 is Pulled Short, nearest first.
       - name: Main Sequence
         type: innate
         text: Perihelia gains 2 more {power} in each Power Phase. She cannot Carry a Prize or have Stealth or Cover.
@@ -190,4 +190,4 @@ tactics:
     timing: reactive
     exportCode: '90260201'
     emblem: radar-dish
-    text: When a Far Orbit character would suffer {damage} from an attack, it may pay 2 {power}. Put that {damage} on this card. The character suffers it at the end of the next Power Phase.
+    text: When an attack would damage a Far Orbit character, it may pay 2 {power} to put the {damage} on this card. The character suffers it at the end of the next Power Phase.

@@ -90,7 +90,7 @@ characters:
     abilities:
       - name: Loose End
         attack: {damageType: physical, range: 3, strength: 5, cost: 0}
-        text: Gain 1 {power}. You may Pull a damaged target of Size 3 or less Short.
+        text: Gain 1 {power}. You may Pull a damaged target Short if it is Size 3 or less.
       - name: Indoor Sandstorm
         attack: {damageType: mystic, range: A2, strength: 5, cost: 3}
         text: Afterward, remove every Hazard in the area and put a smoke Hazard within range 1.
@@ -123,7 +123,7 @@ characters:
       - name: Let Them Fall
         type: active
         cost: 3
-        text: Throw an enemy of Size 3 or less within range 2 Medium. It loses Flight until the round ends.
+        text: Choose an enemy within range 2, up to Size 3, and Throw it Medium. It loses Flight until the round ends.
       - name: Past Saving
         type: innate
         text: Allies cannot Heal Nadir or give him a Ward.
@@ -133,7 +133,7 @@ characters:
     alterEgo: Adelaide Voss
     threat: 3
     exportCode: '90430101'
-    emblem: floating-ghost
+    emblem: spectre
     text: She has been nine for a very long time, and is extremely good at hide-and-seek.
     healthy: {stamina: 4, speed: medium, size: 1, physicalDefense: 4, energyDefense: 2, mysticDefense: 3, keywords: [Phasing, Stealth]}
     injured: {stamina: 4}
@@ -172,7 +172,7 @@ tactics:
     timing: active
     exportCode: '90320201'
     emblem: magic-portal
-    text: A Hollow Court character that touches Terrain of Size 3 or more pays 3 {power} and Drops every Prize. Teleport it so that it touches any other such piece.
+    text: A Hollow Court character that touches Terrain of Size 3 or more pays 3 {power} and Drops any Prize. Teleport it so that it touches any other such piece.
   - id: tactic-masked-ball
     name: Masked Ball
     timing: reactive
@@ -190,7 +190,7 @@ tactics:
     timing: reactive
     exportCode: '90350201'
     emblem: coffin
-    text: When a Hollow Court character is Defeated, choose an ally. It inherits all of that character’s {power}, and one of its attacks for the rest of the game.
+    text: When a Hollow Court character is Defeated, choose an ally. It inherits all of that character’s {power}, and one of its attacks to keep.
   - id: tactic-the-thirteenth-chime
     name: The Thirteenth Chime
     timing: reactive

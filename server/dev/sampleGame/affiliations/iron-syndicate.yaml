@@ -18,14 +18,14 @@ characters:
         attack: {damageType: physical, range: 2, strength: 7, cost: 0}
         text: |-
           Gain 2 {power} if this attack deals {damage}.
-          {wild} Throw a target of Size 3 or less Short.
+          {wild} Throw the target Short if it is Size 3 or less.
       - name: Slag Mortar
         attack: {damageType: energy, range: 4, strength: 6, cost: 3}
         text: Afterward, put a fire Hazard within range 1 of the target.
       - name: Feed the Furnace
         type: active
         cost: 1
-        text: Demolish a piece of Terrain of Size 3 or less within range 1. Big Foundry Heals as much as its Size.
+        text: Demolish a piece of Terrain within range 1, up to Size 3. Big Foundry Heals as much as its Size.
       - name: Cracked Crucible
         type: innate
         side: injured
@@ -123,11 +123,11 @@ characters:
       - name: North and South
         type: active
         cost: 2
-        text: Push or Pull another character within range 3 Short. It must be Size 2 or less, unless it is a Machine or Armored.
+        text: Choose another character within range 3 and Push or Pull it Short. It must be Size 2 or less, unless it is a Machine or Armored.
       - name: Tow-Away Zone
         type: active
         cost: X
-        text: Throw a piece of Terrain of Size X within range 3 Medium. X is at most 4.
+        text: Lil hoists Terrain of Size X from within range 3, then Throws it Medium. X is at most 4.
 
   - id: temp-9
     name: Temp-9
@@ -157,7 +157,7 @@ tactics:
     emblem: pocket-watch
     text: |-
       When an Iron Syndicate character would be Downed, it may pay 3 {power}.
-      It stays on its feet and suffers no more {damage} this round. At the start of the Cleanup Phase, it is Downed and loses all its {power}.
+      It stays on its feet and suffers no more {damage} this round. When the Cleanup Phase starts, it is Downed and loses all its {power}.
   - id: tactic-protection-racket
     name: Protection Racket
     timing: active

@@ -1,7 +1,7 @@
 id: night-circuit
 name: Night Circuit
 color: '#6d3fd1'
-leaderIds: [dial-tone]
+leaderIds: [ringback]
 
 characters:
   - id: ash-walker
@@ -9,7 +9,7 @@ characters:
     alterEgo: Sunniva Rao
     threat: 3
     exportCode: '90080101'
-    emblem: cloak-dagger
+    emblem: hooded-assassin
     text: She left the Ember Pact by the chimney.
     healthy: {stamina: 5, speed: medium, size: 2, physicalDefense: 3, energyDefense: 3, mysticDefense: 3, keywords: [Stealth, 'Immunity [Burn]']}
     injured: {stamina: 4, keywords: [Stealth, Phasing, 'Immunity [Burn]']}
@@ -25,8 +25,8 @@ characters:
         cost: 2
         text: Teleport Ash-Walker to within range 1 of a fire or smoke Hazard within range 5. If it was fire, replace it with smoke.
 
-  - id: dial-tone
-    name: Dial Tone
+  - id: ringback
+    name: Ringback
     alterEgo: Number Withheld
     threat: 4
     exportCode: '90230101'
@@ -38,12 +38,12 @@ characters:
       - name: Feedback Whine
         attack: {damageType: energy, range: 4, strength: 5, cost: 0}
         text: |-
-          Dial Tone or an ally within range 4 gains 1 {power}.
+          Ringback or an ally within range 4 gains 1 {power}.
           {wild} The target gains Stun.
       - name: Party Line
         type: active
         cost: 1
-        text: Measure range and Line of Sight for Dial Tone’s next attack this turn from an ally within range 5.
+        text: Measure range and Line of Sight for Ringback’s next attack this turn from an ally within range 5.
       - name: Please Hold
         type: reactive
         cost: 4
@@ -103,8 +103,8 @@ characters:
         type: innate
         text: From round 4 on, enemies within range 2 of Dr. Curfew pay 1 more {power} to Interact.
 
-  - id: lamplighter-jun-pike
-    name: Lamplighter
+  - id: porchlight-jun-pike
+    name: Porchlight
     alterEgo: Jun Pike
     threat: 3
     otherAffiliationIds: [street-saints]
@@ -122,11 +122,11 @@ characters:
       - name: Afterglow
         type: reactive
         cost: 2
-        text: After Lamplighter rolls defense dice, each {failure} counts as {block}. If he suffers no {damage}, Teleport him within range 2.
+        text: After Porchlight rolls defense dice, each {failure} counts as {block}. If he suffers no {damage}, Teleport him within range 2.
       - name: Kill the Lights
         type: active
         cost: 3
-        text: Until the round ends, Lamplighter and allies within range 2 of him have Stealth.
+        text: Until the round ends, Porchlight and allies within range 2 of him have Stealth.
 
   - id: last-train
     name: Last Train
@@ -134,7 +134,7 @@ characters:
     threat: 5
     otherAffiliationIds: [hollow-court, iron-syndicate]
     exportCode: '90270101'
-    emblem: subway-train
+    emblem: subway
     text: Running sixty years late, and making up time.
     healthy: {stamina: 7, speed: long, size: 4, physicalDefense: 4, energyDefense: 3, mysticDefense: 3, keywords: [Machine, Phasing, Anchored]}
     injured: {stamina: 6, physicalDefense: 3, mysticDefense: 4}
@@ -169,7 +169,7 @@ tactics:
     exportCode: '90190201'
     emblem: rotary-phone
     text: |-
-      When your opponent plays a Tactic Card, **Dial Tone** may pay 4 {power}.
+      When your opponent plays a Tactic Card, **Ringback** may pay 4 {power}.
       The card has no effect and its cost is refunded. It cannot be played again until the next round.
   - id: tactic-left-luggage
     name: Left Luggage
@@ -184,7 +184,7 @@ tactics:
     emblem: cctv-camera
     text: |-
       When a Night Circuit character starts its activation, it may pay 3 {power}. Note where it stands.
-      When the activation ends, it Drops every Prize and Teleports back to that spot.
+      When the activation ends, it Drops any Prize and Teleports back to that spot.
   - id: tactic-mind-the-gap
     name: Mind the Gap
     timing: reactive

@@ -22,7 +22,7 @@ characters:
           {wild} The target gains Shock.
       - name: Downburst
         attack: {damageType: physical, range: A2, strength: 6, cost: 4}
-        text: Targets have no Cover. Afterward, Push each one of Size 3 or less Short.
+        text: Targets have no Cover. Afterward, Push each one Short unless it is Size 4 or more.
       - name: Tailwind
         type: active
         cost: 2
@@ -41,7 +41,7 @@ characters:
     threat: 5
     otherAffiliationIds: [far-orbit]
     exportCode: '90020101'
-    emblem: spartan-helmet
+    emblem: crested-helmet
     text: The statue in Founders’ Square is life size. He finds this embarrassing.
     healthy: {stamina: 7, speed: medium, size: 2, physicalDefense: 4, energyDefense: 4, mysticDefense: 3, keywords: [Flight, Stun]}
     injured: {stamina: 7, mysticDefense: 2}
@@ -73,14 +73,14 @@ characters:
     healthy: {stamina: 5, speed: long, size: 2, physicalDefense: 3, energyDefense: 3, mysticDefense: 2, keywords: [Flight]}
     injured: {stamina: 5, speed: medium, keywords: [Climb]}
     abilities:
-      - name: Raking Pass
+      - name: Rooftop Swoop
         attack: {damageType: physical, range: 1, strength: 4, cost: 0}
         text: Gain 1 {power}. Kestrel may then Advance Short.
       - name: Stoop
         side: healthy
         attack: {damageType: physical, range: 4, strength: 6, cost: 3}
         text: |-
-          Add 2 dice if Kestrel is standing on Terrain of Size 3 or more. Afterward, Teleport her to within range 1 of the target.
+          Add 2 dice if Kestrel is standing on Terrain of Size 3 or more. Afterward, Teleport her so that she touches the target.
           {wild} The target gains Bleed.
       - name: Eyes on the Street
         type: active
@@ -89,7 +89,7 @@ characters:
       - name: Clipped and Furious
         type: innate
         side: injured
-        text: Raking Pass rolls 2 more dice.
+        text: Rooftop Swoop rolls 2 more dice.
 
   - id: rook
     name: R.O.O.K.
@@ -97,7 +97,7 @@ characters:
     threat: 4
     otherAffiliationIds: [night-circuit]
     exportCode: '90060101'
-    emblem: mecha-mask
+    emblem: robot-helmet
     text: Built to direct air traffic. Promoted itself.
     healthy: {stamina: 6, speed: short, size: 3, physicalDefense: 4, energyDefense: 3, mysticDefense: 3, keywords: [Machine, Armored]}
     injured: {stamina: 5, keywords: [Machine]}
@@ -132,11 +132,11 @@ characters:
         attack: {damageType: physical, range: 2, strength: 5, cost: 0}
         text: |-
           Gain 1 {power}. The target has no Cover.
-          {wild} {wild} The target Drops a Prize.
+          {wild} {wild} The target Drops any Prize.
       - name: Rope Ladder
         type: reactive
         cost: 2
-        text: When Auntie Ballast starts an Advance, choose an ally of Size 2 or less within range 1. After she moves, Teleport it to within range 1 of her.
+        text: When Auntie Ballast starts an Advance, choose an ally within range 1, up to Size 2. After she moves, Teleport it to within range 1 of her.
       - name: Flask of Tea
         type: active
         cost: 1
@@ -195,7 +195,7 @@ tactics:
     emblem: control-tower
     text: |-
       After a Skywatch character ends an Advance within range 1 of a Site, it may pay 3 {power}, or 1 {power} if **R.O.O.K.** is in your squad.
-      Push each enemy of Size 2 or less that Contests that Site Short.
+      Each enemy of Size 2 or less that Contests that Site is Pushed Short.
   - id: tactic-the-speech
     name: The Speech
     timing: active

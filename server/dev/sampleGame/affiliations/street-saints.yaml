@@ -1,7 +1,7 @@
 id: street-saints
 name: Street Saints
 color: '#8f6d0a'
-leaderIds: [lamplighter-odessa-pike]
+leaderIds: [porchlight-odessa-pike]
 
 characters:
   - id: elan
@@ -27,8 +27,8 @@ characters:
         cost: 2
         text: When an attack on Élan ends, pay 2 {power} to deal 1 {damage} to the attacker if it is within range 2.
 
-  - id: lamplighter-odessa-pike
-    name: Lamplighter
+  - id: porchlight-odessa-pike
+    name: Porchlight
     alterEgo: Odessa Pike
     threat: 4
     exportCode: '90440101'
@@ -48,7 +48,7 @@ characters:
       - name: Walk You Home
         type: active
         cost: 2
-        text: Lamplighter and an ally within range 1 each Advance Short. They must end within range 1 of each other.
+        text: Porchlight and an ally within range 1 each Advance Short. They must end within range 1 of each other.
       - name: Our Street
         type: leadership
         text: '**Street Saints.** After deployment, choose a Site. Characters in your squad within range 2 of it roll 1 more defense die and are Anchored.'
@@ -65,10 +65,10 @@ characters:
     abilities:
       - name: Open-Hand Chop
         attack: {damageType: physical, range: 1, strength: 5, cost: 0}
-        text: Gain 1 {power} for each other character within range 2, up to 3. He needs an audience.
+        text: Count his audience, which is everyone else within range 2. Gain that much {power}, up to 3.
       - name: La Avalancha
         attack: {damageType: physical, range: 1, strength: 7, cost: 4}
-        text: Throw a target of Size 4 or less Short, even if it is Anchored.
+        text: Throw the target Short if it is Size 4 or less. Anchored is no excuse.
       - name: Tag Me In
         type: reactive
         cost: 2
@@ -99,7 +99,7 @@ characters:
       - name: That Was Eight
         type: reactive
         cost: X
-        text: When she would suffer {damage}, roll X dice. Prevent 1 {damage} for each {critical}, {wild} or {hit}.
+        text: When she would suffer {damage}, roll X dice. Every attack Success among them prevents 1 {damage}.
       - name: Feet First
         type: innate
         text: O’Dea suffers no {damage} from a Collision.
@@ -156,7 +156,7 @@ tactics:
     name: En Garde!
     timing: reactive
     exportCode: '90370201'
-    emblem: saber-slash
+    emblem: fencer
     text: After an enemy ends an Advance within range 2 of **Élan**, she may pay 1 {power} to make a Flèche against it as a Free Attack. Riposte costs her nothing for the rest of the round.
   - id: tactic-block-party
     name: Block Party
@@ -171,7 +171,7 @@ tactics:
     exportCode: '90390201'
     emblem: double-street-lights
     text: |-
-      Both characters named **Lamplighter** pay 2 {power}. Draw a line between them.
+      Both characters named **Porchlight** pay 2 {power}. Draw a line between them.
       Each enemy on the line suffers 2 {damage} and becomes Marked. Each ally on it gains a Ward.
   - id: tactic-i-know-a-shortcut
     name: I Know a Shortcut

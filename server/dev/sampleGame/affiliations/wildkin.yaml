@@ -21,7 +21,7 @@ characters:
           {wild} The target gains Bleed.
       - name: Worry the Bone
         attack: {damageType: physical, range: 1, strength: 8, cost: 4}
-        text: Afterward, Old Fang may Advance Short and then Pull a target of Size 3 or less Short.
+        text: Afterward, Old Fang may Advance Short and then Pull the target Short if it is Size 3 or less.
       - name: Downwind
         type: reactive
         cost: 1
@@ -68,7 +68,7 @@ characters:
         text: Gain 1 {power}. A damaged target gains Snare.
       - name: Drag Under
         attack: {damageType: physical, range: 1, strength: 8, cost: 4}
-        text: If the target is in a flood Hazard, it rolls 2 fewer defense dice and Drops every Prize.
+        text: If the target is in a flood Hazard, it rolls 2 fewer defense dice and Drops any Prize.
       - name: Storm Drain
         type: active
         cost: 2
@@ -146,18 +146,18 @@ characters:
       - name: A Century in a Second
         type: active
         cost: 4
-        text: Transform into **Linden, Full Grown**. Then Push each enemy within range 1 Short.
+        text: Transform into **Linden, Full Grown**. Then each enemy within range 1 is Pushed Short.
     otherCards:
       - id: linden-full-grown
         name: Linden, Full Grown
-        emblem: tree-face
+        emblem: willow-tree
         text: You did not leave the trees alone.
         healthy: {stamina: 6, speed: short, size: 4, physicalDefense: 5, energyDefense: 3, mysticDefense: 4, keywords: [Anchored, 'Regenerate [1]']}
         injured: {stamina: 6, physicalDefense: 4}
         abilities:
           - name: Bough Down
             attack: {damageType: physical, range: 3, strength: 7, cost: 0}
-            text: '{wild} Throw a target of Size 2 or less Medium.'
+            text: '{wild} Throw the target Medium if it is Size 2 or less.'
           - name: Lift the Pavement
             attack: {damageType: physical, range: A2, strength: 5, cost: 2}
             text: Each target without Flight gains Snare.
@@ -179,14 +179,14 @@ tactics:
     timing: active
     exportCode: '90140201'
     emblem: ground-sprout
-    text: A Wildkin character pays 2 {power}. Demolish a piece of Terrain of Size 3 or less within range 3, and put a Lasting bramble Hazard where it stood.
+    text: A Wildkin character pays 2 {power}. Demolish a piece of Terrain within range 3, up to Size 3, and put a Lasting bramble Hazard where it stood.
   - id: tactic-play-possum
     name: Play Possum
     timing: reactive
     exportCode: '90150201'
     emblem: rat
     text: |-
-      After an attack damages a Wildkin character, it may pay 2 {power} and Drop every Prize.
+      After an attack damages a Wildkin character, it may pay 2 {power} and Drop any Prize.
       Until its next activation or the end of the round, it cannot be targeted and does not Contest.
   - id: tactic-one-more-moon
     name: One More Moon
@@ -198,7 +198,7 @@ tactics:
     name: Spring Thaw
     timing: either
     exportCode: '90170201'
-    emblem: flower-twirl
+    emblem: melting-ice-cube
     text: |-
       Play on your turn, or when a character in your squad gains a Condition.
       **Thornhart** or **Linden** pays 2 {power}. Each character in your squad within range 3 of the payer loses one Condition.

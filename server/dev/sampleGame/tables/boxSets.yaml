@@ -56,7 +56,7 @@
 - id: box-hc-05
   name: Wildkin Pack
   sku: HC-05
-  emblem: direwolf
+  emblem: paw-print
   color: '#1f7a45'
   characterIds: [mother-culvert, thornhart, the-apiarist, bin-bandit]
   cardIds: [tactic-call-the-hunt, tactic-play-possum, tactic-one-more-moon, tactic-spring-thaw]
@@ -66,15 +66,15 @@
   sku: HC-06
   emblem: circuitry
   color: '#6d3fd1'
-  characterIds: [dial-tone, zero-day, dr-curfew, ash-walker]
+  characterIds: [ringback, zero-day, dr-curfew, ash-walker]
   cardIds: [tactic-rolling-blackout, tactic-wrong-number, tactic-left-luggage, tactic-loop-the-footage]
 
 - id: box-hc-07
   name: Street Saints Pack
   sku: HC-07
-  emblem: street-light
+  emblem: three-friends
   color: '#8f6d0a'
-  characterIds: [elan, lamplighter-odessa-pike, el-penon, fixie]
+  characterIds: [elan, porchlight-odessa-pike, el-penon, fixie]
   cardIds: [tactic-en-garde, tactic-block-party, tactic-i-know-a-shortcut, tactic-from-the-top-rope]
 
 - id: box-hc-08
@@ -110,7 +110,7 @@
 - id: box-hc-11
   name: Perihelia & Señora Cometa
   sku: HC-11
-  emblem: solar-system
+  emblem: orbital
   color: '#0e7c86'
   characterIds: [perihelia, senora-cometa]
   cardIds: [tactic-signal-delay, crisis-meteorite-in-the-reservoir]
@@ -126,7 +126,7 @@
 - id: box-hc-13
   name: Last Train to Harrow Quay
   sku: HC-13
-  emblem: subway
+  emblem: ticket
   color: '#6d3fd1'
   characterIds: [last-train, nine-lives-odea]
   cardIds: [tactic-mind-the-gap, tactic-rush-hour, crisis-penguins-loose-on-the-metro]
@@ -148,11 +148,11 @@
   cardIds: [tactic-look-behind-you, crisis-seance-at-the-stock-exchange, crisis-overdue-books-bite-back]
 
 - id: box-hc-16
-  name: 'Lamplighters: Two Generations'
+  name: 'Porchlight: Two Generations'
   sku: HC-16
   emblem: lantern-flame
   color: '#8f6d0a'
-  characterIds: [lamplighter-odessa-pike, lamplighter-jun-pike]
+  characterIds: [porchlight-odessa-pike, porchlight-jun-pike]
   miniatureIds: [miniature-passing-the-flame]
   cardIds: [tactic-the-family-business, tactic-no-after-you]
 
@@ -173,7 +173,7 @@
 - id: box-hc-18
   name: 'Stormcaller: Anniversary Edition'
   sku: HC-18
-  emblem: heavy-lightning
+  emblem: lightning-trio
   color: '#2563d9'
   miniatureIds: [miniature-stormcaller-rooftop]
   cardIds: [stat-stormcaller, tactic-storm-front, tactic-stolen-thunder, tactic-weather-the-storm]

@@ -1,6 +1,6 @@
 - id: term-activation
   term: Activation
-  aliases: [activate, activated, activations]
+  aliases: [activations]
   rulesLink: the-round#activation-phase
   body: 'One character’s share of the round: two actions, plus any superpowers and Interacts that it can pay for. Each character gets one a round.'
 - id: term-activation-phase
@@ -16,7 +16,7 @@
   term: Affiliation
   aliases: [affiliations]
   rulesLink: setting-up#affiliation-and-leader
-  body: One of the city’s eight factions. A Squad belongs to one when more than half of its characters do, which unlocks a Leader and that faction’s Tactic Cards.
+  body: One of the city’s eight factions. A Squad may claim one whose members make up its majority, which unlocks a Leader and that faction’s Tactic Cards.
 - id: term-alter-ego
   term: Alter Ego
   aliases: [alter egos]
@@ -92,7 +92,7 @@
 - id: term-condition
   term: Condition
   aliases: [conditions]
-  rulesLink: conditions#gaining-and-losing-conditions
+  rulesLink: conditions#duration
   body: A harmful effect that stays on a character, such as Burn or Stun. A character can have each one only once. It sheds one with a Recover action, and all of them when it is Downed.
 - id: term-contest
   term: Contest
@@ -131,7 +131,7 @@
   term: Drain
   aliases: [drains]
   rulesLink: characters#power
-  body: Take that much {power} from the target, or all it has if that is less, and give it to the character that caused the effect.
+  body: Take that much {power} from the target, or all it has if that is less, and add it to the draining character’s own.
 - id: term-dread
   term: Dread
   rulesLink: conditions#dread

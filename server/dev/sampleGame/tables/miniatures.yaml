@@ -4,4 +4,4 @@
   characterIds: [stormcaller]
 - id: miniature-passing-the-flame
   name: Passing the Flame
-  characterIds: [lamplighter-odessa-pike, lamplighter-jun-pike]
+  characterIds: [porchlight-odessa-pike, porchlight-jun-pike]

@@ -48,7 +48,7 @@
   timing: active
   exportCode: '90480201'
   emblem: wrecking-ball
-  text: A character chooses Terrain of Size 4 or less within range 2 and pays {power} equal to its Size. Each character that touches it suffers 1 {damage}. Then Demolish it.
+  text: A character chooses Terrain within range 2, up to Size 4, and pays {power} equal to its Size. Each character that touches it suffers 1 {damage}. Then Demolish it.
 - id: tactic-no-after-you
   name: No, After You
   timing: reactive
@@ -60,7 +60,7 @@
   timing: active
   exportCode: '90500201'
   emblem: city-car
-  text: A character of Size 3 or less that Carries no Prize pays 2 to 4 {power}. Teleport it within a range equal to the fare. It cannot end on Terrain or attack this turn.
+  text: A character with no Prize, up to Size 3, pays 2 to 4 {power}. Teleport it within a range equal to the fare. It cannot end on Terrain or attack this turn.
 - id: tactic-butterfingers
   name: Butterfingers
   timing: reactive
@@ -121,7 +121,7 @@
   timing: reactive
   exportCode: '90590201'
   emblem: bottled-bolt
-  text: When an enemy is about to roll Bonus Dice, a character within range 3 of it may pay 2 {power}. Those dice are not rolled. Add them to that character’s next attack instead.
+  text: When an enemy is about to roll Bonus Dice, one of your characters within range 3 may pay 2 {power}. Those dice are not rolled. Add them to that character’s next attack instead.
 - id: tactic-key-to-the-city
   name: Key to the City
   timing: reactive
