@@ -28,9 +28,13 @@ function createTermItem({id, term, aliases, body}) {
     return {type: 'term', key: `term:${id}`, name: term, text: convertToPlainText(body), termId: id, aliases: aliases ?? []};
 }
 
+export function getRulesSearchFields({name, aliases, text}) {
+    return {name, aliases, texts: [text]};
+}
+
 /** Returns an index of `RulesItem`s for `searchItems` and `filterByQuery`: terms, then the sections of chapters, then those of cheatsheets. */
 export function createRulesSearchIndex(rulesDocuments, glossaryTerms) {
     const {chapters, cheatsheets} = createRulebook(rulesDocuments);
     const items = [...sortGlossaryTerms(glossaryTerms).map(createTermItem), ...[...chapters, ...cheatsheets].flatMap(createSectionItems)];
-    return createSearchIndex(items, ({name, aliases, text}) => ({name, aliases, texts: [text]}));
+    return createSearchIndex(items, getRulesSearchFields);
 }
