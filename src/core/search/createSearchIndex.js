@@ -1,5 +1,5 @@
 import castArray from 'lodash/castArray';
-import {indexName} from './matchName';
+import {indexNames} from './matchNames';
 import {normalizeText} from './normalizeText';
 
 /**
@@ -12,19 +12,15 @@ import {normalizeText} from './normalizeText';
  * @property {Array<?string>} [texts]
  */
 
-function indexNames(names) {
-    return names.filter(Boolean).map(indexName);
-}
-
 /** Returns the element of a search index that stands for `item`. */
-export function createSearchRecord(item, {name, aliases = [], labels = [], texts = []}) {
-    const namesByField = [indexNames(castArray(name)), indexNames(aliases), indexNames(labels)];
-    const compactNames = namesByField.map((names) => names.map(({compact}) => compact).join(' '));
-    const spacedNames = namesByField.flat().map(({spaced}) => spaced);
-    const header = ` ${compactNames.join(' ')}`;
-    // One string holds every field, so that one scan rejects a record. From `spacedOffset` on, its words are separated by spaces.
-    const content = [header, ...spacedNames, ` ${normalizeText(texts.join(' '))}`].join('|');
-    return {item, namesByField, compactNames, content, spacedOffset: header.length};
+export function createSearchRecord(item, fields) {
+    const names = indexNames(castArray(fields.name));
+    const aliases = indexNames(fields.aliases ?? []);
+    const labels = indexNames(fields.labels ?? []);
+    const compactText = names.compact + aliases.compact + labels.compact;
+    // One string holds every field, so that one scan rejects a record. From `spacedOffset` on, spaces separate its words.
+    const content = [compactText, names.spaced, aliases.spaced, labels.spaced, '| ', normalizeText((fields.texts ?? []).join(' '))].join('');
+    return {item, names, aliases, labels, content, spacedOffset: compactText.length};
 }
 
 /**

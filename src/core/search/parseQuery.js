@@ -8,21 +8,35 @@ const MAX_QUERY_LENGTH = 500;
 
 let cachedQuery = null;
 
-/**
- * Normalizes the text of a search field. The last result is cached, because every visible row highlights the same query.
- * `words` holds only letters and digits, so it needs no escaping in a regular expression.
- */
+/** Returns the strings that find `word` in normalized text: as a whole word, at the start of a word, and wherever it may match. */
+function createTerm(word) {
+    return {wholeWord: ` ${word} `, prefix: ` ${word}`, substring: word.length < MIN_INFIX_LENGTH ? ` ${word}` : word};
+}
+
+function createQuery(text) {
+    const orderedWords = splitWords(text.trim().slice(0, MAX_QUERY_LENGTH));
+    const compact = orderedWords.join('');
+    // Longest first: a long word is the likeliest to reject a record.
+    const words = [...new Set(orderedWords)].sort((first, second) => second.length - first.length);
+
+    return {
+        text,
+        words,
+        terms: words.map(createTerm),
+        compact,
+        // Words hold only letters and digits, so they need no escaping.
+        phrasePattern: orderedWords.join(' *'),
+        // These three are searched in the strings of `indexNames`.
+        wholeName: `|${compact}|`,
+        compactPrefix: `|${compact}`,
+        spacedPrefix: `| ${orderedWords.join(' ')}`,
+    };
+}
+
+/** Normalizes the text of a search field. The last result is cached, because every visible row highlights the same query. */
 export function parseQuery(queryText) {
     if (cachedQuery?.text !== queryText) {
-        const words = splitWords(queryText.trim().slice(0, MAX_QUERY_LENGTH));
-        cachedQuery = {
-            text: queryText,
-            // Longest first: a long word is the likeliest to reject a record.
-            words: [...new Set(words)].sort((first, second) => second.length - first.length),
-            compact: words.join(''),
-            spaced: ` ${words.join(' ')}`,
-            phrasePattern: words.join(' *'),
-        };
+        cachedQuery = createQuery(queryText);
     }
     return cachedQuery;
 }

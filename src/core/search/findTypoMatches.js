@@ -1,0 +1,39 @@
+import {Rank} from './ranks';
+import {countPrefixTypos, countTypos, createTypoTerm, hasFragment} from './typoTerms';
+
+/** A misspelled whole name is closer than a name that only contains the misspelled words, and a name is closer than an alias. */
+const DISTANCE_PER_TYPO = 4;
+const ALIAS_DISTANCE = 2;
+const PARTIAL_NAME_DISTANCE = 1;
+
+function countFewestTypos(term, candidates, countCandidateTypos) {
+    return candidates.reduce((typoCount, candidate) => Math.min(typoCount, countCandidateTypos(term, candidate)), Infinity);
+}
+
+function getWholeNameDistance(names, term) {
+    return hasFragment(term, names.compact) ? DISTANCE_PER_TYPO * countFewestTypos(term, names.compact.split('|'), countTypos) : Infinity;
+}
+
+function getWordsDistance(names, terms) {
+    if (!terms.every((term) => hasFragment(term, names.compact))) {
+        return Infinity;
+    }
+    const suffixes = names.suffixes.replaceAll('|', '').split(' ');
+    return terms.reduce((distance, term) => distance + DISTANCE_PER_TYPO * countFewestTypos(term, suffixes, countPrefixTypos), PARTIAL_NAME_DISTANCE);
+}
+
+/** Returns an unsorted result for each record with a name or alias that a parsed query misspells, as a whole or word by word. */
+export function findTypoMatches(index, query) {
+    const wholeTerm = createTypoTerm(query.compact);
+    const wordTerms = query.words.map(createTypoTerm);
+    const getDistance = (names) => (names.spaced === '' ? Infinity : Math.min(getWholeNameDistance(names, wholeTerm), getWordsDistance(names, wordTerms)));
+
+    const results = [];
+    index.forEach(({item, names, aliases}) => {
+        const distance = Math.min(getDistance(names), getDistance(aliases) + ALIAS_DISTANCE);
+        if (distance < Infinity) {
+            results.push({item, matchType: 'typo', rank: Rank.TYPO, distance});
+        }
+    });
+    return results;
+}
