@@ -72,5 +72,6 @@ const transferRecords =
             dispatchInSession(setUser(await dispatchInSession(requestWithSession('GET', '/account'))));
         }
         dispatchInSession(setLastSyncedAt(Date.now()));
+        await flushStorage();
         dispatchInSession(syncSucceeded());
     };
