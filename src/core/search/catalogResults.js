@@ -4,12 +4,11 @@ import uniq from 'lodash/uniq';
 import {createEntryPredicate} from 'core/browse/filters';
 import {ENTRY_TYPES} from 'core/catalog/entries';
 
-/** The `type` of every item that the Catalog searches, in display order. */
-const RESULT_TYPES = [...ENTRY_TYPES, 'affiliation', 'rulesSection', 'glossaryTerm', 'errata'];
+const RESULT_KINDS = [...ENTRY_TYPES, 'affiliation', 'rules', 'term', 'errata'];
 const SECTION_ORDER = ['names', 'typos', 'cardText', 'rules', 'errata', 'products'];
 
 /** A miniature repeats the name of its character, so products have their own section whatever they match. */
-const SECTION_BY_TYPE = {miniature: 'products', boxSet: 'products', errata: 'errata', rulesSection: 'rules'};
+const SECTION_BY_TYPE = {miniature: 'products', boxSet: 'products', errata: 'errata', rules: 'rules', cheatsheet: 'rules'};
 
 /** Applies entry filters to search results. Errata follow their card; an item that has no entry satisfies no filter. */
 export function filterResults(results, filters, isEntryOwned) {
@@ -20,10 +19,14 @@ export function filterResults(results, filters, isEntryOwned) {
     return results.filter(({item}) => isMatchingEntry(item.entry ?? item));
 }
 
-/** Returns `{type, count}` for each type that has a result. */
-export function countResultsByType(results) {
-    const countsByType = countBy(results, ({item}) => item.type);
-    return RESULT_TYPES.filter((type) => type in countsByType).map((type) => ({type, count: countsByType[type]}));
+export function getResultKind({item}) {
+    return item.type === 'cheatsheet' ? 'rules' : item.type;
+}
+
+/** Returns `{kind, count}` for every kind of result, in display order. */
+export function countResultsByKind(results) {
+    const countsByKind = countBy(results, getResultKind);
+    return RESULT_KINDS.map((kind) => ({kind, count: countsByKind[kind] ?? 0}));
 }
 
 function getSectionName({item, matchType}) {
@@ -31,7 +34,7 @@ function getSectionName({item, matchType}) {
         return SECTION_BY_TYPE[item.type];
     }
     if (matchType === 'label' || matchType === 'text') {
-        return item.type === 'glossaryTerm' ? 'rules' : 'cardText';
+        return item.type === 'term' ? 'rules' : 'cardText';
     }
     return matchType === 'typo' ? 'typos' : 'names';
 }

@@ -1,0 +1,31 @@
+import {buildAbility, buildCatalog, buildCharacter, buildStatCard} from 'test/builders/catalog';
+import {findMatchingPassage} from '../findMatchingPassage';
+
+const [entry] = buildCatalog({
+    characters: [buildCharacter({name: 'Linden', alterEgo: 'Ida Marrow', cardIds: ['stat-linden', 'stat-great-oak']})],
+    cards: [
+        buildStatCard({
+            name: 'Linden',
+            abilities: [buildAbility({name: 'Branch', text: 'Push the target, then use Take Root.'}), buildAbility({name: 'Take Root', text: 'Heal 1.'})],
+        }),
+        buildStatCard({id: 'stat-great-oak', name: 'Great Oak', abilities: [buildAbility({name: 'Timber'})]}),
+    ],
+}).entries;
+
+describe('findMatchingPassage', () => {
+    it.each([
+        ['the name', 'lind', 'Linden'],
+        ['a misspelled name', 'lindin', 'Linden'],
+        ['the alter ego', 'marrow', 'Ida Marrow'],
+        ['the ability with that name before one that mentions it', 'take root', 'Take Root'],
+        ['the ability whose text matches', 'push', 'Branch'],
+        ['the ability that has the words that the name lacks', 'linden heal', 'Take Root'],
+        ['the ability with the longest word when the words are in several', 'heal target', 'Branch'],
+    ])('returns %s', (_description, queryText, expectedTitle) => {
+        expect(findMatchingPassage(entry, queryText).title).toBe(expectedTitle);
+    });
+
+    it('names the card of the form that has the ability', () => {
+        expect(findMatchingPassage(entry, 'timber').cardId).toBe('stat-great-oak');
+    });
+});
