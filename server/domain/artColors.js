@@ -10,6 +10,8 @@ export const ART_COLORS = {
     gold: '#8f6d0a',
 };
 
+export const CRISIS_COLORS = {crisis_secure: ART_COLORS.blue, crisis_extract: ART_COLORS.red};
+
 export const NO_AFFILIATION_COLOR = '#4a5568';
 
 const PALETTE = Object.values(ART_COLORS);

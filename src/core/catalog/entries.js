@@ -1,5 +1,5 @@
 import uniq from 'lodash/uniq';
-import {ART_COLORS, getAffiliationColor, NO_AFFILIATION_COLOR} from 'server/domain/artColors';
+import {CRISIS_COLORS, getAffiliationColor, NO_AFFILIATION_COLOR} from 'server/domain/artColors';
 import {getRowsByIds} from './getRowsByIds';
 import {getLatestUpdatedAt} from './snapshot';
 
@@ -23,8 +23,6 @@ import {getLatestUpdatedAt} from './snapshot';
  */
 
 export const ENTRY_TYPES = ['character', 'tactic', 'crisis', 'miniature', 'boxSet'];
-
-const CRISIS_COLORS = {crisis_secure: ART_COLORS.blue, crisis_extract: ART_COLORS.red};
 
 export function getEntryKey(type, id) {
     return `${type}:${id}`;

@@ -1,3 +1,5 @@
+import {replaceMalformedStats} from './replaceMalformedStats';
+
 /**
  * A snapshot is the catalog as the device stores it: the version, one array of rows a table, and the rows that editors deleted.
  */
@@ -7,7 +9,8 @@ export const TABLE_NAMES = ['affiliations', 'characters', 'cards', 'errata', 'gl
  * Returns the snapshot that results from a `GET /catalog` response. `snapshot` is null before the first sync.
  * A table that the update leaves alone keeps its identity, so whatever is memoized on it stays valid.
  */
-export function applyCatalogUpdate(snapshot, update) {
+export function applyCatalogUpdate(snapshot, response) {
+    const update = {...response, cards: response.cards.map(replaceMalformedStats)};
     const baseSnapshot = update.isReplacement ? null : snapshot;
     const tables = Object.fromEntries(TABLE_NAMES.map((table) => [table, mergeRows(baseSnapshot?.[table] ?? [], update, table)]));
 

@@ -1,0 +1,50 @@
+import {StyleSheet, View} from 'react-native';
+import {RADIUS} from 'app/theme/tokens';
+import {ART_COLORS} from 'server/domain/artColors';
+import {RayBurst} from './art/RayBurst';
+import {Button} from './Button';
+import {Icon} from './Icon';
+import {Text} from './Text';
+import {TextButton} from './TextButton';
+
+const EMBLEM_SIZE = 72;
+
+/** An empty or error state. `action` holds the props of a Button and `secondaryAction` those of a TextButton. Place it in something that scrolls. */
+export function EmptyState({icon, color = ART_COLORS.teal, title, message, action, secondaryAction}) {
+    return (
+        <View style={styles.container}>
+            <View style={styles.card}>
+                <RayBurst color={color} hasHalftone />
+                <View style={styles.emblemShadow}>
+                    <Icon icon={icon} size={EMBLEM_SIZE} color="artShade" />
+                </View>
+                <Icon icon={icon} size={EMBLEM_SIZE} color="onArt" />
+            </View>
+            <Text role="heading" variant="heading" style={styles.text}>
+                {title}
+            </Text>
+            <Text color="textSecondary" style={styles.text}>
+                {message}
+            </Text>
+            {action && <Button style={styles.action} {...action} />}
+            {secondaryAction && <TextButton {...secondaryAction} />}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    container: {flexGrow: 1, paddingHorizontal: 16, paddingVertical: 32, alignItems: 'center', justifyContent: 'center', gap: 8},
+    card: {
+        width: 124,
+        height: 156,
+        marginBottom: 16,
+        borderRadius: RADIUS.panel,
+        overflow: 'hidden',
+        alignItems: 'center',
+        justifyContent: 'center',
+        transform: [{rotate: '-6deg'}],
+    },
+    emblemShadow: {position: 'absolute', opacity: 0.4, transform: [{translateX: 2}, {translateY: 3}]},
+    text: {maxWidth: 320, textAlign: 'center'},
+    action: {minWidth: 180, marginTop: 10},
+});

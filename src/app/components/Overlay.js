@@ -1,0 +1,38 @@
+import {Portal} from '@gorhom/portal';
+import {useContext, useEffect} from 'react';
+import {Keyboard, StyleSheet, View} from 'react-native';
+import {useBackHandler} from 'app/hooks/useBackHandler';
+import {OVERLAY_HOST_NAME, OverlayContext} from 'app/providers/OverlayProvider';
+
+/**
+ * The modal layer of a Sheet or Dialog. While `isActive`, Android's back button and the screen reader's escape gesture call `onClose`.
+ *
+ * Its children render in OverlayProvider's host, one commit after their owner. They see no context that a screen provides,
+ * and a text input must keep its value in a component inside the overlay.
+ */
+export function Overlay({label, isActive = true, onClose, children}) {
+    const registerOverlay = useContext(OverlayContext);
+
+    useEffect(() => (isActive ? registerOverlay() : undefined), [isActive, registerOverlay]);
+    useEffect(() => Keyboard.dismiss(), []);
+    useBackHandler(isActive, onClose);
+
+    return (
+        <Portal hostName={OVERLAY_HOST_NAME}>
+            <View
+                role="dialog"
+                aria-label={label}
+                aria-modal={isActive}
+                aria-hidden={!isActive}
+                onAccessibilityEscape={onClose}
+                style={[styles.layer, !isActive && styles.inactive]}>
+                {children}
+            </View>
+        </Portal>
+    );
+}
+
+const styles = StyleSheet.create({
+    layer: {position: 'absolute', inset: 0, overflow: 'hidden'},
+    inactive: {pointerEvents: 'none'},
+});

@@ -1,0 +1,54 @@
+import {useEffect, useRef, useState} from 'react';
+import {Backdrop} from './Backdrop';
+import {Overlay} from './Overlay';
+import {SHEET_ANIMATION_DURATION_MS, SheetPanel} from './SheetPanel';
+
+/**
+ * A bottom sheet as tall as its content, which scrolls when it does not fit. `onClose` must set `isOpen` to false.
+ * `headerAction` stands beside the title and `footer` stays below the content. A sheet without a `title` needs a `label`.
+ */
+export function Sheet({isOpen, onClose, title, label = title, headerAction, footer, children}) {
+    const isMounted = useDelayedUnmount(isOpen);
+    const content = useLastOpenValue({title, headerAction, footer, children}, isOpen);
+
+    if (!isMounted) {
+        return null;
+    }
+    return (
+        <Overlay label={label} isActive={isOpen} onClose={onClose}>
+            <Backdrop isVisible={isOpen} onPress={onClose} />
+            <SheetPanel isOpen={isOpen} onClose={onClose} {...content} />
+        </Overlay>
+    );
+}
+
+function useDelayedUnmount(isOpen) {
+    const [wasOpen, setWasOpen] = useState(isOpen);
+
+    useEffect(() => {
+        if (isOpen === wasOpen) {
+            return undefined;
+        }
+        if (isOpen) {
+            setWasOpen(true);
+            return undefined;
+        }
+        const timeoutId = setTimeout(() => setWasOpen(false), SHEET_ANIMATION_DURATION_MS);
+        return () => clearTimeout(timeoutId);
+    }, [isOpen, wasOpen]);
+
+    return isOpen || wasOpen;
+}
+
+/** The owner usually clears the sheet's data as it closes, and the sheet must still show that data while it slides out. */
+function useLastOpenValue(value, isOpen) {
+    const lastOpenValueRef = useRef(value);
+
+    useEffect(() => {
+        if (isOpen) {
+            lastOpenValueRef.current = value;
+        }
+    });
+
+    return isOpen ? value : lastOpenValueRef.current;
+}

@@ -1,0 +1,22 @@
+import {StyleSheet} from 'react-native';
+import {InputBox} from './InputBox';
+import {Section} from './Section';
+import {Text} from './Text';
+
+/** A labelled input with its error below it. `detail` stands at the right of the label, for a length counter. */
+export function TextField({label, detail, error, ...inputProps}) {
+    return (
+        <Section title={label} detail={detail}>
+            <InputBox aria-label={label} hasError={Boolean(error)} {...inputProps} />
+            {Boolean(error) && (
+                <Text role="alert" variant="captionStrong" color="error" style={styles.error}>
+                    {error}
+                </Text>
+            )}
+        </Section>
+    );
+}
+
+const styles = StyleSheet.create({
+    error: {marginTop: 6},
+});

@@ -1,0 +1,69 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import {useEffect} from 'react';
+import {KeyboardAvoidingView, View} from 'react-native';
+import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {createStylesHook} from 'app/theme/createStylesHook';
+import {applyOpacity} from 'app/theme/createTheme';
+import {ANIMATION_DURATION_MS, RADIUS, SCREEN_MARGIN} from 'app/theme/tokens';
+import {Icon} from './Icon';
+import {Text} from './Text';
+import {TextButton} from './TextButton';
+
+const TONE_ICONS = {success: CircleCheck, error: CircleAlert, info: Info};
+
+/** Clears the tab bar and a screen's footer. */
+const BOTTOM_OFFSET = 80;
+
+/** Only the action takes touches, so a toast never blocks the row under it. */
+export function Toast({message, tone = 'success', action, onDismiss}) {
+    const styles = useStyles();
+    const insets = useSafeAreaInsets();
+    const progress = useSharedValue(0);
+    const entranceStyle = useAnimatedStyle(() => ({opacity: progress.get(), transform: [{translateY: 16 * (1 - progress.get())}]}));
+
+    useEffect(() => {
+        progress.set(withTiming(1, {duration: ANIMATION_DURATION_MS}));
+    }, [progress]);
+
+    function handleActionPress() {
+        onDismiss();
+        action.onPress();
+    }
+
+    return (
+        <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+            <Animated.View style={[styles.toast, {marginBottom: insets.bottom + BOTTOM_OFFSET}, entranceStyle]}>
+                <View role="alert" style={styles.content}>
+                    <Icon icon={TONE_ICONS[tone]} color={tone} />
+                    <Text variant="bodyStrong" maxScale={1.5} style={styles.message}>
+                        {message}
+                    </Text>
+                </View>
+                {action && <TextButton label={action.label} onPress={handleActionPress} />}
+            </Animated.View>
+        </KeyboardAvoidingView>
+    );
+}
+
+const useStyles = createStylesHook(({colors, isDark}) => ({
+    layer: {position: 'absolute', inset: 0, paddingHorizontal: SCREEN_MARGIN, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none'},
+    toast: {
+        width: '100%',
+        maxWidth: 480,
+        paddingHorizontal: 14,
+        borderRadius: RADIUS.panel,
+        borderWidth: 1,
+        borderColor: colors.border,
+        backgroundColor: isDark ? colors.surfaceRaised : colors.surface,
+        boxShadow: `0 6px 24px ${applyOpacity(colors.scrim, isDark ? 0.6 : 0.25)}`,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 10,
+        pointerEvents: 'box-none',
+    },
+    content: {flex: 1, paddingVertical: 14, flexDirection: 'row', alignItems: 'center', gap: 10, pointerEvents: 'none'},
+    message: {flex: 1},
+}));

@@ -1,0 +1,18 @@
+import {Pressable, StyleSheet} from 'react-native';
+
+/** A Pressable with a role and a visible pressed state. `pressedStyle` replaces the default dimming. */
+export function Touchable({role = 'button', isDisabled = false, style, pressedStyle = styles.pressed, ...pressableProps}) {
+    return (
+        <Pressable
+            role={role}
+            disabled={isDisabled}
+            style={({pressed}) => [style, pressed && pressedStyle, isDisabled && styles.disabled]}
+            {...pressableProps}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    pressed: {opacity: 0.6},
+    disabled: {opacity: 0.4},
+});

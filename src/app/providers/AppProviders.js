@@ -1,0 +1,32 @@
+import {Provider as StoreProvider, useSelector} from 'react-redux';
+import {selectTextScale, selectThemePreference} from 'app/store/settingsSlice';
+import {ThemeProvider} from 'app/theme/ThemeProvider';
+import {OverlayProvider} from './OverlayProvider';
+import {ServicesContext} from './ServicesContext';
+import {ToastProvider} from './ToastProvider';
+
+/** The providers that need the rehydrated store. */
+export function AppProviders({services, store, children}) {
+    return (
+        <ServicesContext value={services}>
+            <StoreProvider store={store}>
+                <SettingsThemeProvider>
+                    <ToastProvider>
+                        <OverlayProvider>{children}</OverlayProvider>
+                    </ToastProvider>
+                </SettingsThemeProvider>
+            </StoreProvider>
+        </ServicesContext>
+    );
+}
+
+function SettingsThemeProvider({children}) {
+    const themePreference = useSelector(selectThemePreference);
+    const textScale = useSelector(selectTextScale);
+
+    return (
+        <ThemeProvider themePreference={themePreference} textScale={textScale}>
+            {children}
+        </ThemeProvider>
+    );
+}

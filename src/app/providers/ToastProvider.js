@@ -1,0 +1,38 @@
+import uniqueId from 'lodash/uniqueId';
+import {createContext, useCallback, useContext, useEffect, useState} from 'react';
+import {AccessibilityInfo} from 'react-native';
+import {Toast} from 'app/components/Toast';
+
+const TOAST_DURATION_MS = 3000;
+const ACTION_TOAST_DURATION_MS = 7000;
+
+const ToastContext = createContext(null);
+
+export function ToastProvider({children}) {
+    const [toast, setToast] = useState(null);
+
+    const showToast = useCallback((content) => {
+        AccessibilityInfo.announceForAccessibility(content.message);
+        setToast({id: uniqueId(), content});
+    }, []);
+
+    useEffect(() => {
+        if (!toast) {
+            return undefined;
+        }
+        const timeoutId = setTimeout(() => setToast(null), toast.content.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS);
+        return () => clearTimeout(timeoutId);
+    }, [toast]);
+
+    return (
+        <ToastContext value={showToast}>
+            {children}
+            {toast && <Toast key={toast.id} {...toast.content} onDismiss={() => setToast(null)} />}
+        </ToastContext>
+    );
+}
+
+/** @returns {(content: {message: string, tone?: 'success'|'error'|'info', action?: {label: string, onPress: Function}}) => void} */
+export function useShowToast() {
+    return useContext(ToastContext);
+}
