@@ -1,9 +1,38 @@
-/**
- * @format
- */
-
 import {AppRegistry} from 'react-native';
-import App from './App';
+import {App} from 'app/App';
+import {createApiClient} from 'infra/api/createApiClient';
+import {getApiUrl} from 'infra/api/getApiUrl';
+import {appLifecycle} from 'infra/appLifecycle';
+import {appVersion} from 'infra/appVersion';
+import {clipboard} from 'infra/clipboard';
+import {createCrashReporter} from 'infra/crashReporter';
+import {createId} from 'infra/createId';
+import {images} from 'infra/images';
+import {keepAwake} from 'infra/keepAwake';
+import {network} from 'infra/network';
+import {secureStore} from 'infra/secureStore';
+import {share} from 'infra/share';
+import {createDeviceStorage} from 'infra/storage/createDeviceStorage';
 import {name as appName} from './app.json';
 
-AppRegistry.registerComponent(appName, () => App);
+/** @type {import('app/providers/ServicesContext').Services} */
+const services = {
+    api: createApiClient({baseUrl: getApiUrl(), fetch}),
+    appLifecycle,
+    appVersion,
+    clipboard,
+    crashReporter: createCrashReporter(),
+    createId,
+    images,
+    keepAwake,
+    network,
+    secureStore,
+    share,
+    storage: createDeviceStorage(),
+};
+
+function Root() {
+    return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appName, () => Root);

@@ -3,7 +3,7 @@ import {createSlice} from '@reduxjs/toolkit';
 /** The conditions of the current launch. This slice is not persisted. */
 const statusSlice = createSlice({
     name: 'status',
-    initialState: {isOnline: true, catalogSyncStatus: 'idle', failedStorageKeys: []},
+    initialState: {isOnline: true, catalogSyncStatus: 'idle', prefetchedVersionToken: null, failedStorageKeys: []},
     reducers: {
         setIsOnline(state, {payload}) {
             state.isOnline = payload;
@@ -11,6 +11,9 @@ const statusSlice = createSlice({
         /** The payload is `idle`, `syncing` or `failed`. */
         setCatalogSyncStatus(state, {payload}) {
             state.catalogSyncStatus = payload;
+        },
+        setPrefetchedVersionToken(state, {payload}) {
+            state.prefetchedVersionToken = payload;
         },
         addFailedStorageKey(state, {payload}) {
             if (!state.failedStorageKeys.includes(payload)) {
@@ -24,10 +27,11 @@ const statusSlice = createSlice({
 });
 
 export const statusReducer = statusSlice.reducer;
-export const {setIsOnline, setCatalogSyncStatus, addFailedStorageKey, removeFailedStorageKey} = statusSlice.actions;
+export const {setIsOnline, setCatalogSyncStatus, setPrefetchedVersionToken, addFailedStorageKey, removeFailedStorageKey} = statusSlice.actions;
 
 export const selectIsOnline = (state) => state.status.isOnline;
 export const selectCatalogSyncStatus = (state) => state.status.catalogSyncStatus;
+export const selectPrefetchedVersionToken = (state) => state.status.prefetchedVersionToken;
 
 /** Returns the keys of the slices whose latest write to storage failed. */
 export const selectFailedStorageKeys = (state) => state.status.failedStorageKeys;

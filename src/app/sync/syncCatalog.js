@@ -2,6 +2,7 @@ import {ApiError} from 'core/api/ApiError';
 import {applyCatalogUpdate} from 'core/catalog/snapshot';
 import {selectCatalogSnapshot, setCatalogSnapshot} from 'app/store/catalogSlice';
 import {selectCatalogSyncStatus, setCatalogSyncStatus} from 'app/store/statusSlice';
+import {prefetchCatalogImages} from './prefetchCatalogImages';
 
 /** Downloads the rows that changed since the stored version. It never rejects: a failure keeps the old data and sets the status to `failed`. */
 export const syncCatalog =
@@ -17,6 +18,7 @@ export const syncCatalog =
             if (update) {
                 dispatch(setCatalogSnapshot(applyCatalogUpdate(snapshot, update)));
             }
+            dispatch(prefetchCatalogImages());
             dispatch(setCatalogSyncStatus('idle'));
         } catch (error) {
             if (!(error instanceof ApiError)) {

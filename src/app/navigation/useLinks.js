@@ -1,0 +1,39 @@
+import {useNavigation} from '@react-navigation/native';
+import {useMemo} from 'react';
+
+/** Returns the stable navigation callbacks that routes pass to their screens. */
+export function useLinks() {
+    const navigation = useNavigation();
+    return useMemo(() => createLinks(navigation), [navigation]);
+}
+
+function createLinks(navigation) {
+    /** `cardIds` is the list that the card was opened from, which Card Detail swipes through. */
+    const openCard = (cardId, cardIds) => navigation.push('CardDetail', {cardId, cardIds});
+    const openCustomCard = (customCardId) => navigation.push('CustomCardEditor', {customCardId});
+
+    /** `listedEntries` is the list that the entry was opened from. */
+    function openEntry(entry, listedEntries = []) {
+        if (entry.isCustom) {
+            openCustomCard(entry.id);
+        } else if (entry.type === 'boxSet') {
+            navigation.push('BoxSetDetail', {boxSetId: entry.id});
+        } else if (entry.type === 'miniature') {
+            navigation.push('MiniatureDetail', {miniatureId: entry.id});
+        } else {
+            openCard(entry.cardId, listedEntries.map(({cardId}) => cardId).filter(Boolean));
+        }
+    }
+
+    return {
+        goBack: () => navigation.goBack(),
+        openAffiliation: (affiliationId) => navigation.push('AffiliationDetail', {affiliationId}),
+        openCard,
+        openCustomCard,
+        openEntry,
+        openRoster: (rosterId) => navigation.push('RosterEditor', {rosterId}),
+        /** `target` is `{documentId}` and the position in it. */
+        openRule: (target) => navigation.push('RulesReader', target),
+        openWhatChanged: () => navigation.push('WhatChanged'),
+    };
+}

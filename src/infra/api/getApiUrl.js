@@ -1,0 +1,3 @@
+export function getApiUrl() {
+    return 'http://localhost:3000';
+}
