@@ -34,6 +34,7 @@ module.exports = [
         },
     },
     {files: ['*.js', '**/*.mjs', '{bench,e2e,server,test}/**/*.js', '**/__tests__/**/*.js'], languageOptions: {globals: globals.node}},
+    {files: ['test/**/*.js'], languageOptions: {globals: globals.jest}},
     {files: ['{dev,e2e}/**/*.js'], languageOptions: {globals: globals.browser}},
     {
         files: ['{src,server/domain}/**/*.js'],

@@ -27,5 +27,16 @@ module.exports = {
         {...sharedOptions, displayName: 'core', testMatch: ['<rootDir>/src/core/**/*.test.js']},
         {...sharedOptions, displayName: 'infra', testMatch: ['<rootDir>/src/infra/**/*.test.js']},
         {...sharedOptions, displayName: 'store', testMatch: ['<rootDir>/src/app/{store,sync}/**/*.test.js']},
+        {
+            ...sharedOptions,
+            displayName: 'app',
+            preset: '@react-native/jest-preset',
+            resolver: 'react-native-reanimated/jest/resolver',
+            setupFilesAfterEnv: ['<rootDir>/test/setUpAppTests.js'],
+            testMatch: ['<rootDir>/src/app/**/*.test.js'],
+            testPathIgnorePatterns: ['<rootDir>/src/app/(store|sync)/'],
+            // Metro resolves these packages to their source, where the worklets plugin can compile them.
+            moduleNameMapper: {'^(@gorhom/bottom-sheet|react-native-draggable-flatlist)$': '<rootDir>/node_modules/$1/src'},
+        },
     ],
 };

@@ -1,11 +1,17 @@
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+/** The browser preview's one rule: React Native's renderer is react-native-web. */
+function resolveRequest(context, moduleName, platform) {
+    if (platform !== 'web') {
+        return context.resolveRequest(context, moduleName, platform);
+    }
+    return context.resolveRequest({...context, preferNativePlatform: false}, moduleName === 'react-native' ? 'react-native-web' : moduleName, platform);
+}
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+    resolver: {
+        blockList: [/[/\\]server[/\\]node_modules[/\\]/],
+        platforms: ['android', 'ios', 'web'],
+        resolveRequest,
+    },
+});

@@ -3,12 +3,16 @@ import {createAppStore} from 'app/store/createAppStore';
 import {applyCatalogUpdate} from 'core/catalog/snapshot';
 import {buildCatalogUpdate} from './builders/catalog';
 import {createFakeServices} from './fakes/createFakeServices';
+import {signInTestUser} from './signInTestUser';
 
-/** Creates the real store on fake services. With `tables`, it holds a synced catalog of those rows. */
-export async function createTestStore({tables, services = createFakeServices()} = {}) {
+/** Creates the real store on fake services. With `tables`, it holds a synced catalog of those rows, and with `account` a signed-in user. */
+export async function createTestStore({tables, account, services = createFakeServices()} = {}) {
     const store = await createAppStore(services);
     if (tables) {
         store.dispatch(setCatalogSnapshot(applyCatalogUpdate(null, buildCatalogUpdate(tables))));
+    }
+    if (account) {
+        await store.dispatch(signInTestUser(account));
     }
     return {store, services};
 }

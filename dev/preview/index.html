@@ -1,0 +1,75 @@
+<!doctype html>
+<html lang="en">
+    <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+        <title>Rollcall</title>
+        <link rel="icon" href="data:," />
+        <link rel="stylesheet" href="/preview/fonts.css" />
+        <style>
+            html,
+            body,
+            #root {
+                height: 100%;
+                margin: 0;
+                overflow: hidden;
+            }
+            #root {
+                display: flex;
+                overflow: clip;
+            }
+            /* A phone overlays its scroll indicators, and the app draws its own focus border. */
+            * {
+                scrollbar-width: none;
+            }
+            input,
+            textarea {
+                outline: none;
+            }
+            /* A list without a size mounts every row, so a covered screen keeps its layout, as it does on a phone. */
+            #root div[style*='display: none'] {
+                display: flex !important;
+                visibility: hidden;
+            }
+            /* A browser scrolls even a clipped box to reveal a focused control, which would displace a sheet that is still sliding in. */
+            #root [role='dialog'],
+            #root [role='dialog'] > div {
+                overflow: clip !important;
+            }
+            #share-sheet {
+                width: 300px;
+                border: 0;
+                border-radius: 16px;
+                font-family: sans-serif;
+            }
+            #share-sheet pre {
+                white-space: pre-wrap;
+                overflow-wrap: anywhere;
+            }
+            @media (min-width: 600px) and (hover: hover) {
+                html {
+                    width: 390px;
+                    height: min(844px, 100% - 32px);
+                    position: absolute;
+                    inset: 0;
+                    margin: auto;
+                    background: #2a2e39;
+                }
+                #root {
+                    border-radius: 24px;
+                    box-shadow: 0 24px 64px #0008;
+                }
+            }
+        </style>
+    </head>
+    <body>
+        <div id="root"></div>
+        <dialog id="share-sheet" aria-label="System share sheet">
+            <strong>A phone opens its share sheet with:</strong>
+            <pre></pre>
+            <form method="dialog"><button>Dismiss</button></form>
+        </dialog>
+        <script src="/preview/config.js"></script>
+        <script src="/preview/bundle.js"></script>
+    </body>
+</html>

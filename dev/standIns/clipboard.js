@@ -1,0 +1,4 @@
+export const clipboard = {
+    getText: () => navigator.clipboard.readText(),
+    setText: (text) => navigator.clipboard.writeText(text),
+};
