@@ -4,12 +4,13 @@ import {useSelector} from 'react-redux';
 import {describeEntry} from 'app/i18n/describeEntry';
 import {selectCatalog} from 'app/store/catalogSlice';
 import {Artwork} from './art/Artwork';
+import {OwnedMark} from './collection/OwnedMark';
 import {EntryBadge} from './EntryBadge';
 import {ListRow} from './ListRow';
 import {ThreatBadge} from './ThreatBadge';
 
 /** The ListRow of a catalog entry. `onPress` receives the entry, and any ListRow prop overrides the default. */
-export const EntryRow = memo(function EntryRowContent({entry, artworkSize, onPress, ...listRowProps}) {
+export const EntryRow = memo(function EntryRowContent({entry, artworkSize, hasOwnedMark = true, onPress, ...listRowProps}) {
     const {t} = useTranslation();
     const catalog = useSelector(selectCatalog);
 
@@ -19,7 +20,12 @@ export const EntryRow = memo(function EntryRowContent({entry, artworkSize, onPre
             subtitle={describeEntry(entry, catalog, t)}
             leading={<Artwork name={entry.name} color={entry.color} imagePath={entry.imagePath} height={artworkSize} />}
             badge={<EntryBadge entry={entry} />}
-            trailing={entry.threat !== null && <ThreatBadge threat={entry.threat} />}
+            trailing={
+                <>
+                    {hasOwnedMark && <OwnedMark entry={entry} />}
+                    {entry.threat !== null && <ThreatBadge threat={entry.threat} />}
+                </>
+            }
             onPress={onPress && (() => onPress(entry))}
             {...listRowProps}
         />

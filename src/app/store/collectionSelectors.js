@@ -1,0 +1,17 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {getEntryItem, ITEM_TYPES} from 'core/collection/items';
+import {deriveOwnership, getItemOwnership, isEntryOwned} from 'core/collection/ownership';
+import {selectCatalog} from './catalogSlice';
+import {selectOwnedItems} from './recordSelectors';
+
+export const selectOwnership = createSelector([selectOwnedItems, selectCatalog], deriveOwnership);
+
+/** Returns the `isEntryOwned` argument of `filterEntries`. Its identity changes with every change of ownership. */
+export const selectOwnedPredicate = createSelector([selectOwnership], (ownership) => (entry) => isEntryOwned(ownership, entry));
+
+export const selectIsEntryOwned = (state, entry) => isEntryOwned(selectOwnership(state), entry);
+
+/** Every change of ownership creates a new object, so subscribe with a deep comparison. */
+export const selectEntryOwnership = (state, entry) => getItemOwnership(selectOwnership(state), getEntryItem(entry));
+
+export const selectHasCollection = (state) => ITEM_TYPES.some((itemType) => selectOwnership(state)[itemType].size > 0);

@@ -1,0 +1,58 @@
+import difference from 'lodash/difference';
+import minBy from 'lodash/minBy';
+import orderBy from 'lodash/orderBy';
+import partition from 'lodash/partition';
+import uniq from 'lodash/uniq';
+import without from 'lodash/without';
+import {getCardBoxSets, getCharacterMiniatures, getMiniatureBoxSets} from 'core/catalog/relatedEntries';
+
+/**
+ * Returns a short list of box sets that hold `entries`, most useful first, and the entries that no box set holds.
+ *
+ * @returns {{covers: {boxSet: object, entries: object[]}[], uncoveredEntries: object[]}} `boxSet` is an entry too.
+ */
+export function findCoveringBoxSets(entries, catalog) {
+    const requirements = entries.map((entry) => ({entry, boxSets: listCandidateBoxSets(entry, catalog)}));
+    const [coverable, uncoverable] = partition(requirements, ({boxSets}) => boxSets.length > 0);
+    const covers = removeRedundantBoxSets(chooseBoxSets(coverable), coverable).map((boxSet) => ({
+        boxSet,
+        entries: listCovered(coverable, boxSet).map(({entry}) => entry),
+    }));
+
+    return {covers: orderBy(covers, 'entries.length', 'desc'), uncoveredEntries: uncoverable.map(({entry}) => entry)};
+}
+
+/** A card pack that reprints a stat card puts no miniature on the table, so it is a candidate only when no box set holds one. */
+function listCandidateBoxSets(entry, catalog) {
+    const miniatures = entry.type === 'character' ? getCharacterMiniatures(catalog, entry.id) : [];
+    const miniatureBoxSets = uniq(miniatures.flatMap(({row}) => getMiniatureBoxSets(catalog, row)));
+    const [mainCard] = entry.cards;
+
+    return miniatureBoxSets.length > 0 || !mainCard ? miniatureBoxSets : getCardBoxSets(catalog, mainCard);
+}
+
+function listCovered(requirements, boxSet) {
+    return requirements.filter(({boxSets}) => boxSets.includes(boxSet));
+}
+
+/** Greedy set cover. The requirement with the fewest candidates goes first, and a tie goes to the smaller box set. */
+function chooseBoxSets(requirements) {
+    if (requirements.length === 0) {
+        return [];
+    }
+    const countCovered = (boxSet) => listCovered(requirements, boxSet).length;
+    const [bestBoxSet] = orderBy(minBy(requirements, 'boxSets.length').boxSets, [countCovered, 'row.miniatureIds.length'], ['desc', 'asc']);
+
+    return [bestBoxSet, ...chooseBoxSets(difference(requirements, listCovered(requirements, bestBoxSet)))];
+}
+
+function removeRedundantBoxSets(chosenBoxSets, requirements) {
+    let keptBoxSets = chosenBoxSets;
+    for (const boxSet of chosenBoxSets) {
+        const otherBoxSets = without(keptBoxSets, boxSet);
+        if (requirements.every(({boxSets}) => boxSets.some((candidate) => otherBoxSets.includes(candidate)))) {
+            keptBoxSets = otherBoxSets;
+        }
+    }
+    return keptBoxSets;
+}

@@ -1,0 +1,29 @@
+import mapValues from 'lodash/mapValues';
+
+/** Maps each defense of a stat card to its field in a custom card. The model's `attackDefense` fills the third column. */
+export const CONTENT_FIELD_BY_DEFENSE = {physicalDefense: 'physicalDefense', energyDefense: 'energyDefense', mysticDefense: 'attackDefense'};
+
+/** Returns a custom card in the shape of a catalog stat card. An `injuredStamina` of 0 gives a card with one side. */
+export function convertToStatCard({id, content}) {
+    const {name, threat, healthyStamina, injuredStamina, speed, size, abilities} = content;
+    const defenses = mapValues(CONTENT_FIELD_BY_DEFENSE, (field) => content[field]);
+    const sides = [
+        {side: 'healthy', stamina: healthyStamina},
+        {side: 'injured', stamina: injuredStamina},
+    ]
+        .filter(({stamina}) => stamina > 0)
+        .map((side) => ({...side, speed, size, ...defenses, keywords: []}));
+
+    return {
+        id,
+        kind: 'stat',
+        name,
+        characterId: null,
+        threat,
+        text: '',
+        imagePath: null,
+        stats: {sides, abilities},
+        restrictionAffiliationIds: [],
+        exportCode: null,
+    };
+}
