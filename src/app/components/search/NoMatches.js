@@ -1,0 +1,43 @@
+import truncate from 'lodash/truncate';
+import SearchX from 'lucide-react-native/icons/search-x';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {EmptyState} from 'app/components/EmptyState';
+import {describeFilters} from 'app/i18n/describeFilter';
+import {selectCatalog} from 'app/store/catalogSlice';
+import {ART_COLORS} from 'server/domain/artColors';
+
+const MAX_QUOTED_QUERY_LENGTH = 32;
+
+/** An empty result and its fix: to remove the filters of `suggestion`, from `suggestFilterRemoval`, or without one to clear the search. */
+export function NoMatches({queryText, suggestion, onRemoveFilters, onClearSearch}) {
+    const {t} = useTranslation('catalog');
+    const catalog = useSelector(selectCatalog);
+
+    if (!suggestion) {
+        return (
+            <EmptyState
+                icon={SearchX}
+                title={t('empty.searchTitle', {query: truncate(queryText.trim(), {length: MAX_QUOTED_QUERY_LENGTH, omission: '…'})})}
+                message={t('empty.searchMessage')}
+                action={{label: t('empty.newSearch'), onPress: onClearSearch}}
+            />
+        );
+    }
+
+    const {removedFilters, hiddenCount} = suggestion;
+    const filters = describeFilters(removedFilters, catalog, t);
+    return (
+        <EmptyState
+            icon={SlidersHorizontal}
+            color={ART_COLORS.violet}
+            title={t('empty.filteredTitle')}
+            message={t('filters.matchesWithout', {count: hiddenCount, filters})}
+            action={{
+                label: removedFilters.length === 1 ? t('filters.remove', {filter: filters}) : t('filters.removeThese'),
+                onPress: () => onRemoveFilters(removedFilters),
+            }}
+        />
+    );
+}
