@@ -18,11 +18,11 @@ $$;
 -- A transaction that changes no row never calls it, and so publishes nothing.
 CREATE FUNCTION allocate_catalog_version() RETURNS catalog_versions LANGUAGE plpgsql AS $$
 DECLARE
-    latest catalog_versions;
+    latest public.catalog_versions;
 BEGIN
-    SELECT * INTO latest FROM catalog_versions ORDER BY version DESC LIMIT 1;
+    SELECT * INTO latest FROM public.catalog_versions ORDER BY version DESC LIMIT 1;
     IF latest.version_token::text IS DISTINCT FROM current_setting('rollcall.version_token', true) THEN
-        INSERT INTO catalog_versions (version, published_at)
+        INSERT INTO public.catalog_versions (version, published_at)
         VALUES (latest.version + 1, greatest(clock_timestamp(), latest.published_at + interval '1 millisecond'))
         RETURNING * INTO latest;
         PERFORM set_config('rollcall.version_token', latest.version_token::text, true);
@@ -34,12 +34,12 @@ $$;
 
 -- The trigger functions run as their owner, so editors need no write privilege on catalog_versions or catalog_entries.
 -- TG_TABLE_NAME has the "C" collation, with which a comparison could not use the primary key index.
-CREATE FUNCTION begin_catalog_statement() RETURNS trigger LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+CREATE FUNCTION begin_catalog_statement() RETURNS trigger LANGUAGE plpgsql SECURITY DEFINER SET search_path = pg_catalog, pg_temp AS $$
 BEGIN
-    PERFORM lock_catalog();
+    PERFORM public.lock_catalog();
     -- TRUNCATE fires no row triggers.
     IF TG_OP = 'TRUNCATE' THEN
-        UPDATE catalog_entries SET is_deleted = true, version = (allocate_catalog_version()).version
+        UPDATE public.catalog_entries SET is_deleted = true, version = (public.allocate_catalog_version()).version
         WHERE table_name = TG_TABLE_NAME COLLATE "default" AND NOT is_deleted;
     END IF;
     RETURN NULL;
@@ -49,12 +49,12 @@ $$;
 
 -- Sets updated_at to the published_at of the version that last changed the row's content.
 -- It compares with the entry instead of OLD, so a row that is deleted and inserted again unchanged keeps its updated_at.
-CREATE FUNCTION set_catalog_updated_at() RETURNS trigger LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+CREATE FUNCTION set_catalog_updated_at() RETURNS trigger LANGUAGE plpgsql SECURITY DEFINER SET search_path = pg_catalog, pg_temp AS $$
 DECLARE
-    previous_row jsonb := (SELECT row_data FROM catalog_entries WHERE table_name = TG_TABLE_NAME COLLATE "default" AND row_id = NEW.id);
+    previous_row jsonb := (SELECT row_data FROM public.catalog_entries WHERE table_name = TG_TABLE_NAME COLLATE "default" AND row_id = NEW.id);
 BEGIN
     IF to_jsonb(NEW) - 'updated_at' IS DISTINCT FROM previous_row - 'updated_at' THEN
-        NEW.updated_at := (allocate_catalog_version()).published_at;
+        NEW.updated_at := (public.allocate_catalog_version()).published_at;
     -- At a greater depth the statement comes from propagate_errata_updated_at, whose value is kept.
     ELSIF pg_trigger_depth() = 1 THEN
         NEW.updated_at := previous_row ->> 'updated_at';
@@ -65,15 +65,15 @@ $$;
 --> statement-breakpoint
 
 -- A deleted or renamed id keeps its row_data, so that a roster can still name a retired card.
-CREATE FUNCTION record_catalog_entry() RETURNS trigger LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+CREATE FUNCTION record_catalog_entry() RETURNS trigger LANGUAGE plpgsql SECURITY DEFINER SET search_path = pg_catalog, pg_temp AS $$
 BEGIN
     IF TG_OP <> 'INSERT' AND OLD.id IS DISTINCT FROM NEW.id THEN
-        UPDATE catalog_entries SET is_deleted = true, version = (allocate_catalog_version()).version
+        UPDATE public.catalog_entries SET is_deleted = true, version = (public.allocate_catalog_version()).version
         WHERE table_name = TG_TABLE_NAME COLLATE "default" AND row_id = OLD.id;
     END IF;
     IF TG_OP <> 'DELETE' AND NEW IS DISTINCT FROM OLD THEN
-        INSERT INTO catalog_entries (table_name, row_id, version, is_deleted, row_data)
-        VALUES (TG_TABLE_NAME, NEW.id, (allocate_catalog_version()).version, false, to_jsonb(NEW))
+        INSERT INTO public.catalog_entries (table_name, row_id, version, is_deleted, row_data)
+        VALUES (TG_TABLE_NAME, NEW.id, (public.allocate_catalog_version()).version, false, to_jsonb(NEW))
         ON CONFLICT (table_name, row_id) DO UPDATE SET version = excluded.version, is_deleted = false, row_data = excluded.row_data;
     END IF;
     RETURN NULL;
@@ -81,9 +81,9 @@ END;
 $$;
 --> statement-breakpoint
 
-CREATE FUNCTION propagate_errata_updated_at() RETURNS trigger LANGUAGE plpgsql SET search_path = public, pg_temp AS $$
+CREATE FUNCTION propagate_errata_updated_at() RETURNS trigger LANGUAGE plpgsql SET search_path = pg_catalog, pg_temp AS $$
 BEGIN
-    UPDATE cards SET updated_at = NEW.updated_at WHERE id = NEW.card_id AND updated_at < NEW.updated_at;
+    UPDATE public.cards SET updated_at = NEW.updated_at WHERE id = NEW.card_id AND updated_at < NEW.updated_at;
     RETURN NULL;
 END;
 $$;
