@@ -1,7 +1,10 @@
 import MarkdownIt from 'markdown-it';
 import {createHeadingSlugs, parseRulesLink} from '../../../domain/rulesLinks.js';
 
-const markdownParser = new MarkdownIt({html: true});
+// These options match the app's reader: indented text is not code, and every link target is kept as written.
+const markdownParser = new MarkdownIt({html: true}).disable('code');
+markdownParser.validateLink = () => true;
+markdownParser.normalizeLink = (href) => href;
 
 function getPlainText(inlineToken) {
     return inlineToken.children

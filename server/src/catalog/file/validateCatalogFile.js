@@ -1,7 +1,7 @@
 import Ajv from 'ajv';
 import addFormats from 'ajv-formats';
 import {quoteValue} from '../../../domain/cardStats.js';
-import {CatalogError} from '../CatalogError.js';
+import {CatalogError, formatProblem} from '../CatalogError.js';
 import {TABLE_NAMES} from '../contentTables.js';
 import {listStringFields} from '../listStringFields.js';
 import {CATALOG_FILE_SCHEMA, SCHEMA_VERSION} from './catalogFileSchema.js';
@@ -28,6 +28,12 @@ function convertSchemaError(error, catalogFile) {
     const id = catalogFile[table][index]?.id;
     const location = typeof id === 'string' && field !== 'id' ? {table, id} : {table, index: Number(index)};
     return {...location, ...describeSchemaError(error, itemIndex === undefined ? field : `${field}[${itemIndex}]`)};
+}
+
+function findSchemaProblems(catalogFile) {
+    const problems = validateSchema(catalogFile) ? [] : validateSchema.errors.map((error) => convertSchemaError(error, catalogFile));
+    // One value can fail several keywords, which all give the same message.
+    return [...new Map(problems.map((problem) => [formatProblem(problem), problem])).values()];
 }
 
 function findDuplicateIds(table, rows) {
@@ -67,7 +73,7 @@ export function validateCatalogFile(catalogFile) {
     if (catalogFile?.schemaVersion !== SCHEMA_VERSION) {
         throw new CatalogError(`not a supported catalog file: schemaVersion must be ${SCHEMA_VERSION}, received ${quoteValue(catalogFile?.schemaVersion)}`);
     }
-    assertNoProblems(validateSchema(catalogFile) ? [] : validateSchema.errors.map((error) => convertSchemaError(error, catalogFile)));
+    assertNoProblems(findSchemaProblems(catalogFile));
 
     const tableNames = TABLE_NAMES.filter((table) => catalogFile[table]);
     assertNoProblems([
