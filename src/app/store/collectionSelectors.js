@@ -1,6 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {getEntryItem, ITEM_TYPES} from 'core/collection/items';
 import {deriveOwnership, getItemOwnership, isEntryOwned} from 'core/collection/ownership';
+import {getBoxSetProgress, listAffiliationProgress, summarizeCollection} from 'core/collection/progress';
 import {selectCatalog} from './catalogSlice';
 import {selectOwnedItems} from './recordSelectors';
 
@@ -15,3 +16,10 @@ export const selectIsEntryOwned = (state, entry) => isEntryOwned(selectOwnership
 export const selectEntryOwnership = (state, entry) => getItemOwnership(selectOwnership(state), getEntryItem(entry));
 
 export const selectHasCollection = (state) => ITEM_TYPES.some((itemType) => selectOwnership(state)[itemType].size > 0);
+
+/** Returns a new object on every call, so subscribe with `shallowEqual`. */
+export const selectBoxSetProgress = (state, boxSet) => getBoxSetProgress(selectOwnership(state), selectCatalog(state), boxSet);
+
+export const selectCollectionSummary = createSelector([selectOwnership, selectCatalog], summarizeCollection);
+
+export const selectAffiliationProgress = createSelector([selectOwnership, selectCatalog], listAffiliationProgress);
