@@ -2,9 +2,9 @@ import {createUnauthorizedError} from '../../src/ApiError.js';
 import {getCustomCardIds} from '../../src/sharing/customCardReferences.js';
 import {ROSTER} from '../../src/sync/recordTypes.js';
 
-/** Returns an account's records of one type in revision order. */
+/** Returns an account's records of one type in revision order. They are copies, because response validation serializes dates in place. */
 export function getRecords(data, recordType) {
-    return data.records[recordType] ?? [];
+    return (data.records[recordType] ?? []).map((record) => ({...record}));
 }
 
 /** Replaces the fields of `data` without mutating their values, so that discarding `data` rolls the transaction back. */
@@ -24,7 +24,7 @@ function createOwnerStore(data, allocateListingId) {
         },
 
         async saveRecord(recordType, record) {
-            data.records = {...data.records, [recordType]: [...getRecords(data, recordType).filter(({id}) => id !== record.id), record]};
+            data.records = {...data.records, [recordType]: [...getRecords(data, recordType).filter(({id}) => id !== record.id), {...record}]};
         },
 
         async findMutationResult(mutationId) {
