@@ -1,3 +1,5 @@
+import {normalizeRosterName} from './rosterContent';
+
 /** The text of an export is read by other programs, so it is not translated. */
 export const CUSTOM_LABEL = '(custom)';
 
@@ -39,7 +41,7 @@ function formatTournamentLine(item, catalog) {
  * @returns {RosterExport}
  */
 export function exportForTabletop(roster, catalog) {
-    const lines = [roster.name.trim(), ...roster.items.map((item) => formatTabletopLine(item, catalog))];
+    const lines = [normalizeRosterName(roster.name), ...roster.items.map((item) => formatTabletopLine(item, catalog))];
     return {text: lines.join('\n'), rosterCode: null, omittedNames: []};
 }
 
@@ -55,7 +57,7 @@ export function exportForTournament(roster, catalog) {
     const formatBlock = (heading, items) => [heading, ...items.map((item) => formatTournamentLine(item, catalog))].join('\n');
 
     const blocks = [
-        roster.name.trim(),
+        normalizeRosterName(roster.name),
         formatBlock(`Characters (${characters.length})`, characters),
         formatBlock(`Team Tactics (${tactics.length})`, tactics),
         formatBlock('Secure Crisis', secure),

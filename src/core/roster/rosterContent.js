@@ -1,4 +1,7 @@
 import isEqual from 'lodash/isEqual';
+import {countCodePoints, MAX_ROSTER_NAME_LENGTH, truncateCodePoints} from 'server/domain/limits';
+
+const WHITESPACE_AND_CONTROL_CHARACTERS = /[\s\p{Cc}]+/gu;
 
 /**
  * @typedef {object} RosterContent
@@ -19,4 +22,19 @@ export function createRosterContent(fields) {
 /** Compares the fields that a player edits, which excludes `catalogVersion`. */
 export function isSameRosterContent(firstContent, secondContent) {
     return isEqual({...firstContent, catalogVersion: 0}, {...secondContent, catalogVersion: 0});
+}
+
+/** A pasted name may hold line breaks, and an export's header must be one line. */
+export function normalizeRosterName(name) {
+    return name.replace(WHITESPACE_AND_CONTROL_CHARACTERS, ' ').trim();
+}
+
+/** Returns `content` as it is saved. Recording the catalog version clears "Updated card". */
+export function prepareRosterContent(content, catalog) {
+    return {...content, name: normalizeRosterName(content.name), catalogVersion: catalog.version};
+}
+
+/** Shortens `name` as far as needed for `suffix` to fit. */
+export function appendNameSuffix(name, suffix) {
+    return truncateCodePoints(name, MAX_ROSTER_NAME_LENGTH - countCodePoints(suffix)).trimEnd() + suffix;
 }

@@ -1,32 +1,38 @@
 import once from 'lodash/once';
-import {indexName} from 'core/search/matchName';
+import {createSearchIndex} from 'core/search/createSearchIndex';
+import {splitWords} from 'core/search/normalizeText';
 import {getExportCode} from '../exportRoster';
 
 const indexesByCatalog = new WeakMap();
 
-/** Maps each key of each record to the values of the records with that key. */
-function groupRecords(records, getKeys, getValue) {
-    const valuesByKey = new Map();
-    for (const record of records) {
-        for (const key of new Set(getKeys(record).filter(Boolean))) {
-            if (!valuesByKey.has(key)) {
-                valuesByKey.set(key, []);
-            }
-            valuesByKey.get(key).push(getValue(record));
+/** Returns `text` without case, accents, punctuation or spaces. */
+export function getCompactName(text) {
+    return splitWords(text).join('');
+}
+
+function appendToGroups(valuesByKey, keys, value) {
+    for (const key of new Set(keys.filter(Boolean))) {
+        if (valuesByKey.has(key)) {
+            valuesByKey.get(key).push(value);
+        } else {
+            valuesByKey.set(key, [value]);
         }
     }
-    return valuesByKey;
 }
 
 function createNameIndex(entries) {
-    const records = entries.map((entry) => ({entry, name: indexName(entry.name), alterEgo: indexName(entry.row.alterEgo ?? '')}));
-    const getRecordEntry = ({entry}) => entry;
-    const listWordInitials = ({name, alterEgo}) => [...name.suffixes, ...alterEgo.suffixes].map((suffix) => suffix[0]);
-    return {
-        entriesByName: groupRecords(records, ({name, alterEgo}) => [name.compact, name.compact + alterEgo.compact], getRecordEntry),
-        entriesByAlterEgo: groupRecords(records, ({alterEgo}) => [alterEgo.compact], getRecordEntry),
-        recordsByWordInitial: groupRecords(records, listWordInitials, (record) => record),
-    };
+    const nameIndex = {entriesByName: new Map(), entriesByAlterEgo: new Map(), recordsByWordInitial: new Map()};
+    for (const record of createSearchIndex(entries, ({name, row}) => ({name, aliases: [row.alterEgo]}))) {
+        const entry = record.item;
+        const nameWords = splitWords(entry.name);
+        const alterEgoWords = splitWords(entry.row.alterEgo ?? '');
+        const words = [...nameWords, ...alterEgoWords];
+        const initials = words.map((word) => word[0]);
+        appendToGroups(nameIndex.entriesByName, [nameWords.join(''), words.join('')], entry);
+        appendToGroups(nameIndex.entriesByAlterEgo, [alterEgoWords.join('')], entry);
+        appendToGroups(nameIndex.recordsByWordInitial, initials, record);
+    }
+    return nameIndex;
 }
 
 function createImportIndex({entriesByType}) {

@@ -1,7 +1,8 @@
-import {createTypoCounter} from 'core/search/createTypoCounter';
+import {findTypoMatches} from 'core/search/findTypoMatches';
 import {splitWords} from 'core/search/normalizeText';
 import {parseQuery} from 'core/search/parseQuery';
 import {getEntrySection} from '../entryReferences';
+import {getCompactName} from './importIndex';
 import {listNameReadings} from './lineSyntax';
 
 const MAX_NAME_TEXT_LENGTH = 160;
@@ -21,10 +22,6 @@ function preferEntries(entries, predicate) {
     return preferredEntries.length > 0 ? preferredEntries : entries;
 }
 
-function hasWordPrefix(indexedName, word) {
-    return indexedName.compact.includes(word) && indexedName.suffixes.some((suffix) => suffix.startsWith(word));
-}
-
 /** Players seldom mistype a first letter, so only the names with a word of that initial are compared. */
 function getComparableRecords({compact}, {recordsByWordInitial}) {
     return recordsByWordInitial.get(compact[0]) ?? [];
@@ -34,19 +31,18 @@ function getComparableRecords({compact}, {recordsByWordInitial}) {
 function findByPartialName(nameText, nameIndex) {
     const query = parseQuery(nameText);
     const matchingRecords = getComparableRecords(query, nameIndex).filter(
-        ({name, alterEgo}) =>
-            query.words.every((word) => hasWordPrefix(name, word) || hasWordPrefix(alterEgo, word)) && query.words.some((word) => hasWordPrefix(name, word)),
+        ({names, aliases}) =>
+            query.terms.every(({prefix}) => names.suffixes.includes(prefix) || aliases.suffixes.includes(prefix)) &&
+            query.terms.some(({prefix}) => names.suffixes.includes(prefix)),
     );
-    return [...new Set([...matchingRecords.map(({entry}) => entry), ...(nameIndex.entriesByAlterEgo.get(query.compact) ?? [])])];
+    return [...new Set([...matchingRecords.map(({item}) => item), ...(nameIndex.entriesByAlterEgo.get(query.compact) ?? [])])];
 }
 
 function findByMisspelledName(nameText, nameIndex) {
     const query = parseQuery(nameText);
-    const records = getComparableRecords(query, nameIndex);
-    const countTypos = createTypoCounter(query);
-    const typoCounts = records.map(({name}) => countTypos([name]));
-    const lowestCount = typoCounts.reduce((lowest, typoCount) => Math.min(lowest, typoCount), Infinity);
-    return lowestCount === Infinity ? [] : records.filter((_record, index) => typoCounts[index] === lowestCount).map(({entry}) => entry);
+    const matches = findTypoMatches(getComparableRecords(query, nameIndex), query);
+    const lowestDistance = Math.min(...matches.map(({distance}) => distance));
+    return matches.filter(({distance}) => distance === lowestDistance).map(({item}) => item);
 }
 
 /** Finds the longest run of words that is a whole name or alter ego. */
@@ -73,7 +69,7 @@ export function findExactEntries(text, sections, {entriesByName}) {
         return [];
     }
     for (const {nameText, threat} of listNameReadings(text)) {
-        const entries = entriesByName.get(splitWords(nameText).join(''));
+        const entries = entriesByName.get(getCompactName(nameText));
         if (entries) {
             const sectionEntries = preferEntries(entries, (entry) => isInSections(entry, sections));
             return preferEntries(sectionEntries, (entry) => threat === null || entry.threat === threat);

@@ -1,13 +1,14 @@
-import {splitWords} from 'core/search/normalizeText';
 import {CUSTOM_LABEL} from '../exportRoster';
+import {getCompactName} from './importIndex';
 import {createMatchedItem, createSkippedItem} from './importItems';
 import {listNameReadings} from './lineSyntax';
 import {findApproximateEntries, findExactEntries} from './matchCardName';
 
 const NAME_SEPARATORS = /[,;|/\t]/;
 
+/** The name of a custom card may have no letters. */
 function getComparableName(name) {
-    return splitWords(name).join('') || name.trim();
+    return getCompactName(name) || name.trim();
 }
 
 function readCustomName(text, customEntries) {
