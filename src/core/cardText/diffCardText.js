@@ -59,3 +59,10 @@ export function diffCardText(previousText, currentText) {
 
     return groupIntoHunks(parts).flatMap((hunk) => ['removed', 'added', 'unchanged'].flatMap((change) => joinWords(hunk[change], change)));
 }
+
+/** Returns the tokens of `text`, with the change `different` on the words that `comparedText` lacks. */
+export function markDifferentWords(text, comparedText) {
+    return diffCardText(comparedText, text)
+        .filter(({change}) => change !== 'removed')
+        .map((token) => (token.change === 'added' ? {...token, change: 'different'} : token));
+}

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {diffCardText} from '../diffCardText';
+import {diffCardText, markDifferentWords} from '../diffCardText';
 
 const MARKERS_BY_CHANGE = {removed: ['[-', '-]'], added: ['[+', '+]'], unchanged: ['', '']};
 
@@ -54,5 +54,15 @@ describe('diffCardText', () => {
                 expect([joinTextWithout(tokens, 'added'), joinTextWithout(tokens, 'removed')]).toEqual([previousText, currentText]);
             }),
         );
+    });
+});
+
+describe('markDifferentWords', () => {
+    it('marks the differing words without showing those of the compared text', () => {
+        expect(markDifferentWords('Roll 3 dice', 'Roll 2 dice').map(({text, change}) => [text, change])).toEqual([
+            ['Roll ', 'unchanged'],
+            ['3', 'different'],
+            [' dice', 'unchanged'],
+        ]);
     });
 });

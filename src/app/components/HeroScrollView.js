@@ -1,0 +1,42 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useTheme} from 'app/theme/ThemeProvider';
+import {SCREEN_MARGIN} from 'app/theme/tokens';
+import {HeroBar} from './HeroBar';
+import {ScreenScrollView} from './ScreenScrollView';
+
+// The scroll offsets at which a HeroHeader's title reaches the bar.
+const COLLAPSE_OFFSET = 56;
+const LARGE_TEXT_COLLAPSE_OFFSET = 150;
+
+/**
+ * The scrolling body of a detail screen: `hero`, a HeroHeader of the given `color`, above the children. The hero collapses into a bar with `title`.
+ * `renderActions({buttonVariant, isCollapsed})` returns what stands at the right of that bar.
+ */
+export function HeroScrollView({hero, title, color, onBack, renderActions, children, ...scrollViewProps}) {
+    const collapseOffset = useTheme().isLargeText ? LARGE_TEXT_COLLAPSE_OFFSET : COLLAPSE_OFFSET;
+    const [isCollapsed, setIsCollapsed] = useState(false);
+
+    return (
+        <View style={styles.container}>
+            <HeroBar title={title} isCollapsed={isCollapsed} onBack={onBack} renderActions={renderActions} />
+            <ScreenScrollView
+                scrollEventThrottle={16}
+                onScroll={({nativeEvent}) => setIsCollapsed(nativeEvent.contentOffset.y > collapseOffset)}
+                {...scrollViewProps}>
+                <View style={styles.hero}>
+                    <View style={[styles.overscrollFill, {backgroundColor: color}]} />
+                    {hero}
+                </View>
+                {children}
+            </ScreenScrollView>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    container: {flex: 1},
+    hero: {marginHorizontal: -SCREEN_MARGIN},
+    // Keeps the white status bar readable while iOS bounces past the top.
+    overscrollFill: {position: 'absolute', left: 0, right: 0, bottom: '100%', height: 600},
+});

@@ -1,0 +1,33 @@
+import chunk from 'lodash/chunk';
+import {StyleSheet, View} from 'react-native';
+import {useContentWidth} from 'app/hooks/useContentWidth';
+import {useTheme} from 'app/theme/ThemeProvider';
+import {SCREEN_MARGIN} from 'app/theme/tokens';
+import {Panel} from '../Panel';
+import {StatCell} from './StatCell';
+
+/** The width of the longest label at the default text size. */
+const MIN_CELL_WIDTH = 48;
+
+/** The six stats of a side, in two rows when one does not fit. `isFlipped` marks those that differ from the healthy side. */
+export function StatGrid({stats, isFlipped}) {
+    const {textScale} = useTheme();
+    const availableWidth = useContentWidth() - 2 * SCREEN_MARGIN;
+    const columnCount = availableWidth >= stats.length * MIN_CELL_WIDTH * textScale ? stats.length : stats.length / 2;
+
+    return (
+        <Panel>
+            {chunk(stats, columnCount).map((rowStats) => (
+                <View key={rowStats[0].name} style={styles.row}>
+                    {rowStats.map(({name, value, otherValue}, columnIndex) => (
+                        <StatCell key={name} name={name} value={value} previousValue={isFlipped ? otherValue : null} hasDivider={columnIndex > 0} />
+                    ))}
+                </View>
+            ))}
+        </Panel>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: {flexDirection: 'row'},
+});

@@ -1,0 +1,18 @@
+import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {GlossaryProvider} from 'app/components/glossary/GlossaryProvider';
+import {ScreenFocusContext} from 'app/providers/ScreenFocusContext';
+import {useLinks} from './useLinks';
+
+/** Wraps every stack screen in the contexts that depend on its position in the navigator. */
+export function ScreenLayout({children}) {
+    const navigation = useNavigation();
+    const links = useLinks();
+
+    return (
+        <ScreenFocusContext value={useIsFocused()}>
+            <GlossaryProvider onOpenRule={links.openRule} onOpenMentions={(termId) => navigation.push('TermMentions', {termId})}>
+                {children}
+            </GlossaryProvider>
+        </ScreenFocusContext>
+    );
+}
