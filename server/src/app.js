@@ -1,6 +1,5 @@
 import compression from 'compression';
 import express from 'express';
-import helmet from 'helmet';
 import {createAppLinkRouter} from './appLinks/appLinkRoutes.js';
 import {createImageRouter} from './catalog/imageRoutes.js';
 import {createApiRouters} from './createApiRouters.js';
@@ -8,15 +7,18 @@ import {createErrorHandler, handleUnknownRoute} from './middleware/errorHandler.
 import {createJsonBodyParser} from './middleware/jsonBodyParser.js';
 import {createOpenApiValidator} from './middleware/openApiValidator.js';
 import {createRequestLogger} from './middleware/requestLogger.js';
+import {createSecurityHeaders} from './middleware/securityHeaders.js';
+import {createAssetRouter} from './sharePage/assetRoutes.js';
 
 export function createApp({repositories, mailer, generateCode, clock, config, logger}) {
     const app = express();
     app.set('trust proxy', config.trustedProxyCount);
 
     app.use(createRequestLogger(logger));
-    app.use(helmet());
+    app.use(createSecurityHeaders(config));
     app.use(compression());
 
+    app.use('/assets', createAssetRouter());
     app.use(createImageRouter(config));
     app.use(createAppLinkRouter(config));
 

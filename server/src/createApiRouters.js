@@ -38,6 +38,6 @@ export function createApiRouters({repositories, mailer, generateCode, clock, con
         createAccountRouter({userRepository: repositories.users, requireUser}),
         createSyncRouter({syncService, requireUser}),
         createVisibilityRouter({visibilityService, requireUser}),
-        createSharedRosterRouter({sharedRosterService}),
+        createSharedRosterRouter({sharedRosterService, catalogService}),
     ];
 }

@@ -1,25 +1,45 @@
 import {Router} from 'express';
 import {ApiError} from '../ApiError.js';
+import {renderRosterPage, renderUnavailablePage} from '../sharePage/renderSharePage.js';
 
-export function createSharedRosterRouter({sharedRosterService}) {
+const LINK_PREVIEW_USER_AGENT = /bot|facebookexternalhit|whatsapp|preview/i;
+
+/** JSON is the default, except for the crawlers of chat apps, which accept any type and need the page's preview tags. */
+function isHtmlPreferred(request) {
+    const isCrawler = LINK_PREVIEW_USER_AGENT.test(request.get('User-Agent') ?? '');
+    return request.accepts(isCrawler ? ['html', 'json'] : ['json', 'html']) === 'html';
+}
+
+/** A cached response would outlive "Unpublish" and "Stop sharing". */
+function preventCaching(_request, response, next) {
+    response.set('Cache-Control', 'no-store');
+    next();
+}
+
+export function createSharedRosterRouter({sharedRosterService, catalogService}) {
     const router = Router();
 
-    // A cached response would outlive "Unpublish" and "Stop sharing".
-    router.get(['/rosters/public', '/r/:slug'], (_request, response, next) => {
-        response.set('Cache-Control', 'no-store');
-        next();
-    });
-
-    router.get('/rosters/public', async (request, response) => {
+    router.get('/rosters/public', preventCaching, async (request, response) => {
         response.json(await sharedRosterService.searchPublishedRosters(request.query.q, request.query.cursor));
     });
 
-    router.get('/r/:slug', async (request, response) => {
+    async function sendPage(request, response, roster) {
+        if (roster) {
+            response.send(renderRosterPage(roster, await catalogService.getCatalogIndex(), `${request.protocol}://${request.host}`));
+        } else {
+            response.status(404).send(renderUnavailablePage());
+        }
+    }
+
+    router.get('/r/:slug', preventCaching, async (request, response) => {
         const roster = await sharedRosterService.findSharedRoster(request.params.slug);
-        if (!roster) {
+        if (isHtmlPreferred(request)) {
+            await sendPage(request, response, roster);
+        } else if (roster) {
+            response.json(roster);
+        } else {
             throw new ApiError(404, 'roster_not_found', 'slug is unknown or revoked');
         }
-        response.json(roster);
     });
 
     return router;
