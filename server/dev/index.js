@@ -1,5 +1,5 @@
 import {parseArgs} from 'node:util';
-import {cleanEnv, host, port, str} from 'envalid';
+import {cleanEnv, host, num, str} from 'envalid';
 import {getDatabaseUrl} from '../src/db/getDatabaseUrl.js';
 import {waitForShutdownSignal} from '../src/httpServer.js';
 import {loadEnvironment} from '../src/loadEnvironment.js';
@@ -21,7 +21,7 @@ function exitWithSetupError(error) {
 const isInMemory = parseArgs({options: {'in-memory': {type: 'boolean'}}}).values['in-memory'];
 const variables = cleanEnv(loadEnvironment(), {
     HOST: host({default: '127.0.0.1'}),
-    PORT: port({default: 3000}),
+    PORT: num({default: 3000}),
     LOG_LEVEL: str({default: 'warn', choices: ['debug', 'info', 'warn', 'error']}),
 });
 

@@ -1,4 +1,4 @@
-import {cleanEnv, makeValidator, port, str} from 'envalid';
+import {cleanEnv, makeValidator, str} from 'envalid';
 
 const MIN_SECRET_LENGTH = 32;
 
@@ -48,7 +48,7 @@ const VARIABLES = {
     SMTP_URL: smtpUrl({desc: 'mail server', example: 'smtps://user:password@host:465'}),
     MAIL_FROM: sender({desc: 'sender of sign-in emails', example: 'Rollcall <no-reply@example.com>'}),
     HOST: str({default: '0.0.0.0'}),
-    PORT: port({default: 3000}),
+    PORT: nonNegativeInteger({default: 3000}),
     TRUSTED_PROXY_COUNT: nonNegativeInteger({default: 0}),
     DATABASE_POOL_SIZE: positiveInteger({default: 10}),
     LOG_LEVEL: str({default: 'info', choices: ['debug', 'info', 'warn', 'error', 'silent']}),

@@ -1,6 +1,7 @@
 import {and, eq, gt, inArray, lte, ne, sql} from 'drizzle-orm';
 import {users} from '../account/schema.js';
 import {USER_COLUMNS} from '../account/userRepository.js';
+import {runTransaction} from '../db/runTransaction.js';
 import {sessions, tokenPairs} from './schema.js';
 
 export function createSessionRepository(database) {
@@ -18,7 +19,7 @@ export function createSessionRepository(database) {
 
     return {
         async createSession({userId, expiresAt, tokenPair}) {
-            await database.transaction(async (transaction) => {
+            await runTransaction(database, async (transaction) => {
                 const [session] = await transaction.insert(sessions).values({userId, expiresAt}).returning();
                 await transaction.insert(tokenPairs).values({...tokenPair, sessionId: session.id, generation: 0});
             });
@@ -34,7 +35,7 @@ export function createSessionRepository(database) {
          * Resolves with false if `refreshTokenHash` is unknown or expired.
          */
         rotateTokens({refreshTokenHash, expiresAt, tokenPair, currentTime}) {
-            return database.transaction(async (transaction) => {
+            return runTransaction(database, async (transaction) => {
                 // The update locks the session, which serializes its refreshes and its sign-out.
                 const [session] = await transaction
                     .update(sessions)

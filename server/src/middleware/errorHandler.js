@@ -12,8 +12,9 @@ function convertToApiError(error) {
     }
     // Express, its body parser and the OpenAPI validator set `status` on the errors that a request causes.
     if (error.status >= 400 && error.status < 500) {
-        const details = error.errors && {fields: error.errors.map(({path, message}) => ({path, message}))};
-        return new ApiError(error.status, ERROR_CODES_BY_STATUS[error.status] ?? 'invalid_request', error.message, details);
+        // The validator's own message omits the name of an unknown field.
+        const fieldMessages = error.errors?.map(({path, message}) => `${path}: ${message}`);
+        return new ApiError(error.status, ERROR_CODES_BY_STATUS[error.status] ?? 'invalid_request', fieldMessages?.join('; ') ?? error.message);
     }
     if (isDatabaseUnavailableError(error)) {
         return new ApiError(503, 'service_unavailable', 'database is unavailable; retry the request');

@@ -1,6 +1,7 @@
 import {and, eq, gt, sql} from 'drizzle-orm';
 import {users} from '../account/schema.js';
 import {createUnauthorizedError} from '../ApiError.js';
+import {runTransaction} from '../db/runTransaction.js';
 import {createListingStore} from '../sharing/listingStore.js';
 import {createOwnerStore} from './ownerStore.js';
 import {RECORD_TABLES} from './recordTables.js';
@@ -27,7 +28,7 @@ export function createRecordRepository(database) {
          * and a cursor never skips one. `callback` must query through `store` only: waiting for a second connection can deadlock the pool.
          */
         runOwnerTransaction(ownerId, callback) {
-            return database.transaction(async (transaction) => {
+            return runTransaction(database, async (transaction) => {
                 const [owner] = await transaction.select({id: users.id}).from(users).where(eq(users.id, ownerId)).for('no key update');
                 if (!owner) {
                     throw createUnauthorizedError('user is deleted');
