@@ -4,9 +4,13 @@ import {connectDatabase} from '../../src/db/connectDatabase.js';
 import {getDatabaseUrl} from '../../src/db/getDatabaseUrl.js';
 import {migrateDatabase} from '../../src/db/migrateDatabase.js';
 
+export function generateTestDatabaseUrl() {
+    return replaceDatabaseName(getDatabaseUrl(), `rollcall_test_${randomBytes(6).toString('hex')}`);
+}
+
 /** Creates an empty, migrated database with a random name. `query(text, values)` resolves with a `pg` result. */
 export async function createTestDatabase() {
-    const databaseUrl = replaceDatabaseName(getDatabaseUrl(), `rollcall_test_${randomBytes(6).toString('hex')}`);
+    const databaseUrl = generateTestDatabaseUrl();
     await createDatabase(databaseUrl);
     const {database, pool, close} = connectDatabase(databaseUrl);
     await migrateDatabase(database);

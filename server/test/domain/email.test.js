@@ -1,0 +1,20 @@
+import {expect, it} from 'vitest';
+import {isValidEmail} from '../../domain/email.js';
+
+it.each(['player@example.com', ' Player@Example.COM ', "o'dea+league@mail.example.org", 'zoé@bücher.example'])('accepts %j', (email) => {
+    expect(isValidEmail(email)).toBe(true);
+});
+
+it.each([
+    '',
+    'player',
+    'player@example',
+    'player@example..com',
+    'two words@example.com',
+    'first@example.com,second@example.com',
+    'Player <player@example.com>',
+    'player@example.com\r\nBcc: other@example.com',
+    `${'a'.repeat(250)}@example.com`,
+])('refuses %j', (email) => {
+    expect(isValidEmail(email)).toBe(false);
+});

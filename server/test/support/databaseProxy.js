@@ -1,0 +1,30 @@
+import {once} from 'node:events';
+import net from 'node:net';
+import {pipeline} from 'node:stream';
+import {onTestFinished} from 'vitest';
+
+const DEFAULT_POSTGRES_PORT = 5432;
+
+/** Forwards a free loopback port to the database for the current test. To its clients, stopping and starting it is a database restart. */
+export async function startDatabaseProxy(databaseUrl) {
+    const targetUrl = new URL(databaseUrl);
+    const sockets = new Set();
+    const server = net.createServer((socket) => {
+        sockets.add(socket);
+        pipeline(socket, net.connect(targetUrl.port || DEFAULT_POSTGRES_PORT, targetUrl.hostname), socket, () => sockets.delete(socket));
+    });
+
+    const startListening = (port) => once(server.listen(port, '127.0.0.1'), 'listening');
+
+    function stopProxy() {
+        sockets.forEach((socket) => socket.destroy());
+        return new Promise((resolve) => server.close(resolve));
+    }
+
+    await startListening(0);
+    onTestFinished(stopProxy);
+    const proxyUrl = new URL(databaseUrl);
+    proxyUrl.host = `127.0.0.1:${server.address().port}`;
+
+    return {databaseUrl: proxyUrl.href, stopProxy, restartProxy: () => startListening(proxyUrl.port)};
+}
