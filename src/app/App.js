@@ -2,6 +2,7 @@ import {ErrorBoundary} from './components/ErrorBoundary';
 import {AppNavigator} from './navigation/AppNavigator';
 import {AppProviders} from './providers/AppProviders';
 import {RootProviders} from './providers/RootProviders';
+import {AccountOverlays} from './screens/account/AccountOverlays';
 import {ErrorScreen} from './screens/startup/ErrorScreen';
 import {LaunchScreen} from './screens/startup/LaunchScreen';
 import {useStartup} from './useStartup';
@@ -18,6 +19,7 @@ export function App({services}) {
                 <ErrorBoundary onError={services.crashReporter.reportError} renderFallback={renderCrashScreen}>
                     <AppProviders services={services} store={store}>
                         <AppNavigator />
+                        <AccountOverlays />
                     </AppProviders>
                 </ErrorBoundary>
             )}

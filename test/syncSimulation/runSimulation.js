@@ -27,23 +27,19 @@ function saveEdit({device, log}, {roster, baseRecord}) {
 const STEP_HANDLERS = {
     createRoster: (context) => saveEdit(context, {}),
 
-    /** Submits the device's open form, if it has one. */
-    editRoster(context, {rosterIndex}) {
-        const baseRecord = context.formsByDevice.get(context.device);
-        context.formsByDevice.delete(context.device);
-        return saveEdit(context, {roster: baseRecord ?? pickRoster(context.device, rosterIndex), baseRecord});
-    },
+    editRoster: (context, {rosterIndex}) => saveEdit(context, {roster: pickRoster(context.device, rosterIndex)}),
 
-    openForm({device, formsByDevice}, {rosterIndex}) {
-        const roster = pickRoster(device, rosterIndex);
+    /** A sync runs between opening the form and saving it. */
+    async editRosterInForm(context, {rosterIndex}) {
+        const roster = pickRoster(context.device, rosterIndex);
         if (roster?.syncState === 'synced') {
-            formsByDevice.set(device, roster);
+            await context.device.syncRecords();
+            await saveEdit(context, {roster, baseRecord: roster});
         }
     },
 
-    async deleteRoster({device, formsByDevice, log}, {rosterIndex}) {
+    async deleteRoster({device, log}, {rosterIndex}) {
         const roster = pickRoster(device, rosterIndex);
-        formsByDevice.delete(device);
         if (roster) {
             log.deletedEditIds.push(...getEditIds(roster));
             await device.dispatch(deleteRecord({recordType: ROSTER, id: roster.id}));
@@ -69,13 +65,12 @@ export async function runSimulation({clockSkewsMs, steps}) {
     const server = await createSimulatedServer();
     const devices = await Promise.all(clockSkewsMs.map(() => createSimulatedDevice(server)));
     const log = {editIds: [], deletedEditIds: [], lastQuantity: 0};
-    const formsByDevice = new Map();
     const syncRound = devices.map((_device, deviceIndex) => ({type: 'syncRecords', deviceIndex}));
 
     for (const step of [{type: 'createRoster', deviceIndex: 0}, ...syncRound, ...steps, ...syncRound, ...syncRound]) {
         server.advanceTime(STEP_DURATION_MS);
         jest.setSystemTime(server.getTimeMs() + clockSkewsMs[step.deviceIndex]);
-        await STEP_HANDLERS[step.type]({device: devices[step.deviceIndex], formsByDevice, log}, step);
+        await STEP_HANDLERS[step.type]({device: devices[step.deviceIndex], log}, step);
     }
     jest.clearAllTimers();
     return {server, devices, log};

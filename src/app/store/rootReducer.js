@@ -8,6 +8,7 @@ import {recordsReducers} from './recordsSlice';
 import {rosterDraftsReducer} from './rosterDraftsSlice';
 import {sessionReducer} from './sessionSlice';
 import {settingsReducer} from './settingsSlice';
+import {signInPromptReducer} from './signInPromptSlice';
 import {statusReducer} from './statusSlice';
 import {syncStatusReducer} from './syncStatusSlice';
 
@@ -24,6 +25,7 @@ const PERSISTED_REDUCERS = {
 };
 
 const TRANSIENT_REDUCERS = {
+    signInPrompt: signInPromptReducer,
     status: statusReducer,
     syncStatus: syncStatusReducer,
 };

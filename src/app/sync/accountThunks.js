@@ -1,18 +1,49 @@
-import {selectCodeRequest, selectUserId, setCodeRequest, setUser, signedIn, signedOut} from 'app/store/sessionSlice';
+import {addListener} from '@reduxjs/toolkit';
+import {selectIsSignedIn, selectUserId, setCodeRequest, setUser, signedIn, signedOut} from 'app/store/sessionSlice';
+import {closeSignInPrompt, openSignInPrompt, selectSignInPrompt} from 'app/store/signInPromptSlice';
 import {requestWithSession} from './requestWithSession';
+
+/** An email needs time to arrive, and a new code would invalidate the one on its way. */
+const MIN_RESEND_DELAY_SECONDS = 30;
+
+/** Asks a guest to sign in, and resolves with whether a user is signed in afterwards. A repeated call, as from a double tap, resolves with false. */
+export const requireSignIn =
+    ({notice} = {}) =>
+    async (dispatch, getState) => {
+        if (selectIsSignedIn(getState())) {
+            return true;
+        }
+        if (selectSignInPrompt(getState()).isOpen) {
+            return false;
+        }
+        dispatch(openSignInPrompt(notice));
+        await dispatch(waitForAction(closeSignInPrompt));
+        return selectIsSignedIn(getState());
+    };
+
+const waitForAction = (actionCreator) => (dispatch) =>
+    new Promise((resolve) => {
+        function handleAction(_action, {unsubscribe}) {
+            unsubscribe();
+            resolve();
+        }
+        dispatch(addListener({actionCreator, effect: handleAction}));
+    });
 
 export const requestSignInCode =
     (email) =>
     async (dispatch, _getState, {services}) => {
         const {expiresInSeconds, resendAfterSeconds} = await services.api.request('POST', '/auth/request-code', {body: {email}});
-        dispatch(setCodeRequest({email, resendAt: Date.now() + resendAfterSeconds * 1000, expiresAt: Date.now() + expiresInSeconds * 1000}));
+        const resendDelaySeconds = Math.max(resendAfterSeconds, MIN_RESEND_DELAY_SECONDS);
+        const codeRequest = {email, resendAt: Date.now() + resendDelaySeconds * 1000, expiresAt: Date.now() + expiresInSeconds * 1000};
+        dispatch(setCodeRequest(codeRequest));
+        return codeRequest;
     };
 
 /** Signs in with the code that `requestSignInCode` sent, and resolves with `{isNewUser}`. */
 export const verifySignInCode =
-    (code) =>
+    ({email, code}) =>
     async (dispatch, getState, {services, sessionClient}) => {
-        const {email} = selectCodeRequest(getState());
         const {sessionToken, refreshToken, user, isNewUser} = await services.api.request('POST', '/auth/verify', {body: {email, code}});
         await sessionClient.setTokens({userId: user.id, sessionToken, refreshToken});
 

@@ -1,14 +1,11 @@
 import {ApiError} from 'core/api/ApiError';
 import {RecordLimitError} from 'core/sync/RecordLimitError';
-import {CUSTOM_CARD, OWNED_ITEM, ROSTER} from 'core/sync/recordTypes';
-import {MAX_CUSTOM_CARD_COUNT, MAX_OWNED_ITEM_COUNT, MAX_ROSTER_COUNT} from 'server/domain/limits';
+import {RECORD_LIMITS, ROSTER} from 'core/sync/recordTypes';
 import {selectRecord, selectRecords, selectRoster} from 'app/store/recordSelectors';
 import {editRecord, storeServerRecord} from 'app/store/recordsSlice';
-import {selectUserId} from 'app/store/sessionSlice';
+import {selectUserId, sessionExpired} from 'app/store/sessionSlice';
 import {requestWithSession} from './requestWithSession';
 import {pushUserData} from './syncThunks';
-
-const RECORD_LIMITS = {[ROSTER]: MAX_ROSTER_COUNT, [CUSTOM_CARD]: MAX_CUSTOM_CARD_COUNT, [OWNED_ITEM]: MAX_OWNED_ITEM_COUNT};
 
 /**
  * Saves on the device first, and resolves with the record once it is on disk. A form passes the record that it loaded
@@ -36,6 +33,10 @@ export const deleteRecord =
 export const requestRosterAction = (method, path, rosterId) => async (dispatch, getState) => {
     const userId = selectUserId(getState());
     const {error} = await dispatch(pushUserData());
+    if (error?.status === 401) {
+        // A skipped sync does not prompt, but this action is the player's own.
+        dispatch(sessionExpired());
+    }
     if (error) {
         throw error;
     }

@@ -1,7 +1,7 @@
 import {addListener, isAnyOf} from '@reduxjs/toolkit';
 import {getRetryDelay} from 'core/sync/getRetryDelay';
 import {editRecord, retryRejectedEdit} from 'app/store/recordsSlice';
-import {selectIsSessionExpired, signedIn} from 'app/store/sessionSlice';
+import {selectIsSessionExpired, selectUserId, signedIn} from 'app/store/sessionSlice';
 import {selectIsOnline} from 'app/store/statusSlice';
 import {selectSyncFailureCount, syncFailed, syncStarted} from 'app/store/syncStatusSlice';
 import {pushUserData, syncUserData} from './syncThunks';
@@ -23,6 +23,10 @@ const LISTENERS = [
         predicate: (action, state, previousState) => signedIn.match(action) || (selectIsOnline(state) && !selectIsOnline(previousState)),
         effect: (_action, {dispatch}) => dispatch(syncUserData()),
     },
+    {
+        predicate: (_action, state, previousState) => selectUserId(state) !== selectUserId(previousState),
+        effect: (_action, {dispatch}) => dispatch(setCrashReportUser()),
+    },
 ];
 
 /** Syncs now, and again after an edit, a failure, a sign-in, a reconnect and a return to the foreground. Returns a function that stops it. */
@@ -32,6 +36,7 @@ export const startUserDataSync =
         const removeListeners = LISTENERS.map((listener) => dispatch(addListener(listener)));
         // Timers do not run in the background, so leaving the foreground pushes without the delay.
         const unsubscribe = services.appLifecycle.subscribe((isActive) => dispatch(isActive ? syncUserData() : pushUserData()));
+        dispatch(setCrashReportUser());
         dispatch(syncUserData());
 
         return () => {
@@ -39,6 +44,11 @@ export const startUserDataSync =
             removeListeners.forEach((removeListener) => removeListener({cancelActive: true}));
         };
     };
+
+const setCrashReportUser =
+    () =>
+    (_dispatch, getState, {services}) =>
+        services.crashReporter.setUserId(selectUserId(getState()));
 
 /** Restarts this listener's timer. A sync that starts before the timer fires makes the push unnecessary. */
 async function pushAfterDelay({cancelActiveListeners, condition, dispatch}, delayMs) {

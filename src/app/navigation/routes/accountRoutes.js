@@ -1,12 +1,26 @@
-import {Screen} from 'app/components/Screen';
-import {TabHeader} from 'app/components/TabHeader';
+import {useScrollToTop} from '@react-navigation/native';
+import {useRef} from 'react';
+import {AccountScreen} from 'app/screens/account/AccountScreen';
+import {useLinks} from '../useLinks';
+import {CreditsRoute} from './account/CreditsRoute';
+import {PrivacyRoute} from './account/PrivacyRoute';
 
-export function AccountTab() {
+export function AccountTab({navigation}) {
+    const links = useLinks();
+    const scrollRef = useRef(null);
+    useScrollToTop(scrollRef);
+
     return (
-        <Screen>
-            <TabHeader title="Account" />
-        </Screen>
+        <AccountScreen
+            scrollRef={scrollRef}
+            onOpenWhatChanged={links.openWhatChanged}
+            onOpenPrivacy={() => navigation.navigate('Privacy')}
+            onOpenCredits={() => navigation.navigate('Credits')}
+        />
     );
 }
 
-export const ACCOUNT_ROUTES = [];
+export const ACCOUNT_ROUTES = [
+    {name: 'Privacy', component: PrivacyRoute},
+    {name: 'Credits', component: CreditsRoute},
+];

@@ -9,7 +9,7 @@ async function signInWithCode({store, services}, user) {
     services.api.handlers['POST /auth/request-code'] = () => ({expiresInSeconds: 600, resendAfterSeconds: 30});
     services.api.handlers['POST /auth/verify'] = () => ({sessionToken: 'secret-session', refreshToken: 'secret-refresh', user, isNewUser: false});
     await store.dispatch(requestSignInCode(user.email));
-    await store.dispatch(verifySignInCode('123456'));
+    await store.dispatch(verifySignInCode({email: user.email, code: '123456'}));
 }
 
 async function createExpiredStoreWithEdit() {

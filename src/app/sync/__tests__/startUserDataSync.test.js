@@ -3,6 +3,7 @@ import {setIsOnline} from 'app/store/statusSlice';
 import {OWNED_ITEM} from 'core/sync/recordTypes';
 import {signInTestUser} from 'test/signInTestUser';
 import {createErrorHandler, createSignedInStore, getRequests, saveRosterName} from 'test/syncHelpers';
+import {signOut} from '../accountThunks';
 import {saveRecord} from '../recordThunks';
 import {PUSH_DELAY_MS, startUserDataSync} from '../startUserDataSync';
 
@@ -93,6 +94,14 @@ describe('startUserDataSync', () => {
         const bodies = getRequests(api, 'PUT /rosters').map((request) => request.body);
         expect(bodies.map((body) => Date.parse(body.sentAt) - Date.parse(bodies[0].sentAt))).toEqual([0, 2000, 6000, 14000]);
         expect(new Set(bodies.map((body) => body.mutationId)).size).toBe(1);
+    });
+
+    it('gives the crash reporter the user id alone, until sign-out', async () => {
+        const {store, services} = await createSyncingStore();
+
+        await store.dispatch(signOut());
+
+        expect(services.crashReporter.setUserId.mock.calls).toEqual([['user-1'], [null]]);
     });
 
     it('sends nothing after it is stopped', async () => {

@@ -8,7 +8,7 @@ import {getEditIds, runSimulation} from 'test/syncSimulation/runSimulation';
 const DEVICE_COUNT = 3;
 const MAX_CLOCK_SKEW_MS = 24 * 60 * 60 * 1000;
 const RUN_OPTIONS = {seed: Number(process.env.SYNC_SEED ?? 1), numRuns: Number(process.env.SYNC_RUN_COUNT ?? 60)};
-const STEP_WEIGHTS = {editRoster: 8, syncRecords: 10, setQuantity: 3, restartApp: 2, openForm: 2, deleteRoster: 2, createRoster: 1};
+const STEP_WEIGHTS = {editRoster: 8, syncRecords: 10, setQuantity: 3, restartApp: 2, editRosterInForm: 2, deleteRoster: 2, createRoster: 1};
 
 const deviceIndexArbitrary = fc.nat(DEVICE_COUNT - 1);
 const clockSkewsArbitrary = fc.array(fc.integer({min: -MAX_CLOCK_SKEW_MS, max: MAX_CLOCK_SKEW_MS}), {minLength: DEVICE_COUNT, maxLength: DEVICE_COUNT});
@@ -24,7 +24,7 @@ const concurrentStepsArbitrary = fc.array(stepArbitrary, {maxLength: 80, size: '
 /** In each turn, one device syncs, acts with network faults, and syncs again. */
 const sequentialStepsArbitrary = fc.array(fc.tuple(deviceIndexArbitrary, fc.array(stepArbitrary, {maxLength: 20, size: 'max'})), {maxLength: 6}).map((turns) =>
     turns.flatMap(([deviceIndex, steps]) => {
-        const turnSteps = [{type: 'syncRecords'}, ...steps.filter((step) => step.type !== 'openForm'), {type: 'syncRecords'}];
+        const turnSteps = [{type: 'syncRecords'}, ...steps, {type: 'syncRecords'}];
         return turnSteps.map((step) => ({...step, deviceIndex}));
     }),
 );

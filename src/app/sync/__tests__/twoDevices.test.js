@@ -52,6 +52,17 @@ describe("two devices on the server's sync service", () => {
         expect(getRosterNames(tablet)).toEqual(['Later', 'Earlier (conflict copy)']);
     });
 
+    it('continue a losing edit in its conflict copy', async () => {
+        await saveRoster(tablet, {name: 'Earlier'});
+        await tablet.syncRecords(['loseRequest']);
+        await saveRoster(phone, {name: 'Later'});
+        await saveRoster(tablet, {name: 'Earlier', formatId: 'event'});
+
+        await syncInOrder(phone, tablet);
+
+        expect(tablet.getRecords(ROSTER)).toMatchObject([{content: {name: 'Earlier (conflict copy)', formatId: 'event'}}, {content: {name: 'Later'}}]);
+    });
+
     it('keep an edit of a deleted roster as a conflict copy', async () => {
         await phone.dispatch(deleteRecord({recordType: ROSTER, id: 'roster-1'}));
         await saveRoster(tablet, {name: 'Edited'});

@@ -1,0 +1,72 @@
+import {enterEmailedCode, getCodeField, openSignIn, SAMPLE_EMAIL, signIn, submitEmail} from '../support/signIn';
+import {expect, test} from './fixtures';
+
+const NEW_EMAIL = 'first.time.player@example.com';
+
+test('guest and sign-in', async ({device, server, page, captureScreen}) => {
+    await device.launch();
+    await device.openTab('Account');
+    await expect(device.getText('Catalog is up to date')).toBeVisible();
+    await captureScreen('account-guest');
+
+    for (const name of ['Privacy', 'Credits']) {
+        await page.getByRole('link', {name}).click();
+        await captureScreen(`account-${name.toLowerCase()}`);
+        await device.getButton('Back').click();
+    }
+
+    await openSignIn(device);
+    await captureScreen('sign-in-email');
+    await submitEmail(device, 'player.example.com');
+    await captureScreen('sign-in-email-invalid');
+    await device.goOffline();
+    await submitEmail(device, NEW_EMAIL);
+    await captureScreen('sign-in-offline');
+    await device.goOnline();
+
+    await submitEmail(device, NEW_EMAIL);
+    await getCodeField(device).fill('407');
+    await captureScreen('sign-in-code');
+    await getCodeField(device).fill('407000');
+    await expect(device.getText('That code isn’t right')).toBeVisible();
+    await captureScreen('sign-in-code-wrong');
+
+    await enterEmailedCode(device, server, NEW_EMAIL);
+    await expect(device.getButton('Skip for now')).toBeVisible();
+    await captureScreen('sign-in-welcome');
+});
+
+test('signed in', async ({device, server, page, captureScreen}) => {
+    await device.launch();
+    await signIn(device, server, SAMPLE_EMAIL);
+    await captureScreen('account-signed-in');
+
+    for (const [buttonName, screenName] of [
+        ['Edit display name', 'display-name'],
+        ['Sign out', 'sign-out'],
+        ['Delete my account and data', 'delete'],
+    ]) {
+        await device.getButton(buttonName).click();
+        await captureScreen(`account-${screenName}`);
+        await device.getButton('Cancel').click();
+    }
+    await page.getByRole('link', {name: 'Credits'}).scrollIntoViewIfNeeded();
+    await captureScreen('account-signed-in-end');
+
+    server.setFaults({isFailing: true});
+    await device.getButton('Sync now').click();
+    await expect(device.getText('Couldn’t sync')).toBeVisible();
+    await captureScreen('account-sync-failed');
+
+    await device.goOffline();
+    await captureScreen('account-offline');
+
+    server.setFaults({isUnauthorized: true});
+    await device.goOnline();
+    await expect(device.getText('Sign in to keep syncing')).toBeVisible();
+    await captureScreen('account-expired-prompt');
+    await device.getButton('Later').click();
+    await captureScreen('account-expired');
+    await openSignIn(device);
+    await captureScreen('sign-in-again');
+});

@@ -1,0 +1,39 @@
+import {useTranslation} from 'react-i18next';
+import {useDispatch, useSelector} from 'react-redux';
+import {Screen} from 'app/components/Screen';
+import {ScreenScrollView} from 'app/components/ScreenScrollView';
+import {StatusBanner} from 'app/components/StatusBanner';
+import {TabHeader} from 'app/components/TabHeader';
+import {useRefreshControl} from 'app/hooks/useRefreshControl';
+import {selectUser} from 'app/store/sessionSlice';
+import {syncCatalog} from 'app/sync/syncCatalog';
+import {syncUserData} from 'app/sync/syncThunks';
+import {AboutLinks} from './about/AboutLinks';
+import {AppearanceSection} from './AppearanceSection';
+import {DeleteAccountButton} from './DeleteAccountButton';
+import {GuestPanel} from './GuestPanel';
+import {ProfilePanel} from './ProfilePanel';
+import {SignOutButton} from './SignOutButton';
+import {SyncSection} from './sync/SyncSection';
+
+export function AccountScreen({scrollRef, onOpenWhatChanged, onOpenPrivacy, onOpenCredits}) {
+    const {t} = useTranslation();
+    const dispatch = useDispatch();
+    const user = useSelector(selectUser);
+    const refreshControl = useRefreshControl(() => Promise.all([dispatch(syncUserData()), dispatch(syncCatalog())]));
+
+    return (
+        <Screen>
+            <TabHeader title={t('tabs.Account')} />
+            <StatusBanner />
+            <ScreenScrollView ref={scrollRef} refreshControl={refreshControl}>
+                {user ? <ProfilePanel user={user} /> : <GuestPanel />}
+                <SyncSection onOpenWhatChanged={onOpenWhatChanged} />
+                <AppearanceSection />
+                {user && <SignOutButton />}
+                {user && <DeleteAccountButton />}
+                <AboutLinks onOpenPrivacy={onOpenPrivacy} onOpenCredits={onOpenCredits} />
+            </ScreenScrollView>
+        </Screen>
+    );
+}

@@ -1,0 +1,7 @@
+import {ART_COLORS} from 'server/domain/artColors';
+import {Artwork} from 'app/components/art/Artwork';
+import {RADIUS} from 'app/theme/tokens';
+
+export function Avatar({displayName, size}) {
+    return <Artwork name={displayName} color={ART_COLORS.violet} height={size} borderRadius={RADIUS.pill} />;
+}

@@ -1,0 +1,39 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from 'app/components/Button';
+import {TextField} from 'app/components/TextField';
+import {useShowToast} from 'app/providers/ToastProvider';
+import {deleteAccount} from 'app/sync/accountThunks';
+import {RequestError} from './RequestError';
+import {useRequest} from './useRequest';
+
+export function DeleteAccountForm() {
+    const {t} = useTranslation('account');
+    const showToast = useShowToast();
+    const {isPending, error, sendRequest} = useRequest();
+    const [text, setText] = useState('');
+    const keyword = t('deletion.keyword');
+
+    const handleDelete = () => sendRequest(deleteAccount(), {onSuccess: () => showToast({message: t('deletion.done')})});
+
+    return (
+        <>
+            <TextField
+                label={t('deletion.label', {keyword})}
+                value={text}
+                autoCapitalize="characters"
+                autoCorrect={false}
+                enterKeyHint="done"
+                onChangeText={setText}
+            />
+            {error && <RequestError error={error} />}
+            <Button
+                variant="destructive"
+                label={t('deletion.confirm')}
+                isDisabled={text.trim().toUpperCase() !== keyword}
+                isLoading={isPending}
+                onPress={handleDelete}
+            />
+        </>
+    );
+}

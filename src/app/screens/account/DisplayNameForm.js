@@ -1,0 +1,46 @@
+import {useFormik} from 'formik';
+import {useTranslation} from 'react-i18next';
+import {countCodePoints, MAX_DISPLAY_NAME_LENGTH} from 'server/domain/limits';
+import {Button} from 'app/components/Button';
+import {TextField} from 'app/components/TextField';
+import {updateDisplayName} from 'app/sync/accountThunks';
+import {RequestError} from './RequestError';
+import {useRequest} from './useRequest';
+
+export function DisplayNameForm({displayName, onSave}) {
+    const {t} = useTranslation('account');
+    const {isPending, error, sendRequest} = useRequest();
+    const form = useFormik({
+        initialValues: {name: displayName},
+        validate: validateName,
+        onSubmit: ({name}) => sendRequest(updateDisplayName(name.trim()), {onSuccess: onSave}),
+    });
+
+    function validateName({name}) {
+        const length = countCodePoints(name.trim());
+        if (length === 0) {
+            return {name: t('displayName.required')};
+        }
+        return length > MAX_DISPLAY_NAME_LENGTH ? {name: t('displayName.tooLong', {maxLength: MAX_DISPLAY_NAME_LENGTH})} : {};
+    }
+
+    return (
+        <>
+            <TextField
+                label={t('displayName.label')}
+                detail={`${countCodePoints(form.values.name.trim())}/${MAX_DISPLAY_NAME_LENGTH}`}
+                value={form.values.name}
+                error={form.submitCount > 0 && form.errors.name}
+                autoFocus
+                selectTextOnFocus
+                autoCapitalize="words"
+                autoCorrect={false}
+                enterKeyHint="done"
+                onChangeText={form.handleChange('name')}
+                onSubmitEditing={form.submitForm}
+            />
+            {error && <RequestError error={error} />}
+            <Button label={t('displayName.save')} isLoading={isPending} onPress={form.submitForm} />
+        </>
+    );
+}
