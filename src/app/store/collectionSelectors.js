@@ -1,4 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
+import {listItemEntries} from 'core/collection/itemEntries';
 import {getEntryItem, ITEM_TYPES} from 'core/collection/items';
 import {deriveOwnership, getItemOwnership, isEntryOwned} from 'core/collection/ownership';
 import {getBoxSetProgress, listAffiliationProgress, summarizeCollection} from 'core/collection/progress';
@@ -23,3 +24,5 @@ export const selectBoxSetProgress = (state, boxSet) => getBoxSetProgress(selectO
 export const selectCollectionSummary = createSelector([selectOwnership, selectCatalog], summarizeCollection);
 
 export const selectAffiliationProgress = createSelector([selectOwnership, selectCatalog], listAffiliationProgress);
+
+export const selectItemEntries = createSelector([selectCatalog, (_state, itemType) => itemType], listItemEntries);

@@ -1,4 +1,5 @@
 import orderBy from 'lodash/orderBy';
+import sumBy from 'lodash/sumBy';
 import {sortEntries} from 'core/browse/sortEntries';
 import {getItemRowsById, ITEM_TYPES, listBoxSetItems} from './items';
 import {isEntryOwned, isItemOwned} from './ownership';
@@ -19,16 +20,21 @@ export function getBoxSetProgress(ownership, catalog, boxSet) {
     return measureProgress(listBoxSetItems(boxSet, catalog), (item) => isItemOwned(ownership, item));
 }
 
-/** Returns the Progress of the characters and of the tactics of each affiliation that has characters, the most complete first. */
+/** Returns the Progress of each affiliation's `characters` and `tactics`, and their combined `percentage`, highest first. */
 export function listAffiliationProgress(ownership, catalog) {
-    const measureEntries = (entryType, affiliation) =>
-        measureProgress(
-            catalog.entriesByType[entryType].filter(({affiliationIds}) => affiliationIds.includes(affiliation.id)),
-            (entry) => isEntryOwned(ownership, entry),
-        );
-    const rows = sortEntries(catalog.affiliations)
-        .map((affiliation) => ({affiliation, characters: measureEntries('character', affiliation), tactics: measureEntries('tactic', affiliation)}))
-        .filter(({characters}) => characters.totalCount > 0);
+    const rows = sortEntries(catalog.affiliations).map((affiliation) => {
+        const [characters, tactics] = ['character', 'tactic'].map((entryType) => {
+            const entries = catalog.entriesByType[entryType].filter(({affiliationIds}) => affiliationIds.includes(affiliation.id));
+            return measureProgress(entries, (entry) => isEntryOwned(ownership, entry));
+        });
+        return {affiliation, characters, tactics, percentage: getPercentage([characters, tactics])};
+    });
 
-    return orderBy(rows, ({characters}) => characters.ownedCount / characters.totalCount, 'desc');
+    return orderBy(rows, 'percentage', 'desc');
+}
+
+/** Rounds down, so that only a complete collection reaches 100. */
+function getPercentage(progresses) {
+    const totalCount = sumBy(progresses, 'totalCount');
+    return totalCount === 0 ? 0 : Math.floor((100 * sumBy(progresses, 'ownedCount')) / totalCount);
 }
