@@ -36,6 +36,10 @@
             #root [role='dialog'] > div {
                 overflow: clip !important;
             }
+            /* A touch browser would scroll the page instead of dragging the row. */
+            [data-testid='drag-handle'] {
+                touch-action: none !important;
+            }
             #share-sheet {
                 width: 300px;
                 border: 0;

@@ -1,5 +1,5 @@
 import {Portal} from '@gorhom/portal';
-import {useContext, useEffect} from 'react';
+import {useContext, useEffect, useId} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {useBackHandler} from 'app/hooks/useBackHandler';
 import {OVERLAY_HOST_NAME, OverlayContext} from 'app/providers/OverlayProvider';
@@ -12,6 +12,8 @@ import {OVERLAY_HOST_NAME, OverlayContext} from 'app/providers/OverlayProvider';
  */
 export function Overlay({label, isActive = true, onClose, children}) {
     const registerOverlay = useContext(OverlayContext);
+    // The host renders its portals without keys, so an overlay would remount when one below it closes.
+    const key = useId();
 
     useEffect(() => (isActive ? registerOverlay() : undefined), [isActive, registerOverlay]);
     useEffect(() => Keyboard.dismiss(), []);
@@ -20,6 +22,7 @@ export function Overlay({label, isActive = true, onClose, children}) {
     return (
         <Portal hostName={OVERLAY_HOST_NAME}>
             <View
+                key={key}
                 role="dialog"
                 aria-label={label}
                 aria-modal={isActive}

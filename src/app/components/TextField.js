@@ -3,10 +3,10 @@ import {InputBox} from './InputBox';
 import {Section} from './Section';
 import {Text} from './Text';
 
-/** A labelled input with its error below it. `detail` stands at the right of the label, for a length counter. */
-export function TextField({label, detail, error, ...inputProps}) {
+/** A labelled input with its error below it. `detail` and `action` are those of its SectionHeader. */
+export function TextField({label, detail, action, error, ...inputProps}) {
     return (
-        <Section title={label} detail={detail}>
+        <Section title={label} detail={detail} action={action}>
             <InputBox aria-label={label} hasError={Boolean(error)} {...inputProps} />
             {Boolean(error) && (
                 <Text role="alert" variant="captionStrong" color="error" style={styles.error}>

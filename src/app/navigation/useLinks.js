@@ -10,12 +10,11 @@ export function useLinks() {
 function createLinks(navigation) {
     /** `cardIds` is the list that the card was opened from, which Card Detail swipes through. */
     const openCard = (cardId, cardIds) => navigation.push('CardDetail', {cardId, cardIds});
-    const openCustomCard = (customCardId) => navigation.push('CustomCardEditor', {customCardId});
 
     /** `listedEntries` is the list that the entry was opened from. */
     function openEntry(entry, listedEntries = []) {
         if (entry.isCustom) {
-            openCustomCard(entry.id);
+            navigation.push('CustomCardDetail', {customCard: entry.customCard});
         } else if (entry.type === 'boxSet') {
             navigation.push('BoxSetDetail', {boxSetId: entry.id});
         } else if (entry.type === 'miniature') {
@@ -26,10 +25,14 @@ function createLinks(navigation) {
     }
 
     return {
+        createCustomCard: (sourceCardId) => navigation.push('CustomCardEditor', {sourceCardId}),
+        editCustomCard: (customCardId) => navigation.push('CustomCardEditor', {customCardId}),
         goBack: () => navigation.goBack(),
         openAffiliation: (affiliationId) => navigation.push('AffiliationDetail', {affiliationId}),
         openCard,
-        openCustomCard,
+        openCardErrata: (cardId, cardIds) => navigation.push('CardDetail', {cardId, cardIds, initialSection: 'errata'}),
+        openCollection: () => navigation.navigate('Tabs', {screen: 'Collection'}, {pop: true}),
+        openCustomCards: () => navigation.push('CustomCards'),
         openEntry,
         openRoster: (rosterId) => navigation.push('RosterEditor', {rosterId}),
         /** `target` is `{documentId}` and the position in it. */
