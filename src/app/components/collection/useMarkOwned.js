@@ -1,0 +1,40 @@
+import {useTranslation} from 'react-i18next';
+import {useStore} from 'react-redux';
+import {useShowToast} from 'app/providers/ToastProvider';
+import {useRequireSignIn} from 'app/screens/account/signIn/useRequireSignIn';
+import {selectEntryOwnership} from 'app/store/collectionSelectors';
+import {selectIsSignedIn} from 'app/store/sessionSlice';
+import {syncUserData} from 'app/sync/syncThunks';
+import {useSaveRecord} from 'app/sync/useSaveRecord';
+import {createOwnedItem, getEntryItem} from 'core/collection/items';
+import {OWNED_ITEM} from 'core/sync/recordTypes';
+
+/** Returns `markOwned(entry, markedQuantity)`, which resolves with whether it saved the mark. A guest is asked to sign in first. */
+export function useMarkOwned() {
+    const {t} = useTranslation('collection');
+    const store = useStore();
+    const showToast = useShowToast();
+    const requireSignIn = useRequireSignIn();
+    const saveRecord = useSaveRecord();
+
+    /** Resolves with whether the mark is still needed: a guest's first copy must not overwrite the quantity that the account has. */
+    async function signInForMark(entry) {
+        if (!(await requireSignIn({notice: t('signInNotice', {name: entry.name})}))) {
+            return false;
+        }
+        await store.dispatch(syncUserData());
+
+        const isAlreadyOwned = selectEntryOwnership(store.getState(), entry).quantity > 0;
+        if (isAlreadyOwned) {
+            showToast({tone: 'info', message: t('toast.alreadyOwned', {name: entry.name})});
+        }
+        return !isAlreadyOwned;
+    }
+
+    return async function markOwned(entry, markedQuantity) {
+        if (!selectIsSignedIn(store.getState()) && !(await signInForMark(entry))) {
+            return false;
+        }
+        return (await saveRecord({recordType: OWNED_ITEM, ...createOwnedItem(getEntryItem(entry), markedQuantity)})) !== null;
+    };
+}
