@@ -1,10 +1,10 @@
 import {describe, expect, it} from 'vitest';
 import {buildOwnedItemMutation} from '../support/recordBuilders.js';
 import {createCustomCard, createPublishedRoster, createRoster, listRecords, sendMutation} from '../support/recordRequests.js';
-import {STORAGE_KINDS, useTestServer} from '../support/testServer.js';
+import {STORAGE_KINDS, setUpTestServer} from '../support/testServer.js';
 
 describe.each(STORAGE_KINDS)('the account on %s', (storageKind) => {
-    const server = useTestServer({storageKind});
+    const server = setUpTestServer({storageKind});
 
     it('saves a display name with its whitespace normalized', async () => {
         const {client} = await server.signIn();
@@ -51,7 +51,7 @@ describe.each(STORAGE_KINDS)('the account on %s', (storageKind) => {
 
 describe('account deletion in the database', () => {
     const USER_TABLES = ['users', 'sessions', 'token_pairs', 'rosters', 'roster_listings', 'custom_cards', 'owned_items', 'mutation_results'];
-    const server = useTestServer();
+    const server = setUpTestServer();
 
     async function createFullAccount() {
         const {client} = await server.signIn();

@@ -1,10 +1,10 @@
 import {describe, expect, it, vi} from 'vitest';
-import {generateEmail, useTestServer} from '../support/testServer.js';
+import {generateEmail, setUpTestServer} from '../support/testServer.js';
 
 const LOOSE_LIMITS = {resendIntervalSeconds: 0, perEmailPerHour: 100, perEmailPerDay: 100, perIpPerHour: 100};
 
-function useLimitedServer(limits, config) {
-    const server = useTestServer({config: {codeRequestLimits: {...LOOSE_LIMITS, ...limits}, ...config}});
+function setUpLimitedServer(limits, config) {
+    const server = setUpTestServer({config: {codeRequestLimits: {...LOOSE_LIMITS, ...limits}, ...config}});
     return {server, sendRequest: (email) => server.guest.post('/auth/request-code').send({email})};
 }
 
@@ -13,7 +13,7 @@ describe.each([
     {limits: {perEmailPerHour: 1}, windowSeconds: 3600},
     {limits: {resendIntervalSeconds: 30, perEmailPerDay: 1}, windowSeconds: 86_400},
 ])('email limits $limits', ({limits, windowSeconds}) => {
-    const {server, sendRequest} = useLimitedServer(limits);
+    const {server, sendRequest} = setUpLimitedServer(limits);
 
     it('reports the time until every limit allows a request', async () => {
         const email = generateEmail();
@@ -34,7 +34,7 @@ describe.each([
 });
 
 describe('the IP address limit without a proxy', () => {
-    const {sendRequest} = useLimitedServer({perIpPerHour: 1});
+    const {sendRequest} = setUpLimitedServer({perIpPerHour: 1});
 
     it('ignores X-Forwarded-For', async () => {
         await sendRequest(generateEmail()).set('X-Forwarded-For', '192.0.2.1').expect(200);
@@ -44,7 +44,7 @@ describe('the IP address limit without a proxy', () => {
 });
 
 describe('the IP address limit behind a proxy', () => {
-    const {sendRequest} = useLimitedServer({perIpPerHour: 1}, {trustedProxyCount: 1});
+    const {sendRequest} = setUpLimitedServer({perIpPerHour: 1}, {trustedProxyCount: 1});
 
     it('counts each forwarded address separately', async () => {
         await sendRequest(generateEmail()).set('X-Forwarded-For', '192.0.2.1').expect(200);

@@ -1,8 +1,8 @@
 import {expect, it, onTestFinished} from 'vitest';
 import {createSharedRoster} from '../support/recordRequests.js';
-import {generateEmail, useTestServer} from '../support/testServer.js';
+import {generateEmail, setUpTestServer} from '../support/testServer.js';
 
-const server = useTestServer();
+const server = setUpTestServer();
 
 /** Returns the `secrets` that occur in `text` as whole words. A six-digit code can occur inside a hash or a timestamp by chance. */
 function findSecrets(text, secrets) {

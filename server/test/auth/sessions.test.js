@@ -1,9 +1,9 @@
 import {describe, expect, it} from 'vitest';
 import {DAY_MS, HOUR_MS} from '../support/fakes.js';
-import {STORAGE_KINDS, useTestServer} from '../support/testServer.js';
+import {STORAGE_KINDS, setUpTestServer} from '../support/testServer.js';
 
 describe.each(STORAGE_KINDS)('sessions on %s', (storageKind) => {
-    const server = useTestServer({storageKind});
+    const server = setUpTestServer({storageKind});
 
     const sendRefresh = ({refreshToken}) => server.guest.post('/auth/refresh').send({refreshToken});
     const refreshTokens = async (tokens) => (await sendRefresh(tokens).expect(200)).body;

@@ -1,13 +1,13 @@
 import {describe, expect, it} from 'vitest';
 import {MINUTE_MS} from '../support/fakes.js';
-import {generateEmail, STORAGE_KINDS, useTestServer} from '../support/testServer.js';
+import {generateEmail, STORAGE_KINDS, setUpTestServer} from '../support/testServer.js';
 
 function getWrongCode(code) {
     return code === '000000' ? '000001' : '000000';
 }
 
 describe.each(STORAGE_KINDS)('sign-in on %s', (storageKind) => {
-    const server = useTestServer({storageKind});
+    const server = setUpTestServer({storageKind});
 
     const verifyCode = (email, code) => server.guest.post('/auth/verify').send({email, code});
     const verifyInParallel = (count, email, code) => Promise.all(Array.from({length: count}, () => verifyCode(email, code)));

@@ -1,7 +1,7 @@
 import {expect, it, vi} from 'vitest';
-import {useTestServer} from '../support/testServer.js';
+import {setUpTestServer} from '../support/testServer.js';
 
-const server = useTestServer({storageKind: 'memory'});
+const server = setUpTestServer({storageKind: 'memory'});
 
 const postCodeRequest = (type, body) => server.guest.post('/auth/request-code').type(type).send(body);
 

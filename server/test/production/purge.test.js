@@ -2,11 +2,11 @@ import {expect, it} from 'vitest';
 import {purgeExpiredRows} from '../../src/maintenance/purgeExpiredRows.js';
 import {DAY_MS} from '../support/fakes.js';
 import {createRoster} from '../support/recordRequests.js';
-import {useTestServer} from '../support/testServer.js';
+import {setUpTestServer} from '../support/testServer.js';
 
 const TABLES = ['sign_in_codes', 'rate_limits', 'sessions', 'token_pairs', 'mutation_results', 'rosters'];
 
-const server = useTestServer();
+const server = setUpTestServer();
 
 async function listNonEmptyTables() {
     const results = await Promise.all(TABLES.map((table) => server.testDatabase.query(`select from ${table}`)));

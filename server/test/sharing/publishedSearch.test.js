@@ -2,10 +2,10 @@ import fc from 'fast-check';
 import {describe, expect, it} from 'vitest';
 import {buildEdit} from '../support/recordBuilders.js';
 import {createCustomCard, createPublishedRoster, listPublishedNames, sendMutation} from '../support/recordRequests.js';
-import {STORAGE_KINDS, useTestServer} from '../support/testServer.js';
+import {STORAGE_KINDS, setUpTestServer} from '../support/testServer.js';
 
 describe.each(STORAGE_KINDS)('published search on %s', (storageKind) => {
-    const server = useTestServer({storageKind});
+    const server = setUpTestServer({storageKind});
 
     async function countMatches(query, contentOverrides) {
         const {client} = await server.signIn();
@@ -62,7 +62,7 @@ describe.each(STORAGE_KINDS)('published search on %s', (storageKind) => {
 });
 
 describe('published search in the database', () => {
-    const server = useTestServer();
+    const server = setUpTestServer();
 
     it('finds a character by its new name after a catalog edit', async () => {
         await createPublishedRoster((await server.signIn()).client, {characterIds: ['rook']});

@@ -9,10 +9,10 @@ import {
     listPublishedNames,
     sendMutation,
 } from '../support/recordRequests.js';
-import {STORAGE_KINDS, useTestServer} from '../support/testServer.js';
+import {STORAGE_KINDS, setUpTestServer} from '../support/testServer.js';
 
 describe.each(STORAGE_KINDS)('publishing on %s', (storageKind) => {
-    const server = useTestServer({storageKind});
+    const server = setUpTestServer({storageKind});
     let client;
     let user;
 

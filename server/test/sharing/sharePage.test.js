@@ -1,11 +1,11 @@
 import {beforeEach, expect, it} from 'vitest';
 import {buildEdit} from '../support/recordBuilders.js';
 import {createCustomCard, createSharedRoster, sendMutation} from '../support/recordRequests.js';
-import {useTestServer} from '../support/testServer.js';
+import {setUpTestServer} from '../support/testServer.js';
 
 const BROWSER_ACCEPT_HEADER = 'text/html,application/xhtml+xml,*/*;q=0.8';
 
-const server = useTestServer();
+const server = setUpTestServer();
 let client;
 
 beforeEach(async () => {

@@ -59,7 +59,7 @@ export async function startTestServer({databaseUrl, catalogFile = buildRosterCat
 }
 
 /** Runs one server for the enclosing suite, and deletes its users after each test. The result is filled before the first test. */
-export function useTestServer({storageKind = 'PostgreSQL', ...options} = {}) {
+export function setUpTestServer({storageKind = 'PostgreSQL', ...options} = {}) {
     const server = {};
 
     beforeAll(async () => {

@@ -2,10 +2,10 @@ import {beforeEach, describe, expect, it} from 'vitest';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '../support/fakes.js';
 import {buildEdit, buildOwnedItemMutation} from '../support/recordBuilders.js';
 import {createCustomCard, createSharedRoster, editRoster, listRecords, sendMutation} from '../support/recordRequests.js';
-import {STORAGE_KINDS, useTestServer} from '../support/testServer.js';
+import {STORAGE_KINDS, setUpTestServer} from '../support/testServer.js';
 
 describe.each(STORAGE_KINDS)('conflicts on %s', (storageKind) => {
-    const server = useTestServer({storageKind});
+    const server = setUpTestServer({storageKind});
     let client;
 
     beforeEach(async () => {

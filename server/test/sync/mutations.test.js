@@ -2,10 +2,10 @@ import chunk from 'lodash/chunk.js';
 import {beforeEach, describe, expect, it} from 'vitest';
 import {buildMutation, buildOwnedItemMutation, buildRosterContent} from '../support/recordBuilders.js';
 import {createCustomCard, createRoster, editRoster, listRecords, sendMutation} from '../support/recordRequests.js';
-import {STORAGE_KINDS, useTestServer} from '../support/testServer.js';
+import {STORAGE_KINDS, setUpTestServer} from '../support/testServer.js';
 
 describe.each(STORAGE_KINDS)('mutations on %s', (storageKind) => {
-    const server = useTestServer({storageKind});
+    const server = setUpTestServer({storageKind});
     let client;
 
     beforeEach(async () => {

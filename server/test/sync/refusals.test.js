@@ -4,9 +4,9 @@ import {MAX_ROSTER_COUNT} from '../../domain/limits.js';
 import {MINUTE_MS} from '../support/fakes.js';
 import {buildEdit, buildMutation, buildOwnedItemMutation, buildRosterContent} from '../support/recordBuilders.js';
 import {createRoster, editRoster} from '../support/recordRequests.js';
-import {useTestServer} from '../support/testServer.js';
+import {setUpTestServer} from '../support/testServer.js';
 
-const server = useTestServer();
+const server = setUpTestServer();
 let client;
 
 beforeEach(async () => {

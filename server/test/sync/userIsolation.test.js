@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {beforeEach, describe, expect, it} from 'vitest';
 import {buildCustomCardContent, buildMutation, buildOwnedItemMutation} from '../support/recordBuilders.js';
 import {createCustomCard, createSharedRoster, listRecords, sendMutation} from '../support/recordRequests.js';
-import {STORAGE_KINDS, useTestServer} from '../support/testServer.js';
+import {STORAGE_KINDS, setUpTestServer} from '../support/testServer.js';
 
 const RECORD_ROUTES = [
     {path: '/rosters', mutation: buildMutation(), changes: {name: 'Changed'}},
@@ -28,7 +28,7 @@ const AUTHENTICATED_REQUESTS = [
 ];
 
 describe.each(STORAGE_KINDS)('user isolation on %s', (storageKind) => {
-    const server = useTestServer({storageKind});
+    const server = setUpTestServer({storageKind});
     let ownerClient;
     let otherClient;
 
