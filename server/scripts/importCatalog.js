@@ -1,17 +1,18 @@
 import {importCatalog} from '../src/catalog/file/importCatalog.js';
 import {readJsonFile, resolveArgumentPath} from './support/files.js';
-import {formatCount, printWarnings, runCommand} from './support/runCommand.js';
+import {formatCount, formatList, printWarnings, runCommand} from './support/runCommand.js';
 import {runWithDatabase} from './support/runWithDatabase.js';
 
 const USAGE = `npm run catalog:import -- FILE [--replace] [--dry-run]
 
 Validates a catalog file and applies its differences to the database at DATABASE_URL. An error changes nothing.
 
-  --replace  Also remove the rows that are not in FILE
-  --dry-run  Print the summary and change nothing`;
+  --replace  Also remove the rows and clear the fields that FILE omits
+  --dry-run  List every row that would be changed, removed or kept, and write nothing`;
 
 const SUMMARY_COLUMNS = ['added', 'changed', 'removed', 'unchanged'];
-const MAX_LISTED_ID_COUNT = 20;
+const LIST_HEADINGS_BY_COLUMN = {changed: 'Changed', removed: 'Removed', kept: 'Not in the file, and kept without --replace'};
+const MAX_LISTED_ROW_COUNT = 10;
 
 function formatSummaryLine(label, cells) {
     return label.padEnd(14) + cells.map((cell) => String(cell).padStart(11)).join('');
@@ -26,19 +27,23 @@ function printSummary(diffsByTable) {
     console.log();
 }
 
-function listIds(diffsByTable, column) {
-    return Object.values(diffsByTable).flatMap((diff) => diff[column].map(({id}) => id));
+function describeRows(diffsByTable, column) {
+    return Object.entries(diffsByTable).flatMap(([table, diff]) =>
+        diff[column].map((row) => `${table} "${row.id}": ${row.name ?? row.title ?? row.term ?? row.summary}`),
+    );
 }
 
-function printIds(label, ids) {
-    if (ids.length > 0) {
-        const remainder = ids.length > MAX_LISTED_ID_COUNT ? ` and ${ids.length - MAX_LISTED_ID_COUNT} more` : '';
-        console.log(`${label}: ${ids.slice(0, MAX_LISTED_ID_COUNT).join(', ')}${remainder}\n`);
+function printAffectedRows(diffsByTable, maxRowCount) {
+    for (const [column, heading] of Object.entries(LIST_HEADINGS_BY_COLUMN)) {
+        const lines = describeRows(diffsByTable, column);
+        if (lines.length > 0) {
+            console.log(`${heading}:${formatList(lines, maxRowCount)}\n`);
+        }
     }
 }
 
 function describeOutcome({version, diffsByTable}, isDryRun) {
-    const changeCount = ['added', 'changed', 'removed'].flatMap((column) => listIds(diffsByTable, column)).length;
+    const changeCount = ['added', 'changed', 'removed'].flatMap((column) => describeRows(diffsByTable, column)).length;
     if (changeCount === 0) {
         return `Nothing to publish. The catalog stays at version ${version}.`;
     }
@@ -52,10 +57,8 @@ async function runImport({values, positionals}) {
     const catalogFile = await readJsonFile(resolveArgumentPath(positionals[0]));
     const result = await runWithDatabase((database) => importCatalog(database, catalogFile, {shouldReplace: values.replace, isDryRun}));
 
+    printAffectedRows(result.diffsByTable, isDryRun ? Infinity : MAX_LISTED_ROW_COUNT);
     printSummary(result.diffsByTable);
-    printIds('Changed', listIds(result.diffsByTable, 'changed'));
-    printIds('Removed', listIds(result.diffsByTable, 'removed'));
-    printIds('Not in the file, and kept without --replace', listIds(result.diffsByTable, 'kept'));
     printWarnings(result.warnings);
     console.log(describeOutcome(result, isDryRun));
 }

@@ -35,12 +35,17 @@ export async function readTextFile(filePath) {
     }
 }
 
+// Node 20 reports only a character position, and may quote several lines of the text.
+function describeJsonError({message}, text) {
+    return message.replace(/at position (\d+)$/, (_match, position) => `at line ${text.slice(0, Number(position)).split('\n').length}`).replace(/\s+/g, ' ');
+}
+
 export async function readJsonFile(filePath) {
     const text = await readTextFile(filePath);
     try {
         return JSON.parse(text);
     } catch (error) {
-        throw new CatalogError(`${filePath} is truncated or is not valid JSON: ${error.message}`);
+        throw new CatalogError(`${filePath} is truncated or is not valid JSON: ${describeJsonError(error, text)}`);
     }
 }
 

@@ -9,12 +9,14 @@ export function formatCount(count, noun) {
     return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
+/** Returns up to `maxLineCount` indented lines, each preceded by a line break. */
+export function formatList(lines, maxLineCount) {
+    const omissionLines = lines.length > maxLineCount ? [`and ${lines.length - maxLineCount} more`] : [];
+    return [...lines.slice(0, maxLineCount), ...omissionLines].map((line) => `\n  ${line}`).join('');
+}
+
 function formatProblems(problems) {
-    const lines = problems.slice(0, MAX_PRINTED_PROBLEM_COUNT).map(formatProblem);
-    if (problems.length > lines.length) {
-        lines.push(`and ${problems.length - lines.length} more`);
-    }
-    return lines.map((line) => `\n  ${line}`).join('');
+    return formatList(problems.map(formatProblem), MAX_PRINTED_PROBLEM_COUNT);
 }
 
 export function printWarnings(warnings) {

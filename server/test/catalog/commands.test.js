@@ -24,7 +24,7 @@ describe('catalog:import', () => {
     });
 
     it('lists the rows that --replace removes', async () => {
-        expect((await runImport({options: ['--replace']})).stdout).toContain('Removed: skywatch, stormcaller, ');
+        expect((await runImport({options: ['--replace']})).stdout).toContain('Removed:\n  affiliations "skywatch": Skywatch\n');
     });
 
     it.each([

@@ -21,6 +21,10 @@ describe('readJsonFile', () => {
         await expect(readJsonFile(await createFile(content))).rejects.toThrow(`game.json ${expectedMessage}`);
     });
 
+    it('names the line of a syntax error', async () => {
+        await expect(readJsonFile(await createFile('{\n  "schemaVersion": 1,\n}'))).rejects.toThrow('line 3');
+    });
+
     it('names the size limit', async () => {
         const filePath = await createFile('{}');
         await truncate(filePath, 50 * 1024 * 1024 + 1);
