@@ -23,14 +23,14 @@ const browseSlice = createSlice({
         removeRecentSearch(state, {payload: queryText}) {
             state.recentSearches = state.recentSearches.filter((recentSearch) => recentSearch !== queryText);
         },
-        clearRecentSearches(state) {
-            state.recentSearches = [];
+        setRecentSearches(state, {payload}) {
+            state.recentSearches = payload;
         },
     },
 });
 
 export const browseReducer = browseSlice.reducer;
-export const {setLayout, setSortOrder, setIsGrouped, addRecentSearch, removeRecentSearch, clearRecentSearches} = browseSlice.actions;
+export const {setLayout, setSortOrder, setIsGrouped, addRecentSearch, removeRecentSearch, setRecentSearches} = browseSlice.actions;
 
 export const selectLayout = (state) => state.browse.layout;
 export const selectSortOrder = (state) => state.browse.sortOrder;

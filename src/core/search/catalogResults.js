@@ -23,10 +23,10 @@ export function getResultKind({item}) {
     return item.type === 'cheatsheet' ? 'rules' : item.type;
 }
 
-/** Returns `{kind, count}` for every kind of result, in display order. */
+/** Returns `{kind, count}` for each kind that has a result, in display order. */
 export function countResultsByKind(results) {
     const countsByKind = countBy(results, getResultKind);
-    return RESULT_KINDS.map((kind) => ({kind, count: countsByKind[kind] ?? 0}));
+    return RESULT_KINDS.filter((kind) => kind in countsByKind).map((kind) => ({kind, count: countsByKind[kind]}));
 }
 
 function getSectionName({item, matchType}) {

@@ -1,10 +1,23 @@
-import {Screen} from 'app/components/Screen';
-import {TabHeader} from 'app/components/TabHeader';
+import {useIsFocused, useScrollToTop} from '@react-navigation/native';
+import {useRef} from 'react';
+import {CatalogScreen} from 'app/screens/catalog/CatalogScreen';
+import {useLinks} from '../useLinks';
 
 export function CatalogTab() {
+    const links = useLinks();
+    const isFocused = useIsFocused();
+    const listRef = useRef(null);
+    useScrollToTop(listRef);
+
     return (
-        <Screen>
-            <TabHeader title="Catalog" />
-        </Screen>
+        <CatalogScreen
+            listRef={listRef}
+            isFocused={isFocused}
+            onOpenEntry={links.openEntry}
+            onOpenAffiliation={links.openAffiliation}
+            onOpenRule={links.openRule}
+            onOpenWhatChanged={links.openWhatChanged}
+            onOpenCollection={links.openCollection}
+        />
     );
 }

@@ -1,0 +1,76 @@
+import {closeFilterSheet, getSearchField, openSegment, scrollList, searchCatalog, toggleFilters} from '../support/catalog';
+import {expect, test} from './fixtures';
+
+test('catalog segments and layouts', async ({device, page, captureScreen}) => {
+    await device.launch();
+    await expect(getSearchField(page)).toBeVisible();
+    await captureScreen('catalog-characters');
+    for (const segment of ['Tactics', 'Crises', 'Miniatures', 'Box Sets']) {
+        await openSegment(page, segment);
+        await captureScreen(`catalog-${segment.toLowerCase().replace(' ', '-')}`);
+    }
+
+    await device.getButton('Show as grid').click();
+    await captureScreen('catalog-grid-box-sets');
+    await openSegment(page, 'Tactics');
+    await captureScreen('catalog-grid-tactics');
+    await openSegment(page, 'Characters');
+    await captureScreen('catalog-grid-characters');
+    await device.getButton('Show as list').click();
+
+    await device.getButton(/^Sort/).click();
+    await captureScreen('catalog-sort');
+    await page.getByRole('checkbox', {name: 'Group by affiliation'}).click();
+    await captureScreen('catalog-groups');
+    await scrollList(page, 650);
+    await captureScreen('catalog-groups-scrolled');
+});
+
+test('catalog filters', async ({device, page, captureScreen}) => {
+    await device.launch();
+    await device.getButton('Owned only').click();
+    await captureScreen('catalog-filters-nothing-owned');
+    await device.getButton('Turn off Owned only').click();
+
+    await device.getButton('Affiliation', {exact: true}).click();
+    await page.getByRole('dialog').getByRole('checkbox').nth(1).click();
+    await captureScreen('catalog-filters-affiliation');
+    await closeFilterSheet(page);
+
+    await toggleFilters(page, ['Threat 3', 'Threat 4']);
+    await captureScreen('catalog-filters');
+    await closeFilterSheet(page);
+    await captureScreen('catalog-filters-active');
+});
+
+test('catalog search', async ({device, page, captureScreen}) => {
+    await device.launch();
+    await getSearchField(page).click();
+    await captureScreen('catalog-search-start');
+
+    await searchCatalog(page, 'storm');
+    await page.keyboard.press('Enter');
+    await captureScreen('catalog-search');
+    await scrollList(page, 650);
+    await captureScreen('catalog-search-scrolled');
+
+    await searchCatalog(page, 'captian');
+    await captureScreen('catalog-search-typo');
+    await searchCatalog(page, 'stamina');
+    await page.keyboard.press('Enter');
+    await page.getByRole('radio', {name: /^Errata/}).click();
+    await captureScreen('catalog-search-errata');
+    await searchCatalog(page, 'xylophone');
+    await captureScreen('catalog-search-empty');
+    await device.getButton('New search').click();
+    await captureScreen('catalog-search-recent');
+
+    await searchCatalog(page, 'storm');
+    await toggleFilters(page, ['Leaders only']);
+    await captureScreen('catalog-search-filters');
+    await closeFilterSheet(page);
+    await captureScreen('catalog-search-filtered');
+    await toggleFilters(page, ['Threat 2']);
+    await closeFilterSheet(page);
+    await captureScreen('catalog-search-filtered-empty');
+});

@@ -1,0 +1,69 @@
+import {FlashList} from '@shopify/flash-list';
+import {useCallback, useMemo, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {EntryRow} from 'app/components/EntryRow';
+import {PanelItem} from 'app/components/PanelItem';
+import {useRefreshControl} from 'app/hooks/useRefreshControl';
+import {GAP, SCREEN_MARGIN} from 'app/theme/tokens';
+import {createListItems} from './createListItems';
+import {GroupHeader} from './GroupHeader';
+import {TileLine} from './TileLine';
+import {useRefreshCatalog} from './useRefreshCatalog';
+
+const getItemKey = ({keys}) => keys[0];
+const getItemType = ({type}) => type;
+
+/** The virtualized list or grid of a segment. An anchor key names its first visible item, and is null at the top. */
+export function EntryList({listRef, groups, columnCount, header, initialAnchorKey, onAnchorChange, onOpenEntry}) {
+    const refreshControl = useRefreshControl(useRefreshCatalog());
+    const items = useMemo(() => createListItems(groups, columnCount), [groups, columnCount]);
+    const headerIndexes = useMemo(() => items.flatMap(({type}, index) => (type === 'header' ? [index] : [])), [items]);
+    const [initialIndex] = useState(() => items.findIndex(({keys}) => keys.includes(initialAnchorKey)));
+
+    function reportAnchor() {
+        const index = listRef.current?.getFirstVisibleIndex();
+        onAnchorChange(index > 0 ? items[index]?.keys[0] : null);
+    }
+
+    const renderItem = useCallback(
+        ({item}) => {
+            const handlePress = (entry) => onOpenEntry(entry, item.groupEntries);
+            switch (item.type) {
+                case 'header':
+                    return <GroupHeader affiliationId={item.affiliationId} entryCount={item.entryCount} />;
+                case 'tiles':
+                    return <TileLine entries={item.entries} columnCount={columnCount} onPress={handlePress} />;
+                default:
+                    return (
+                        <PanelItem isFirst={item.isFirst} isLast={item.isLast} style={[styles.row, item.isLast && styles.lastRow]}>
+                            <EntryRow testID="catalog-entry" entry={item.entries[0]} onPress={handlePress} />
+                        </PanelItem>
+                    );
+            }
+        },
+        [columnCount, onOpenEntry],
+    );
+
+    return (
+        <FlashList
+            ref={listRef}
+            data={items}
+            renderItem={renderItem}
+            keyExtractor={getItemKey}
+            getItemType={getItemType}
+            ListHeaderComponent={header}
+            stickyHeaderIndices={headerIndexes.length > 0 ? headerIndexes : undefined}
+            initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
+            refreshControl={refreshControl}
+            contentContainerStyle={styles.content}
+            onLoad={() => onAnchorChange(initialAnchorKey)}
+            onScroll={reportAnchor}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    content: {paddingBottom: SCREEN_MARGIN - GAP},
+    row: {marginHorizontal: SCREEN_MARGIN},
+    lastRow: {marginBottom: GAP},
+});

@@ -1,0 +1,51 @@
+import sumBy from 'lodash/sumBy';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {Chip} from 'app/components/Chip';
+import {ChipRow} from 'app/components/ChipRow';
+import {ActiveFilterChips} from 'app/components/filters/ActiveFilterChips';
+import {FilterButton} from 'app/components/filters/FilterButton';
+import {FilterSheet} from 'app/components/filters/FilterSheet';
+import {selectCatalog} from 'app/store/catalogSlice';
+import {listFacets} from 'core/browse/facets';
+
+/** A chip for each kind of result with its count, the active filters, and a filter sheet with every facet. A null `kind` is all of them. */
+export function ResultFilterBar({kind, kindCounts, filters, resultCount, onChangeKind, onChangeFilters}) {
+    const {t} = useTranslation('catalog');
+    const {entries} = useSelector(selectCatalog);
+    const [isSheetOpen, setIsSheetOpen] = useState(false);
+    const options = [{kind: null, count: sumBy(kindCounts, 'count')}, ...kindCounts];
+
+    return (
+        <>
+            <ChipRow>
+                <FilterButton filterCount={filters.length} onPress={() => setIsSheetOpen(true)} />
+                {options.map((option) => (
+                    <Chip
+                        key={String(option.kind)}
+                        role="radio"
+                        aria-checked={option.kind === kind}
+                        label={t('search.kindCount', {kind: t(`kinds.${option.kind ?? 'all'}`), count: option.count})}
+                        isSelected={option.kind === kind}
+                        onPress={() => onChangeKind(option.kind)}
+                    />
+                ))}
+            </ChipRow>
+            {filters.length > 0 && (
+                <ChipRow>
+                    <ActiveFilterChips filters={filters} onChange={onChangeFilters} />
+                </ChipRow>
+            )}
+            <FilterSheet
+                isOpen={isSheetOpen}
+                facets={listFacets(null)}
+                entries={entries}
+                filters={filters}
+                resultLabel={t('counts.result', {count: resultCount})}
+                onChange={onChangeFilters}
+                onClose={() => setIsSheetOpen(false)}
+            />
+        </>
+    );
+}

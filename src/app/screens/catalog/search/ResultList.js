@@ -1,0 +1,103 @@
+import {FlashList} from '@shopify/flash-list';
+import {useEffect, useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, StyleSheet} from 'react-native';
+import {useDispatch} from 'react-redux';
+import {PanelItem} from 'app/components/PanelItem';
+import {EntryResultRow} from 'app/components/search/EntryResultRow';
+import {SectionHeader} from 'app/components/SectionHeader';
+import {addRecentSearch} from 'app/store/browseSlice';
+import {SCREEN_MARGIN} from 'app/theme/tokens';
+import {groupResults} from 'core/search/catalogResults';
+import {AffiliationResultRow} from './AffiliationResultRow';
+import {ErrataResultRow} from './ErrataResultRow';
+
+/** New results start at the top, so the list must not follow a row that was also among the previous ones. */
+const FIXED_SCROLL_POSITION = {disabled: true};
+
+const getItemKey = ({key}) => key;
+const getItemType = ({type}) => type;
+
+function createListItems(results) {
+    return groupResults(results).flatMap((section) => [{type: 'header', key: section.name}, ...section.results.map(({item}) => item)]);
+}
+
+/** Search results in sections. It returns to the top whenever `searchKey` changes. */
+export function ResultList({listRef, results, queryText, searchKey, footer, onOpenEntry, onOpenAffiliation}) {
+    const {t} = useTranslation('catalog');
+    const dispatch = useDispatch();
+    const items = useMemo(() => createListItems(results), [results]);
+
+    useEffect(() => {
+        listRef.current.scrollToOffset({offset: 0, animated: false});
+    }, [listRef, searchKey]);
+
+    function finishSearch() {
+        Keyboard.dismiss();
+        dispatch(addRecentSearch(queryText));
+    }
+
+    function openEntry(entry, cardId, listedItems = items) {
+        const openedEntry = {...entry, cardId};
+        finishSearch();
+        onOpenEntry(
+            openedEntry,
+            listedItems.filter((item) => item.cardId).map((item) => (item === entry ? openedEntry : item)),
+        );
+    }
+
+    function openAffiliation(affiliationId) {
+        finishSearch();
+        onOpenAffiliation(affiliationId);
+    }
+
+    function renderRow(item) {
+        switch (item.type) {
+            case 'affiliation':
+                return <AffiliationResultRow affiliation={item.affiliation} queryText={queryText} onPress={() => openAffiliation(item.affiliation.id)} />;
+            case 'errata':
+                return (
+                    <ErrataResultRow
+                        errata={item.errata}
+                        entry={item.entry}
+                        queryText={queryText}
+                        onPress={() => openEntry(item.entry, item.errata.cardId, [])}
+                    />
+                );
+            default:
+                return <EntryResultRow testID="search-result" entry={item} queryText={queryText} hasTypeLabel onPress={openEntry} />;
+        }
+    }
+
+    function renderItem({item, index}) {
+        if (item.type === 'header') {
+            return <SectionHeader title={t(`search.sections.${item.key}`)} style={index === 0 ? styles.firstHeader : styles.header} />;
+        }
+        return (
+            <PanelItem isFirst={items[index - 1].type === 'header'} isLast={(items[index + 1]?.type ?? 'header') === 'header'}>
+                {renderRow(item)}
+            </PanelItem>
+        );
+    }
+
+    return (
+        <FlashList
+            ref={listRef}
+            data={items}
+            renderItem={renderItem}
+            keyExtractor={getItemKey}
+            getItemType={getItemType}
+            ListFooterComponent={footer}
+            maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
+            keyboardShouldPersistTaps="handled"
+            onScrollBeginDrag={() => Keyboard.dismiss()}
+            contentContainerStyle={styles.content}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    content: {paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN},
+    firstHeader: {paddingTop: 10},
+    header: {paddingTop: 16},
+});

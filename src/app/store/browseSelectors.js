@@ -1,0 +1,19 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {createCatalogIndex} from 'core/search/createCatalogIndex';
+import {indexEntries} from 'core/search/searchEntries';
+import {selectCatalog} from './catalogSlice';
+import {selectCustomEntries} from './customCardSelectors';
+import {selectIsCardUpdated} from './lastSeenSlice';
+
+const selectCatalogIndex = createSelector([selectCatalog], createCatalogIndex);
+
+/** Returns the index of everything that the Catalog's search field covers. The first call builds it, so start-up must not read it. */
+export const selectGlobalSearchIndex = createSelector([selectCatalogIndex, selectCustomEntries], (catalogIndex, customEntries) =>
+    catalogIndex.concat(indexEntries(customEntries)),
+);
+
+/** Counts the cards that have an "Updated" badge. It is recomputed only when one of the two slices that decide that changes. */
+export const selectUpdatedCardCount = createSelector([(state) => state.catalog, (state) => state.lastSeen], (catalog, lastSeen) => {
+    const state = {catalog, lastSeen};
+    return selectCatalog(state).cards.filter(({id}) => selectIsCardUpdated(state, id)).length;
+});
