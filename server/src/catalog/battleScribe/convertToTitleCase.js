@@ -22,7 +22,7 @@ function isMinorWord(title, word, offset) {
     return MINOR_WORDS.has(word.toLowerCase()) && isInsidePhrase(title, word, offset) && !isCompoundEdge;
 }
 
-/** Converts the uppercase words of `title`: "EYE OF THE STORM" becomes "Eye of the Storm". A word that has a lowercase letter is kept. */
+/** Converts the uppercase words of `title`: "KEY TO THE CITY" becomes "Key to the City". A word that has a lowercase letter is kept. */
 export function convertToTitleCase(title) {
     return title.replace(WORD_PATTERN, (word, offset) => {
         if (word !== word.toUpperCase()) {
