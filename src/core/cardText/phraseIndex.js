@@ -1,9 +1,11 @@
+import maxBy from 'lodash/maxBy';
+
 /** Digits and the letters of the alphabetic scripts. Hermes runs `\p{L}` over 10 times slower than a range. */
 const WORD_CHARACTER_PATTERN = /[0-9A-Za-z\u00c0-\u1fff]/;
 const WORD_PATTERN = new RegExp(`${WORD_CHARACTER_PATTERN.source}+`, 'g');
 
 /** Unifies case, apostrophes and white space. The length is unchanged, so an index applies to the original text too. */
-function foldText(text) {
+export function foldText(text) {
     return text
         .replace(/[‘’]/g, "'")
         .replace(/[\n\t\u00a0]/g, ' ')
@@ -65,5 +67,5 @@ export function findPhrases(text, phraseIndex) {
 
 /** Returns a pattern that every text with one of `phrases` matches. It rejects most texts far faster than `findPhrases` does. */
 export function createPhrasePrefilter(phrases) {
-    return new RegExp(phrases.flatMap((phrase) => phrase.match(WORD_PATTERN)?.[0] ?? []).join('|'), 'i');
+    return new RegExp(phrases.flatMap((phrase) => maxBy(phrase.match(WORD_PATTERN), 'length') ?? []).join('|'), 'i');
 }

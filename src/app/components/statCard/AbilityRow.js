@@ -3,14 +3,8 @@ import {Badge} from '../Badge';
 import {CardText} from '../cardText/CardText';
 import {SymbolIcon} from '../cardText/SymbolIcon';
 import {AbilityProfile} from './AbilityProfile';
+import {getAbilitySymbolName} from './getAbilitySymbolName';
 import {TitledBlock} from './TitledBlock';
-
-function getSymbolName({type, damageType}) {
-    if (type === 'attack') {
-        return damageType ?? 'hit';
-    }
-    return type === 'superpower' ? 'power' : type;
-}
 
 /** `previousVersion` is the healthy side's version of the ability, or null. `isExclusive` means that only this side has it. */
 export function AbilityRow({ability, previousVersion, isExclusive = false}) {
@@ -20,7 +14,7 @@ export function AbilityRow({ability, previousVersion, isExclusive = false}) {
     return (
         <TitledBlock
             title={ability.name}
-            renderIcon={(size) => <SymbolIcon name={getSymbolName(ability)} size={size} />}
+            renderIcon={(size) => <SymbolIcon name={getAbilitySymbolName(ability)} size={size} />}
             badge={badgeLabel && <Badge label={badgeLabel} tone="warning" />}
             detail={<AbilityProfile ability={ability} previousVersion={previousVersion} />}>
             <CardText text={ability.text} comparedText={previousVersion?.text} />

@@ -10,13 +10,13 @@ import {StatCell} from './StatCell';
 const MIN_CELL_WIDTH = 48;
 
 /** The six stats of a side, in two rows when one does not fit. `isFlipped` marks those that differ from the healthy side. */
-export function StatGrid({stats, isFlipped}) {
+export function StatGrid({stats, isFlipped = false, style}) {
     const {textScale} = useTheme();
     const availableWidth = useContentWidth() - 2 * SCREEN_MARGIN;
     const columnCount = availableWidth >= stats.length * MIN_CELL_WIDTH * textScale ? stats.length : stats.length / 2;
 
     return (
-        <Panel>
+        <Panel style={style}>
             {chunk(stats, columnCount).map((rowStats) => (
                 <View key={rowStats[0].name} style={styles.row}>
                     {rowStats.map(({name, value, otherValue}, columnIndex) => (

@@ -1,4 +1,4 @@
-import {parseAttackRange} from '../attackRange';
+import {formatAttackRange, parseAttackRange} from '../attackRange';
 
 describe('parseAttackRange', () => {
     it.each([
@@ -11,5 +11,11 @@ describe('parseAttackRange', () => {
 
     it.each(['A*', '-'])('keeps the unknown notation %p', (range) => {
         expect(parseAttackRange(range)).toEqual({shape: 'range', distance: range});
+    });
+});
+
+describe('formatAttackRange', () => {
+    it.each(['3', 'B3', 'A2', 'A*'])('restores the parsed range %p', (range) => {
+        expect(formatAttackRange(parseAttackRange(range))).toBe(range);
     });
 });
