@@ -17,7 +17,7 @@ const throwTimeout = createErrorHandler('timeout');
 export async function createSimulatedDevice(server) {
     let valuesByKey = new Map();
     let remainingOutcomes = [];
-    let releaseResponse;
+    let resolveDelay;
 
     async function request(method, path, options) {
         const outcome = remainingOutcomes.shift();
@@ -29,7 +29,7 @@ export async function createSimulatedDevice(server) {
             throwTimeout();
         }
         if (outcome === 'delayResponse') {
-            await new Promise((resolve) => (releaseResponse = resolve));
+            await new Promise((resolve) => (resolveDelay = resolve));
         }
         return response;
     }
@@ -47,14 +47,19 @@ export async function createSimulatedDevice(server) {
         /** Releases a delayed response and syncs. The next requests meet `outcomes` in order, and later ones are delivered. */
         async syncRecords(outcomes = []) {
             remainingOutcomes = [...outcomes];
-            releaseResponse?.();
+            resolveDelay?.();
             store.dispatch(syncUserData());
+            await waitForMicrotasks();
+        },
+
+        async releaseResponse() {
+            resolveDelay?.();
             await waitForMicrotasks();
         },
 
         /** Kills the app, so that only what is on disk remains. */
         async restartApp() {
-            releaseResponse = undefined;
+            resolveDelay = undefined;
             valuesByKey = new Map(valuesByKey);
             store = await launchApp();
         },

@@ -38,6 +38,14 @@ const STEP_HANDLERS = {
         }
     },
 
+    /** One edit is saved while a sync waits for a response, and another after that sync. */
+    async editRosterDuringSync(context, step) {
+        await context.device.syncRecords(['delayResponse']);
+        await STEP_HANDLERS.editRoster(context, step);
+        await context.device.releaseResponse();
+        await STEP_HANDLERS.editRoster(context, step);
+    },
+
     async deleteRoster({device, log}, {rosterIndex}) {
         const roster = pickRoster(device, rosterIndex);
         if (roster) {

@@ -5,14 +5,24 @@ import {ApiError} from 'core/api/ApiError';
  * Makes API calls with a user's session token, and refreshes it once on a 401.
  * The stored tokens name their user, so they are never sent on behalf of another one.
  */
-export function createSessionClient({api, secureStore}) {
+export function createSessionClient({api, crashReporter, secureStore}) {
     /** A copy of the SecureStore value, which is slow to read. Undefined until the first read. */
     let currentTokens;
     const refreshesByTokens = new WeakMap();
 
+    /** Android can lose the key of a keystore entry. An unreadable entry counts as none, so that a new sign-in replaces it. */
+    async function readStoredTokens() {
+        try {
+            return await secureStore.getTokens();
+        } catch (error) {
+            crashReporter.reportError(error);
+            return null;
+        }
+    }
+
     async function loadTokens() {
         if (currentTokens === undefined) {
-            const storedTokens = await secureStore.getTokens();
+            const storedTokens = await readStoredTokens();
             // A sign-in or sign-out during the read has the newer value.
             currentTokens = currentTokens === undefined ? storedTokens : currentTokens;
         }

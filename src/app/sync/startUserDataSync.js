@@ -1,7 +1,7 @@
 import {addListener, isAnyOf} from '@reduxjs/toolkit';
 import {getRetryDelay} from 'core/sync/getRetryDelay';
 import {editRecord, retryRejectedEdit} from 'app/store/recordsSlice';
-import {selectIsSessionExpired, selectUserId, signedIn} from 'app/store/sessionSlice';
+import {selectIsSessionExpired, selectUserId, sessionExpired, signedIn} from 'app/store/sessionSlice';
 import {selectIsOnline} from 'app/store/statusSlice';
 import {selectSyncFailureCount, syncFailed, syncStarted} from 'app/store/syncStatusSlice';
 import {pushUserData, syncUserData} from './syncThunks';
@@ -32,12 +32,16 @@ const LISTENERS = [
 /** Syncs now, and again after an edit, a failure, a sign-in, a reconnect and a return to the foreground. Returns a function that stops it. */
 export const startUserDataSync =
     () =>
-    (dispatch, _getState, {services}) => {
+    (dispatch, getState, {services}) => {
         const removeListeners = LISTENERS.map((listener) => dispatch(addListener(listener)));
         // Timers do not run in the background, so leaving the foreground pushes without the delay.
         const unsubscribe = services.appLifecycle.subscribe((isActive) => dispatch(isActive ? syncUserData() : pushUserData()));
         dispatch(setCrashReportUser());
         dispatch(syncUserData());
+        if (selectIsSessionExpired(getState())) {
+            // A player who postponed signing in again is prompted once on each launch.
+            dispatch(sessionExpired());
+        }
 
         return () => {
             unsubscribe();

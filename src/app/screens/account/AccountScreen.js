@@ -2,7 +2,6 @@ import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 import {Screen} from 'app/components/Screen';
 import {ScreenScrollView} from 'app/components/ScreenScrollView';
-import {StatusBanner} from 'app/components/StatusBanner';
 import {TabHeader} from 'app/components/TabHeader';
 import {useRefreshControl} from 'app/hooks/useRefreshControl';
 import {selectUser} from 'app/store/sessionSlice';
@@ -25,7 +24,6 @@ export function AccountScreen({scrollRef, onOpenWhatChanged, onOpenPrivacy, onOp
     return (
         <Screen>
             <TabHeader title={t('tabs.Account')} />
-            <StatusBanner />
             <ScreenScrollView ref={scrollRef} refreshControl={refreshControl}>
                 {user ? <ProfilePanel user={user} /> : <GuestPanel />}
                 <SyncSection onOpenWhatChanged={onOpenWhatChanged} />

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {Button} from 'app/components/Button';
 import {TextField} from 'app/components/TextField';
 import {useShowToast} from 'app/providers/ToastProvider';
@@ -32,8 +33,13 @@ export function DeleteAccountForm() {
                 label={t('deletion.confirm')}
                 isDisabled={text.trim().toUpperCase() !== keyword}
                 isLoading={isPending}
+                style={styles.button}
                 onPress={handleDelete}
             />
         </>
     );
 }
+
+const styles = StyleSheet.create({
+    button: {marginTop: 8},
+});

@@ -1,5 +1,6 @@
 import {useFormik} from 'formik';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {countCodePoints, MAX_DISPLAY_NAME_LENGTH} from 'server/domain/limits';
 import {Button} from 'app/components/Button';
 import {TextField} from 'app/components/TextField';
@@ -40,7 +41,11 @@ export function DisplayNameForm({displayName, onSave}) {
                 onSubmitEditing={form.submitForm}
             />
             {error && <RequestError error={error} />}
-            <Button label={t('displayName.save')} isLoading={isPending} onPress={form.submitForm} />
+            <Button label={t('displayName.save')} isLoading={isPending} style={styles.button} onPress={form.submitForm} />
         </>
     );
 }
+
+const styles = StyleSheet.create({
+    button: {marginTop: 8},
+});

@@ -92,6 +92,17 @@ describe('requestWithSession', () => {
         expect(await services.secureStore.getTokens()).toMatchObject({userId: 'user-2'});
     });
 
+    it('expires the session when SecureStore is unreadable', async () => {
+        const {store, services} = await createSignedInStore();
+        await flushStore(store);
+        jest.spyOn(services.secureStore, 'getTokens').mockRejectedValue(new Error('decryption failed'));
+        const {store: restartedStore} = await createTestStore({services});
+
+        await restartedStore.dispatch(syncUserData());
+
+        expect(selectIsSessionExpired(restartedStore.getState())).toBe(true);
+    });
+
     it("never sends another user's stored token", async () => {
         const {store, services, api} = await createSignedInStore();
         await flushStore(store);

@@ -1,6 +1,9 @@
 import {selectRoster} from 'app/store/recordSelectors';
+import {sessionExpired} from 'app/store/sessionSlice';
+import {selectSignInPrompt} from 'app/store/signInPromptSlice';
 import {setIsOnline} from 'app/store/statusSlice';
 import {OWNED_ITEM} from 'core/sync/recordTypes';
+import {createTestStore, flushStore} from 'test/createTestStore';
 import {signInTestUser} from 'test/signInTestUser';
 import {createErrorHandler, createSignedInStore, getRequests, saveRosterName} from 'test/syncHelpers';
 import {signOut} from '../accountThunks';
@@ -94,6 +97,17 @@ describe('startUserDataSync', () => {
         const bodies = getRequests(api, 'PUT /rosters').map((request) => request.body);
         expect(bodies.map((body) => Date.parse(body.sentAt) - Date.parse(bodies[0].sentAt))).toEqual([0, 2000, 6000, 14000]);
         expect(new Set(bodies.map((body) => body.mutationId)).size).toBe(1);
+    });
+
+    it('prompts again on launch while the session is expired', async () => {
+        const {store, services} = await createSignedInStore();
+        store.dispatch(sessionExpired());
+        await flushStore(store);
+        const {store: restartedStore} = await createTestStore({services});
+
+        restartedStore.dispatch(startUserDataSync());
+
+        expect(selectSignInPrompt(restartedStore.getState()).hasExpiryNotice).toBe(true);
     });
 
     it('gives the crash reporter the user id alone, until sign-out', async () => {

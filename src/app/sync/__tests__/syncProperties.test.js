@@ -8,7 +8,16 @@ import {getEditIds, runSimulation} from 'test/syncSimulation/runSimulation';
 const DEVICE_COUNT = 3;
 const MAX_CLOCK_SKEW_MS = 24 * 60 * 60 * 1000;
 const RUN_OPTIONS = {seed: Number(process.env.SYNC_SEED ?? 1), numRuns: Number(process.env.SYNC_RUN_COUNT ?? 60)};
-const STEP_WEIGHTS = {editRoster: 8, syncRecords: 10, setQuantity: 3, restartApp: 2, editRosterInForm: 2, deleteRoster: 2, createRoster: 1};
+const STEP_WEIGHTS = {
+    editRoster: 6,
+    editRosterDuringSync: 2,
+    syncRecords: 10,
+    setQuantity: 3,
+    restartApp: 2,
+    editRosterInForm: 2,
+    deleteRoster: 2,
+    createRoster: 1,
+};
 
 const deviceIndexArbitrary = fc.nat(DEVICE_COUNT - 1);
 const clockSkewsArbitrary = fc.array(fc.integer({min: -MAX_CLOCK_SKEW_MS, max: MAX_CLOCK_SKEW_MS}), {minLength: DEVICE_COUNT, maxLength: DEVICE_COUNT});

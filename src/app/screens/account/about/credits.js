@@ -1,7 +1,7 @@
 /** Third-party work by section of the Credits screen. */
 export const CREDITS = {
     art: [
-        {name: 'Barlow', author: 'The Barlow Project Authors', license: 'SIL Open Font License 1.1', url: 'https://github.com/jpt/barlow'},
+        {name: 'Barlow', author: 'The Barlow Project Authors', license: 'SIL OFL 1.1', url: 'https://github.com/jpt/barlow'},
         {name: 'Lucide', author: 'Lucide contributors', license: 'ISC License', url: 'https://lucide.dev'},
         {name: 'Game-icons.net', author: 'Lorc, Delapouite and contributors', license: 'CC BY 3.0', url: 'https://game-icons.net'},
     ],
