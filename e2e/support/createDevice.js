@@ -8,6 +8,8 @@ const EXPECTED_CONSOLE_MESSAGES = [
     /^"(textS|s)hadow\*" style props are deprecated/,
     // The bottom sheet's browser build looks its scroll view up once more after it unmounts.
     /^could not find scrollable ref/,
+    // FlashList's sticky headers ask for the native animation driver, which a browser lacks.
+    /^Animated: `useNativeDriver` is not supported/,
 ];
 
 /** Wraps a page as one phone with the app installed. */
