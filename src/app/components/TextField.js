@@ -3,10 +3,11 @@ import {InputBox} from './InputBox';
 import {Section} from './Section';
 import {Text} from './Text';
 
-/** A labelled input with its error below it. `detail` and `action` are those of its SectionHeader. */
-export function TextField({label, detail, action, error, ...inputProps}) {
+/** A labelled input with its error below it. `detail` and `action` are those of its SectionHeader, and `toolbar` stands above the input. */
+export function TextField({label, detail, action, toolbar, error, ...inputProps}) {
     return (
         <Section title={label} detail={detail} action={action}>
+            {toolbar}
             <InputBox aria-label={label} hasError={Boolean(error)} {...inputProps} />
             {Boolean(error) && (
                 <Text role="alert" variant="captionStrong" color="error" style={styles.error}>

@@ -2,6 +2,7 @@ import {combineReducers} from '@reduxjs/toolkit';
 import mapValues from 'lodash/mapValues';
 import {browseReducer} from './browseSlice';
 import {catalogReducer} from './catalogSlice';
+import {customCardDraftsReducer} from './customCardDraftsSlice';
 import {lastSeenReducer} from './lastSeenSlice';
 import {readingReducer} from './readingSlice';
 import {recordsReducers} from './recordsSlice';
@@ -16,6 +17,7 @@ import {syncStatusReducer} from './syncStatusSlice';
 const PERSISTED_REDUCERS = {
     browse: browseReducer,
     catalog: catalogReducer,
+    customCardDrafts: customCardDraftsReducer,
     lastSeen: lastSeenReducer,
     reading: readingReducer,
     rosterDrafts: rosterDraftsReducer,
