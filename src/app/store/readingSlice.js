@@ -3,7 +3,7 @@ import {createSlice} from '@reduxjs/toolkit';
 /** Multiplies the app's text size in the reader only. */
 export const READER_TEXT_SCALES = [0.85, 1, 1.15, 1.3, 1.5];
 
-export function isSameHeading(first, second) {
+function isSameHeading(first, second) {
     return first.documentId === second.documentId && first.headingSlug === second.headingSlug;
 }
 
@@ -20,12 +20,11 @@ const readingSlice = createSlice({
         removeBookmark(state, {payload}) {
             state.bookmarks = state.bookmarks.filter((bookmark) => !isSameHeading(bookmark, payload));
         },
-        /** The payload is a `ReadingPosition` with its `documentId` and `progress`, from 0 to 1. */
-        saveReadingPosition(state, {payload: {documentId, ...position}}) {
+        saveReadingPosition(state, {payload: {documentId, isChapter, position}}) {
             state.positionsByDocumentId[documentId] = position;
-        },
-        setLastChapterId(state, {payload}) {
-            state.lastChapterId = payload;
+            if (isChapter) {
+                state.lastChapterId = documentId;
+            }
         },
         setKeepAwakeEnabled(state, {payload}) {
             state.isKeepAwakeEnabled = payload;
@@ -37,7 +36,7 @@ const readingSlice = createSlice({
 });
 
 export const readingReducer = readingSlice.reducer;
-export const {addBookmark, removeBookmark, saveReadingPosition, setLastChapterId, setKeepAwakeEnabled, setReaderTextScale} = readingSlice.actions;
+export const {addBookmark, removeBookmark, saveReadingPosition, setKeepAwakeEnabled, setReaderTextScale} = readingSlice.actions;
 
 export const selectBookmarks = (state) => state.reading.bookmarks;
 export const selectIsBookmarked = (state, location) => selectBookmarks(state).some((bookmark) => isSameHeading(bookmark, location));

@@ -2,7 +2,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import {createRulesSearchIndex} from 'core/rules/createRulesSearchIndex';
 import {resolveBookmarks} from 'core/rules/resolveBookmarks';
 import {resolveRulesLocation} from 'core/rules/resolveRulesLink';
-import {createRulebook} from 'core/rules/rulebook';
+import {createRulebook, getChapterNumber} from 'core/rules/rulebook';
 import {selectCatalog} from './catalogSlice';
 import {selectBookmarks, selectLastChapterId, selectReadingPosition} from './readingSlice';
 
@@ -12,7 +12,11 @@ const selectLastChapterPosition = (state) => selectReadingPosition(state, select
 
 export const selectRulesDocument = (state, documentId) => selectCatalog(state).rulesDocsById.get(documentId);
 
+export const selectGlossaryTermCount = (state) => selectGlossaryTerms(state).length;
+
 export const selectRulebook = createSelector([selectRulesDocuments], createRulebook);
+
+export const selectChapterNumber = (state, rulesDocument) => getChapterNumber(selectRulebook(state), rulesDocument);
 
 /** Parses every rules document on first use, so read it only once there is a query. */
 export const selectRulesSearchIndex = createSelector([selectRulesDocuments, selectGlossaryTerms], createRulesSearchIndex);

@@ -1,3 +1,4 @@
+import {bindNumbersToSymbols} from 'core/cardText/paragraphs';
 import {parseSymbols} from 'core/cardText/parseCardText';
 
 /**
@@ -25,7 +26,7 @@ export function createTokens(text, format) {
     if (!text.includes('{')) {
         return [{type: 'text', text, ...format}];
     }
-    return parseSymbols(text).map((token) => ({...token, ...format, text: token.type === 'symbol' ? `{${token.text}}` : token.text}));
+    return parseSymbols(bindNumbersToSymbols(text)).map((token) => ({...token, ...format, text: token.type === 'symbol' ? `{${token.text}}` : token.text}));
 }
 
 /** Removes the spaces that HTML does not display: at either end, after a line break and after another space. */

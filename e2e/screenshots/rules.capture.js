@@ -1,0 +1,76 @@
+import {test} from './fixtures';
+
+async function openRulesTab(device) {
+    await device.launch();
+    await device.openTab('Rules');
+}
+
+async function jumpToHeading(device, name) {
+    await device.getButton('Contents').click();
+    await device.page.getByRole('dialog').getByRole('button', {name}).click();
+}
+
+test('reader', async ({device, page, captureScreen}) => {
+    await openRulesTab(device);
+    await device.getButton(/^5 Attacks/).click();
+    await captureScreen('rules-reader');
+    await jumpToHeading(device, 'Rolling');
+    await captureScreen('rules-reader-steps');
+    await jumpToHeading(device, 'Special attacks');
+    await captureScreen('rules-reader-image');
+    await jumpToHeading(device, 'Free attacks');
+    await captureScreen('rules-reader-end');
+    await jumpToHeading(device, 'Cover');
+    await page.getByRole('searchbox').fill('cover');
+    await device.getButton('Next match').click();
+    await captureScreen('rules-reader-find');
+    await page.getByRole('searchbox').fill('zeppelin');
+    await device.getButton('Bookmark this section').click();
+    await captureScreen('rules-reader-no-matches');
+    await device.getButton('Clear search').click();
+    await device.getButton('Contents').click();
+    await captureScreen('rules-reader-contents');
+    await device.getButton('Close', {exact: true}).last().click();
+    await device.getButton('Text size').click();
+    await device.getButton('Decrease text size').click();
+    await captureScreen('rules-reader-text-size');
+    await device.getButton('Done').click();
+    await device.getButton('Back').click();
+    await captureScreen('rules-home');
+    await device.getButton('Bookmarks').click();
+    await captureScreen('rules-bookmarks');
+});
+
+test('home, search, glossary and cheatsheets', async ({device, page, captureScreen}) => {
+    await openRulesTab(device);
+    await page.getByRole('searchbox').waitFor();
+    await captureScreen('rules-home-first-visit');
+    await page.getByRole('searchbox').fill('cover');
+    await captureScreen('rules-search');
+    await page.getByRole('searchbox').fill('zeppelin');
+    await captureScreen('rules-search-empty');
+    await page.getByRole('searchbox').clear();
+    await device.getButton('Bookmarks').click();
+    await captureScreen('rules-bookmarks-empty');
+    await device.getButton('Back to the rules').click();
+    await device.getButton('Glossary', {exact: true}).click();
+    await captureScreen('rules-glossary');
+    await page.getByRole('searchbox').fill('reroll');
+    await captureScreen('rules-glossary-search');
+    await device.getButton('Back', {exact: true}).click();
+    await device.getButton('See all 6').click();
+    await captureScreen('rules-cheatsheets');
+    await device.getButton('Symbols').click();
+    await captureScreen('rules-cheatsheet-symbols');
+    await device.getButton('Back').click();
+    await device.getButton('Attack steps').click();
+    await page.getByRole('switch').click();
+    await captureScreen('rules-cheatsheet');
+});
+
+test('catalog without rules', async ({device, server, captureScreen}) => {
+    await server.query('DELETE FROM rules_docs');
+    await openRulesTab(device);
+    await device.getText('No rules yet').waitFor();
+    await captureScreen('rules-home-empty');
+});
