@@ -13,6 +13,8 @@ import {createAssetRouter} from './sharePage/assetRoutes.js';
 export function createApp({repositories, mailer, generateCode, clock, config, logger}) {
     const app = express();
     app.set('trust proxy', config.trustedProxyCount);
+    // Responses are uncacheable or tiny, except the catalog and static files, which set their own ETag.
+    app.disable('etag');
 
     app.use(createRequestLogger(logger));
     app.use(createSecurityHeaders(config));
@@ -20,7 +22,7 @@ export function createApp({repositories, mailer, generateCode, clock, config, lo
 
     app.use('/assets', createAssetRouter());
     app.use(createImageRouter(config));
-    app.use(createAppLinkRouter(config));
+    app.use('/.well-known', createAppLinkRouter(config));
 
     app.use(createJsonBodyParser());
     app.use(createOpenApiValidator(config));

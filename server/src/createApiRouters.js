@@ -32,12 +32,12 @@ export function createApiRouters({repositories, mailer, generateCode, clock, con
     const requireUser = createAuthenticationMiddleware(sessionService);
 
     return [
-        createHealthRouter({healthRepository: repositories.health}),
         createCatalogRouter(catalogService),
+        createSharedRosterRouter({sharedRosterService, catalogService}),
         createAuthRouter({codeService, sessionService, userRepository: repositories.users, clock}),
         createAccountRouter({userRepository: repositories.users, requireUser}),
         createSyncRouter({syncService, requireUser}),
         createVisibilityRouter({visibilityService, requireUser}),
-        createSharedRosterRouter({sharedRosterService, catalogService}),
+        createHealthRouter({healthRepository: repositories.health}),
     ];
 }

@@ -5,13 +5,13 @@ export function createAppLinkRouter({iosAppId, androidPackageName, androidCertif
     const router = Router();
 
     if (iosAppId) {
-        router.get('/.well-known/apple-app-site-association', (_request, response) => {
+        router.get('/apple-app-site-association', (_request, response) => {
             response.json({applinks: {details: [{appIDs: [iosAppId], components: [{'/': '/r/*'}]}]}});
         });
     }
 
     if (androidCertificateFingerprints?.length > 0) {
-        router.get('/.well-known/assetlinks.json', (_request, response) => {
+        router.get('/assetlinks.json', (_request, response) => {
             response.json([
                 {
                     relation: ['delegate_permission/common.handle_all_urls'],

@@ -1,9 +1,8 @@
 import {and, desc, eq, inArray, lt, or, sql} from 'drizzle-orm';
 import {users} from '../account/schema.js';
 import {customCards, rosters} from '../sync/schema.js';
+import {BEFORE_ID, getSearchParameters, IS_MATCHING_LISTING, LIMIT} from './listingSearch.js';
 import {rosterListings} from './schema.js';
-
-const RECENT_LISTING_COUNT = 1000;
 
 const SHARED_ROSTER_COLUMNS = {
     slug: rosters.shareSlug,
@@ -12,32 +11,6 @@ const SHARED_ROSTER_COLUMNS = {
     content: rosters.content,
     updatedAt: rosters.updatedAt,
 };
-
-const BEFORE_ID = sql.placeholder('beforeId');
-const LIMIT = sql.placeholder('limit');
-const TSQUERY = sql`(select ${sql.placeholder('tsquery')}::tsquery)`;
-
-/**
- * The ids of the newest matching listings. A frequent term fills the page from the most recent listings; any other query has few
- * matches, which the GIN index finds. The planner cannot make this choice: for two frequent terms that never occur together,
- * it scans the whole table in id order. The subquery in TSQUERY hides the terms' frequencies from it.
- */
-const MATCHING_LISTING_IDS = sql`array(
-    with recent_matches as materialized (
-        select id from (select id, search_terms from ${rosterListings} where id < ${BEFORE_ID} order by id desc limit ${sql.raw(RECENT_LISTING_COUNT)}) recent
-        where search_terms @@ ${TSQUERY} order by id desc limit ${LIMIT}
-    ), all_matches as materialized (
-        select id from ${rosterListings} where search_terms @@ ${TSQUERY} and (select count(*) from recent_matches) < ${LIMIT}
-    )
-    select id from recent_matches
-    union all
-    (select id from all_matches where id < ${BEFORE_ID} order by id desc limit ${LIMIT})
-)`;
-
-function formatTsquery(termGroups) {
-    const quoteTerm = (term) => `'${term.replace(/['\\]/g, '$&$&')}'`;
-    return termGroups.map((terms) => `(${terms.map(quoteTerm).join('|')})`).join('&');
-}
 
 function prepareListingQuery(database, name, condition) {
     return database
@@ -53,7 +26,7 @@ function prepareListingQuery(database, name, condition) {
 
 export function createSharedRosterRepository(database) {
     const newestListingsQuery = prepareListingQuery(database, 'list_listings', lt(rosterListings.id, BEFORE_ID));
-    const matchingListingsQuery = prepareListingQuery(database, 'search_listings', sql`${rosterListings.id} = any(${MATCHING_LISTING_IDS})`);
+    const matchingListingsQuery = prepareListingQuery(database, 'search_listings', IS_MATCHING_LISTING);
     const slugQuery = database
         .select(SHARED_ROSTER_COLUMNS)
         .from(rosters)
@@ -71,7 +44,7 @@ export function createSharedRosterRepository(database) {
         searchListings({termGroups, beforeId, limit}) {
             return termGroups.length === 0
                 ? newestListingsQuery.execute({beforeId, limit})
-                : matchingListingsQuery.execute({beforeId, limit, tsquery: formatTsquery(termGroups)});
+                : matchingListingsQuery.execute({beforeId, limit, ...getSearchParameters(termGroups)});
         },
 
         /** `references` is `[{ownerId, ids}]`. */

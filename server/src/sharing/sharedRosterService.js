@@ -5,9 +5,9 @@ import {isShareSlug} from './shareSlug.js';
 
 const PAGE_SIZE = 20;
 
-function getCharacterName({id, custom}, catalog, customCardsById) {
+function summarizeCharacter({id, custom}, catalog, customCardsById) {
     const character = custom ? customCardsById.get(id) : (catalog.charactersById.get(id) ?? catalog.retiredCharactersById.get(id));
-    return character?.name ?? null;
+    return {id, custom, name: character?.name ?? null};
 }
 
 function summarizeListing({slug, ownerId, ownerDisplayName, content, updatedAt}, catalog, customCards) {
@@ -18,7 +18,7 @@ function summarizeListing({slug, ownerId, ownerDisplayName, content, updatedAt},
         name: content.name,
         affiliationId: content.affiliationId,
         formatId: content.formatId,
-        characters: content.characterRefs.map((reference) => ({...reference, name: getCharacterName(reference, catalog, customCardsById)})),
+        characters: content.characterRefs.map((reference) => summarizeCharacter(reference, catalog, customCardsById)),
         status: validateRoster(content, catalog, customCardsById).status,
         updatedAt,
     };
