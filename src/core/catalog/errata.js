@@ -2,14 +2,20 @@ import groupBy from 'lodash/groupBy';
 import orderBy from 'lodash/orderBy';
 import partition from 'lodash/partition';
 import {sortEntries} from 'core/browse/sortEntries';
+import {getCardEntry} from './cardEntries';
 import {getRowsByIds} from './getRowsByIds';
 
 /**
  * @typedef {object} CardChange
  * @property {string} key
  * @property {object} card
+ * @property {import('./entries').Entry} entry
  * @property {?object} errata Null when the card was edited without an errata entry.
  */
+
+function createCardChange(catalog, card, errata) {
+    return {key: errata ? `errata:${errata.id}` : `card:${card.id}`, card, entry: getCardEntry(catalog, card), errata};
+}
 
 /** Returns the errata of a card, newest first. */
 export function getCardErrata(catalog, cardId) {
@@ -35,7 +41,7 @@ export function isErrataUnseen(errata, card, seenAt) {
 export function listCardChanges(catalog, getSeenAt) {
     const errataByCardId = groupBy(catalog.errata, 'cardId');
     const errataChanges = sortEntries(getRowsByIds(catalog.cardsById, Object.keys(errataByCardId))).flatMap((card) =>
-        errataByCardId[card.id].map((errata) => ({key: `errata:${errata.id}`, card, errata})),
+        errataByCardId[card.id].map((errata) => createCardChange(catalog, card, errata)),
     );
     const sortedChanges = orderBy(errataChanges, 'errata.date', 'desc');
     const [unseenErrataChanges, seenChanges] = partition(sortedChanges, ({card, errata}) => isErrataUnseen(errata, card, getSeenAt(card.id)));
@@ -44,7 +50,7 @@ export function listCardChanges(catalog, getSeenAt) {
     const editedCards = catalog.cards.filter((card) => card.updatedAt > getSeenAt(card.id) && !listedCards.has(card));
 
     return {
-        unseenChanges: [...unseenErrataChanges, ...sortEntries(editedCards).map((card) => ({key: `card:${card.id}`, card, errata: null}))],
+        unseenChanges: [...unseenErrataChanges, ...sortEntries(editedCards).map((card) => createCardChange(catalog, card, null))],
         dateGroups: Object.entries(groupBy(seenChanges, 'errata.date')).map(([date, changes]) => ({date, changes})),
     };
 }

@@ -1,6 +1,6 @@
 import {buildAbility, buildCatalog, buildCharacter, buildTacticCard} from 'test/builders/catalog';
 import {getEntry} from '../entries';
-import {findTacticsNamingCharacter} from '../namingTactics';
+import {findCharactersNamedByTactic, findTacticsNamingCharacter} from '../characterMentions';
 
 function isCometNamedBy(tacticFields) {
     const characters = [buildCharacter({name: 'Kid Comet'}), buildCharacter({name: 'Comet', alterEgo: 'Dara O’Neil'})];
@@ -24,5 +24,25 @@ describe('findTacticsNamingCharacter', () => {
 
     it('ignores the name used as a common noun', () => {
         expect(isCometNamedBy({text: 'Place a comet token.'})).toBe(false);
+    });
+
+    it('ignores the name inside the name of a tactic', () => {
+        expect(isCometNamedBy({name: 'Ride the Comet', text: 'Discard Ride the Comet.'})).toBe(false);
+    });
+});
+
+describe('findCharactersNamedByTactic', () => {
+    function findNamedIds(characters, text) {
+        return findCharactersNamedByTactic(buildCatalog({characters}), buildTacticCard({text})).map(({id}) => id);
+    }
+
+    it('finds every character with a named alter ego once', () => {
+        const characters = ['Meteor', 'Comet'].map((name) => buildCharacter({name, alterEgo: 'Dara Vale'}));
+
+        expect(findNamedIds(characters, 'Dara Vale may play this. Place Dara Vale.')).toEqual(['comet', 'meteor']);
+    });
+
+    it('finds a name whose article is lowercase inside a sentence', () => {
+        expect(findNamedIds([buildCharacter({name: 'The Auditor'})], 'Choose the Auditor.')).toEqual(['the-auditor']);
     });
 });

@@ -1,0 +1,61 @@
+import {sortEntries} from 'core/browse/sortEntries';
+import {convertToPlainText} from 'core/cardText/parseCardText';
+import {createPhraseIndex, createPhrasePrefilter, findPhrases, foldText} from 'core/cardText/phraseIndex';
+
+const nameIndexesByCatalog = new WeakMap();
+
+function listCharacterNames({name, row, cards}) {
+    return [name, row.alterEgo, ...cards.map((card) => card.name)].filter(Boolean);
+}
+
+/** Indexes every proper name with the characters that have it. The names of other things are there to hide the character names inside them. */
+function createNameIndex({entriesByType, affiliations}) {
+    const phrasesByFoldedName = new Map();
+
+    function addName(name, characterEntries) {
+        const foldedName = foldText(name);
+        const earlierEntries = phrasesByFoldedName.get(foldedName)?.value ?? [];
+        phrasesByFoldedName.set(foldedName, {phrase: name, value: [...earlierEntries, ...characterEntries]});
+    }
+
+    [...affiliations, ...entriesByType.tactic].forEach(({name}) => addName(name, []));
+    entriesByType.character.forEach((entry) => new Set(listCharacterNames(entry)).forEach((name) => addName(name, [entry])));
+
+    return createPhraseIndex([...phrasesByFoldedName.values()]);
+}
+
+function getNameIndex(catalog) {
+    if (!nameIndexesByCatalog.has(catalog)) {
+        nameIndexesByCatalog.set(catalog, createNameIndex(catalog));
+    }
+    return nameIndexesByCatalog.get(catalog);
+}
+
+function getTacticText(card) {
+    return [card, ...card.stats.abilities].map(({text}) => text).join('\n');
+}
+
+function findNamedCharacters(catalog, text) {
+    const plainText = convertToPlainText(text);
+    const isCapitalized = ({start, end}) => plainText.slice(start, end) !== plainText.slice(start, end).toLowerCase();
+
+    return findPhrases(plainText, getNameIndex(catalog))
+        .filter(isCapitalized)
+        .flatMap(({value}) => value);
+}
+
+/**
+ * Returns the characters whose name, alter ego or form is in the text of a tactic card.
+ * A lowercase common noun does not count, and neither does part of a longer name: "Kid Comet" does not name "Comet".
+ */
+export function findCharactersNamedByTactic(catalog, card) {
+    return sortEntries([...new Set(findNamedCharacters(catalog, getTacticText(card)))]);
+}
+
+/** The inverse of `findCharactersNamedByTactic`. */
+export function findTacticsNamingCharacter(catalog, characterEntry) {
+    const prefilter = createPhrasePrefilter(listCharacterNames(characterEntry));
+    const hasCharacterName = (text) => prefilter.test(text) && findNamedCharacters(catalog, text).includes(characterEntry);
+
+    return sortEntries(catalog.entriesByType.tactic.filter(({row}) => hasCharacterName(getTacticText(row))));
+}
