@@ -9,13 +9,12 @@ import {selectEntriesMentioningTerm} from 'app/store/cardSelectors';
 import {selectCatalog} from 'app/store/catalogSlice';
 import {formatRulesLocation, resolveTermRule} from 'core/rules/resolveRulesLink';
 import {CardText} from '../cardText/CardText';
+import {formatNames} from '../collection/formatNames';
 import {IconButton} from '../IconButton';
 import {IconTile} from '../IconTile';
 import {ListRow} from '../ListRow';
 import {Panel} from '../Panel';
 import {Text} from '../Text';
-
-const NAMED_MENTION_COUNT = 2;
 
 /** The content of the glossary sheet. `onBack` is set when the term was opened from another definition. */
 export function GlossaryDefinition({glossaryTerm, onBack, onOpenRule, onOpenMentions}) {
@@ -54,7 +53,7 @@ export function GlossaryDefinition({glossaryTerm, onBack, onOpenRule, onOpenMent
                     {hasMentions && (
                         <ListRow
                             title={t('glossary.mentionCount', {count: mentioningEntries.length, term: glossaryTerm.term})}
-                            subtitle={summarizeNames(mentioningEntries, t)}
+                            subtitle={formatNames(mentioningEntries, t)}
                             leading={<IconTile icon={Layers} />}
                             hasChevron
                             onPress={onOpenMentions}
@@ -64,16 +63,6 @@ export function GlossaryDefinition({glossaryTerm, onBack, onOpenRule, onOpenMent
             )}
         </>
     );
-}
-
-function summarizeNames(entries, t) {
-    const names = entries
-        .slice(0, NAMED_MENTION_COUNT)
-        .map(({name}) => name)
-        .join(', ');
-    const otherCount = entries.length - NAMED_MENTION_COUNT;
-
-    return otherCount > 0 ? t('glossary.namesAndMore', {names, otherCount}) : names;
 }
 
 const styles = StyleSheet.create({

@@ -2,7 +2,7 @@ import {applyCatalogUpdate} from 'core/catalog/snapshot';
 import {buildCatalogUpdate, buildTacticCard} from 'test/builders/catalog';
 import {createTestStore} from 'test/createTestStore';
 import {selectCatalogSnapshot, setCatalogSnapshot} from '../catalogSlice';
-import {markCardSeen, selectIsCardUpdated} from '../lastSeenSlice';
+import {markCardsSeen, selectIsCardUpdated} from '../lastSeenSlice';
 
 const card = buildTacticCard();
 const changedCard = {...card, updatedAt: '2026-06-01T00:00:00.000Z'};
@@ -32,13 +32,13 @@ describe('selectIsCardUpdated', () => {
     it('is false once the changed card is opened', () => {
         receiveCard(store, changedCard);
 
-        store.dispatch(markCardSeen(changedCard));
+        store.dispatch(markCardsSeen([changedCard]));
 
         expect(selectIsCardUpdated(store.getState(), card.id)).toBe(false);
     });
 
     it('is true for a card that changed after it was opened', () => {
-        store.dispatch(markCardSeen(card));
+        store.dispatch(markCardsSeen([card]));
 
         receiveCard(store, changedCard);
 

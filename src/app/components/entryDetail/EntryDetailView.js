@@ -1,0 +1,50 @@
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Badge} from '../Badge';
+import {ChipGroup} from '../ChipGroup';
+import {HeroHeader} from '../HeroHeader';
+import {HeroScrollView} from '../HeroScrollView';
+import {IconButton} from '../IconButton';
+import {ImageViewer} from '../imageViewer/ImageViewer';
+import {ThreatBadge} from '../ThreatBadge';
+
+/** The HeroScrollView of an entry: its name, its threat and its image, which opens full screen. `badgeLabel` stands beside the threat. */
+export function EntryDetailView({entry, subtitle, badgeLabel, chips, ...scrollViewProps}) {
+    const {t} = useTranslation('cards');
+    const [isViewerOpen, setIsViewerOpen] = useState(false);
+    const {name, color, imagePath, threat} = entry;
+    const openViewer = imagePath ? () => setIsViewerOpen(true) : undefined;
+
+    const badges = (
+        <View style={styles.badges}>
+            {threat !== null && <ThreatBadge threat={threat} variant="accent" />}
+            {badgeLabel && <Badge label={badgeLabel} tone="onArt" />}
+        </View>
+    );
+    const hero = (
+        <HeroHeader title={name} subtitle={subtitle} badge={badges} color={color} imagePath={imagePath} onArtPress={openViewer}>
+            <ChipGroup style={styles.chips}>{chips}</ChipGroup>
+        </HeroHeader>
+    );
+
+    function renderActions({isCollapsed}) {
+        if (isCollapsed) {
+            return threat !== null && <ThreatBadge threat={threat} />;
+        }
+        return openViewer && <IconButton icon={Maximize2} variant="onArt" label={t('image.open')} onPress={openViewer} />;
+    }
+
+    return (
+        <>
+            <HeroScrollView hero={hero} title={name} color={color} renderActions={renderActions} {...scrollViewProps} />
+            {isViewerOpen && <ImageViewer entry={entry} onClose={() => setIsViewerOpen(false)} />}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    badges: {flexDirection: 'row', alignItems: 'center', gap: 8},
+    chips: {maxWidth: '100%', marginBottom: -4},
+});

@@ -1,0 +1,26 @@
+import {CardText} from 'app/components/cardText/CardText';
+import {Panel} from 'app/components/Panel';
+import {StatCard} from 'app/components/statCard/StatCard';
+import {CrisisBody} from './CrisisBody';
+import {TacticBody} from './TacticBody';
+
+/** What is printed on a card, in the layout of its kind. */
+export function CardBody({card, entry}) {
+    switch (entry.type) {
+        case 'tactic':
+            return <TacticBody card={card} />;
+        case 'crisis':
+            return <CrisisBody card={card} />;
+        default:
+            return (
+                <>
+                    {!card.hasMalformedStats && <StatCard stats={card.stats} />}
+                    {card.text.trim() !== '' && (
+                        <Panel isPadded>
+                            <CardText text={card.text} />
+                        </Panel>
+                    )}
+                </>
+            );
+    }
+}

@@ -1,0 +1,36 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {EntrySection} from 'app/components/entryDetail/EntrySection';
+import {selectCatalog} from 'app/store/catalogSlice';
+import {findCharactersNamedByTactic, findTacticsNamingCharacter} from 'core/catalog/characterMentions';
+import {getCardBoxSets, getCharacterMiniatures} from 'core/catalog/relatedEntries';
+
+const INITIAL_ROW_COUNT = 4;
+
+/** Links from a card to its box sets and miniatures, and between a character and the tactics that name it. */
+export const CardRelations = memo(function CardRelationsContent({card, onOpenEntry}) {
+    const {t} = useTranslation('cards');
+    const catalog = useSelector(selectCatalog);
+    const entry = catalog.entriesByCardId.get(card.id);
+    const sectionProps = {initialRowCount: INITIAL_ROW_COUNT, onOpenEntry};
+
+    return (
+        <>
+            {card.kind === 'tactic' && (
+                <EntrySection title={t('related.namedCharacters')} entries={findCharactersNamedByTactic(catalog, card)} {...sectionProps} />
+            )}
+            <EntrySection title={t('related.boxSets')} entries={getCardBoxSets(catalog, card)} {...sectionProps} />
+            {entry?.type === 'character' && (
+                <>
+                    <EntrySection
+                        title={t('related.namingTactics', {name: entry.name})}
+                        entries={findTacticsNamingCharacter(catalog, entry)}
+                        {...sectionProps}
+                    />
+                    <EntrySection title={t('related.miniature')} entries={getCharacterMiniatures(catalog, entry.id)} {...sectionProps} />
+                </>
+            )}
+        </>
+    );
+});

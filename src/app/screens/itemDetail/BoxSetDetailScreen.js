@@ -1,0 +1,47 @@
+import PackageOpen from 'lucide-react-native/icons/package-open';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {Chip} from 'app/components/Chip';
+import {OwnedControl} from 'app/components/collection/OwnedControl';
+import {EmptyState} from 'app/components/EmptyState';
+import {EntryDetailView} from 'app/components/entryDetail/EntryDetailView';
+import {EntrySection} from 'app/components/entryDetail/EntrySection';
+import {NotFoundView} from 'app/components/entryDetail/NotFoundView';
+import {Screen} from 'app/components/Screen';
+import {ScreenFooter} from 'app/components/ScreenFooter';
+import {describeEntry} from 'app/i18n/describeEntry';
+import {selectCatalog} from 'app/store/catalogSlice';
+import {getEntry} from 'core/catalog/entries';
+import {getBoxSetContents} from 'core/catalog/relatedEntries';
+
+export function BoxSetDetailScreen({boxSetId, onBack, onOpenEntry}) {
+    const {t} = useTranslation('cards');
+    const catalog = useSelector(selectCatalog);
+    const entry = getEntry(catalog, 'boxSet', boxSetId);
+
+    if (!entry) {
+        return <NotFoundView itemType="boxSet" onBack={onBack} />;
+    }
+
+    const sections = Object.entries(getBoxSetContents(catalog, entry.row)).filter(([, entries]) => entries.length > 0);
+
+    return (
+        <Screen hasTopInset={false}>
+            <EntryDetailView
+                entry={entry}
+                subtitle={describeEntry(entry, catalog, t)}
+                chips={<Chip label={t('common:entry.types.boxSet')} isOnArt />}
+                onBack={onBack}>
+                {sections.map(([entryType, entries]) => (
+                    <EntrySection key={entryType} title={t(`related.${entryType}`)} entries={entries} onOpenEntry={onOpenEntry} />
+                ))}
+                {sections.length === 0 && (
+                    <EmptyState icon={PackageOpen} color={entry.color} title={t('boxSet.emptyTitle')} message={t('boxSet.emptyMessage')} />
+                )}
+            </EntryDetailView>
+            <ScreenFooter>
+                <OwnedControl entry={entry} />
+            </ScreenFooter>
+        </Screen>
+    );
+}
