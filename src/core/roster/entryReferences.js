@@ -1,7 +1,7 @@
 import {SECTION_BY_CARD_KIND} from 'server/domain/rosterFormats';
 import {createCardEntry, createCharacterEntry, createEntry, getEntry} from 'core/catalog/entries';
 
-const ENTRY_TYPE_BY_SECTION = {characters: 'character', tactics: 'tactic', secure: 'crisis', extract: 'crisis'};
+export const ENTRY_TYPE_BY_SECTION = {characters: 'character', tactics: 'tactic', secure: 'crisis', extract: 'crisis'};
 
 /** Returns the roster section of a character, tactic or crisis entry. */
 export function getEntrySection(entry) {

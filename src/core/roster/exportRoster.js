@@ -7,10 +7,14 @@ export function getExportCode(entry) {
     return entry.cards[0]?.exportCode ?? null;
 }
 
-/** Appends the alter ego to a name that two characters share. */
-function getExportName({entry, reference}, catalog) {
-    const isNameShared = reference.section === 'characters' && catalog.characters.some(({id, name}) => name === entry.name && id !== entry.id);
-    return isNameShared && entry.row.alterEgo ? `${entry.name} (${entry.row.alterEgo})` : entry.name;
+/** Returns the alter ego of a character whose name another character shares, else null. */
+export function getDistinguishingAlterEgo({id, name, row}, catalog) {
+    return row.alterEgo && catalog.characters.some((character) => character.name === name && character.id !== id) ? row.alterEgo : null;
+}
+
+function getExportName({entry}, catalog) {
+    const alterEgo = getDistinguishingAlterEgo(entry, catalog);
+    return alterEgo ? `${entry.name} (${alterEgo})` : entry.name;
 }
 
 function formatTabletopLine(item, catalog) {
@@ -53,7 +57,7 @@ export function exportForTournament(roster, catalog) {
     const {tactics, secure, extract} = roster.sections;
     const characters = roster.sections.characters.filter(({reference}) => !reference.isCustom);
     const codes = [...characters, ...tactics, ...secure, ...extract].map(({entry}) => getExportCode(entry));
-    const rosterCode = codes.every(Boolean) ? codes.join(',') : null;
+    const rosterCode = codes.length > 0 && codes.every(Boolean) ? codes.join(',') : null;
     const formatBlock = (heading, items) => [heading, ...items.map((item) => formatTournamentLine(item, catalog))].join('\n');
 
     const blocks = [

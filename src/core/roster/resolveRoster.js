@@ -51,6 +51,7 @@ export function resolveRoster(content, catalog, customEntriesById) {
         limits: getSectionLimits(format),
         status,
         problems,
+        hasUpdatedCard: items.some(({updatedCardId}) => updatedCardId !== null),
         sections,
         items: Object.values(sections).flat(),
     };

@@ -1,12 +1,11 @@
-import {Screen} from 'app/components/Screen';
-import {TabHeader} from 'app/components/TabHeader';
+import {RosterEditorRoute} from './rosters/RosterEditorRoute';
+import {RosterImportRoute} from './rosters/RosterImportRoute';
+import {RosterPickerRoute} from './rosters/RosterPickerRoute';
 
-export function RostersTab() {
-    return (
-        <Screen>
-            <TabHeader title="Rosters" />
-        </Screen>
-    );
-}
+export {RostersTab} from './rosters/RostersTab';
 
-export const ROSTER_ROUTES = [];
+export const ROSTER_ROUTES = [
+    {name: 'RosterEditor', component: RosterEditorRoute},
+    {name: 'RosterPicker', component: RosterPickerRoute},
+    {name: 'RosterImport', component: RosterImportRoute},
+];

@@ -1,0 +1,137 @@
+import {
+    addCards,
+    CHARACTER_NAMES,
+    chooseAffiliation,
+    chooseRosterAction,
+    getRosterCard,
+    getRosterNameField,
+    goBack,
+    importRoster,
+    openRosterMenu,
+    pickCard,
+    reviewRosterText,
+    SECURE_NAMES,
+} from '../support/rosters';
+import {SAMPLE_EMAIL, signIn} from '../support/signIn';
+import {expect, test} from './fixtures';
+
+const TYPED_LIST = [
+    'Friday list',
+    '- Stormcaller 4',
+    '- porchlight',
+    '- Kestral',
+    '- The Night Manager',
+    '- rook',
+    '- rook',
+    'Air cover',
+    'ion storm',
+    'penguins',
+];
+
+function scrollToElement(locator) {
+    return locator.evaluate((element) => element.scrollIntoView({block: 'start'}));
+}
+
+function closeOverlay(page) {
+    return page.mouse.click(10, 10);
+}
+
+test('building a roster', async ({device, page, captureScreen}) => {
+    await device.launch();
+    await device.openTab('Rosters');
+    await expect(device.getText('No rosters yet')).toBeVisible();
+    await captureScreen('rosters-empty');
+
+    await device.getButton('New Roster').first().click();
+    await captureScreen('rosters-editor-new');
+    await device.getButton('Save').click();
+    await captureScreen('rosters-editor-name-error');
+    await getRosterNameField(device).fill('Sky patrol');
+    await chooseAffiliation(device, 'Skywatch');
+
+    await addCards(device, 'characters', ['Stormcaller', 'Captain Zenith', 'Élan']);
+    await device.getButton('Add characters').click();
+    await captureScreen('rosters-picker-characters');
+    await page.getByRole('tab', {name: 'Tactics:'}).click();
+    await pickCard(device, 'Air Cover');
+    await pickCard(device, 'Call the Hunt');
+    await page.getByRole('searchbox').fill('the');
+    await captureScreen('rosters-picker-search');
+    await device.getButton('Done').click();
+    await addCards(device, 'Secure crises', SECURE_NAMES);
+    await scrollToElement(device.getButton('Add tactics'));
+    await captureScreen('rosters-editor-crises');
+    await scrollToElement(device.getText('Roster name'));
+    await captureScreen('rosters-editor');
+
+    await device.getButton('things to fix').click();
+    await captureScreen('rosters-editor-problems');
+    await device.getButton(/^Affiliation:/).click();
+    await captureScreen('rosters-editor-affiliation');
+    await closeOverlay(page);
+    await device.getButton(/^Format:/).click();
+    await captureScreen('rosters-editor-format');
+    await closeOverlay(page);
+    await openRosterMenu(device);
+    await captureScreen('rosters-menu-invalid');
+    await closeOverlay(page);
+    await goBack(device);
+    await captureScreen('rosters-editor-unsaved');
+});
+
+test('saved rosters', async ({device, page, server, captureScreen}) => {
+    await device.launch();
+    await signIn(device, server, SAMPLE_EMAIL);
+    await device.openTab('Rosters');
+    await getRosterCard(device, 'League night').click();
+    await captureScreen('rosters-editor-valid');
+    await chooseRosterAction(device, 'Export');
+    await captureScreen('rosters-export-tabletop');
+    await page.getByRole('tab', {name: 'Tournament'}).click();
+    await captureScreen('rosters-export-tournament');
+    await closeOverlay(page);
+    await goBack(device);
+
+    await server.query(`insert into errata (id, card_id, date, summary, text) values ('new', 'stat-stormcaller', now(), 'Stamina raised', '')`);
+    await server.query(`delete from cards where id = 'tactic-masked-ball'`);
+    await device.returnToForeground();
+    await expect(device.getText('Card retired')).toBeVisible();
+    await captureScreen('rosters-list');
+    await device.getButton('Actions for League night').click();
+    await captureScreen('rosters-menu');
+    await device.getButton('Delete').click();
+    await captureScreen('rosters-delete');
+    await device.getButton('Cancel').click();
+    await getRosterCard(device, 'Midnight court').click();
+    await captureScreen('rosters-editor-retired');
+});
+
+test('importing a roster', async ({device, page, captureScreen}) => {
+    await device.launch();
+    await reviewRosterText(device, TYPED_LIST.join('\n'));
+    await captureScreen('rosters-import-review');
+    await page.getByRole('radio', {name: 'Odessa'}).click();
+    await scrollToElement(device.getText('Close matches'));
+    await captureScreen('rosters-import-close-matches');
+    await goBack(device);
+    await captureScreen('rosters-import-text');
+    await page.getByRole('textbox').fill('See you at eight?');
+    await device.getButton('Review').click();
+    await captureScreen('rosters-import-no-cards');
+});
+
+test('a full roster', async ({device, page, captureScreen}) => {
+    await device.launch();
+    await importRoster(device, 'The longest night of the league season, second half (final)', CHARACTER_NAMES);
+    await device.getButton('Add characters').click();
+    await pickCard(device, 'Contrail');
+    await page.getByRole('searchbox').fill('');
+    await captureScreen('rosters-picker-refusal');
+    await device.getButton('Done').click();
+    await device.getButton('Reorder Kestrel').hover();
+    const {x, y} = await device.getButton('Reorder Kestrel').boundingBox();
+    await page.mouse.down();
+    await page.mouse.move(x + 22, y + 80, {steps: 10});
+    await captureScreen('rosters-editor-drag');
+    await page.mouse.up();
+});

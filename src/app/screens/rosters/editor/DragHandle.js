@@ -1,0 +1,36 @@
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import {useTranslation} from 'react-i18next';
+import {AccessibilityInfo, StyleSheet} from 'react-native';
+import {Icon} from 'app/components/Icon';
+import {Touchable} from 'app/components/Touchable';
+import {TOUCH_TARGET_SIZE} from 'app/theme/tokens';
+
+const INDEX_OFFSETS = {moveUp: -1, moveDown: 1};
+
+/** Starts a drag on touch. A screen reader gets the actions "Move up" and "Move down" instead. */
+export function DragHandle({name, index, itemCount, onDragStart, onMove}) {
+    const {t} = useTranslation('rosters');
+    const actionNames = [index > 0 && 'moveUp', index < itemCount - 1 && 'moveDown'].filter(Boolean);
+
+    function handleAccessibilityAction({nativeEvent: {actionName}}) {
+        const toIndex = index + INDEX_OFFSETS[actionName];
+        onMove(index, toIndex);
+        AccessibilityInfo.announceForAccessibility(t('editor.moved', {name, position: toIndex + 1, count: itemCount}));
+    }
+
+    return (
+        <Touchable
+            testID="drag-handle"
+            aria-label={t('editor.reorder', {name})}
+            accessibilityActions={actionNames.map((actionName) => ({name: actionName, label: t(`editor.${actionName}`)}))}
+            onAccessibilityAction={handleAccessibilityAction}
+            onPressIn={onDragStart}
+            style={styles.handle}>
+            <Icon icon={GripVertical} color="textSecondary" />
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    handle: {width: TOUCH_TARGET_SIZE, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center'},
+});

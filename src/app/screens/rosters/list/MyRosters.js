@@ -1,0 +1,57 @@
+import {FlashList} from '@shopify/flash-list';
+import {useCallback, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+import {ScreenScrollView} from 'app/components/ScreenScrollView';
+import {useRefreshControl} from 'app/hooks/useRefreshControl';
+import {selectWorkingCopies} from 'app/store/rosterSelectors';
+import {syncCatalog} from 'app/sync/syncCatalog';
+import {syncUserData} from 'app/sync/syncThunks';
+import {SCREEN_MARGIN} from 'app/theme/tokens';
+import {RosterMenu} from '../menu/RosterMenu';
+import {MyRosterCard} from './MyRosterCard';
+import {NoRosters} from './NoRosters';
+
+/** An edited roster moves to the top, and the list must not follow the card that was there. */
+const SCROLL_ANCHORING = {disabled: true};
+
+const getWorkingCopyId = ({id}) => id;
+
+export function MyRosters({listRef, onCreate, onImport, onOpenRoster}) {
+    const dispatch = useDispatch();
+    const workingCopies = useSelector(selectWorkingCopies);
+    const refreshControl = useRefreshControl(() => Promise.all([dispatch(syncUserData()), dispatch(syncCatalog())]));
+    const [menu, setMenu] = useState({rosterId: null, isOpen: false});
+    const menuWorkingCopy = workingCopies.find(({id}) => id === menu.rosterId);
+
+    const openMenu = useCallback((rosterId) => setMenu({rosterId, isOpen: true}), []);
+    const renderCard = useCallback(({item}) => <MyRosterCard workingCopy={item} onOpen={onOpenRoster} onOpenMenu={openMenu} />, [onOpenRoster, openMenu]);
+
+    if (workingCopies.length === 0) {
+        return (
+            <ScreenScrollView refreshControl={refreshControl}>
+                <NoRosters onCreate={onCreate} onImport={onImport} />
+            </ScreenScrollView>
+        );
+    }
+    return (
+        <>
+            <FlashList
+                ref={listRef}
+                data={workingCopies}
+                keyExtractor={getWorkingCopyId}
+                renderItem={renderCard}
+                refreshControl={refreshControl}
+                maintainVisibleContentPosition={SCROLL_ANCHORING}
+                contentContainerStyle={styles.content}
+            />
+            {menuWorkingCopy && (
+                <RosterMenu workingCopy={menuWorkingCopy} isOpen={menu.isOpen} onClose={() => setMenu({...menu, isOpen: false})} onOpenRoster={onOpenRoster} />
+            )}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: {paddingHorizontal: SCREEN_MARGIN, paddingBottom: 4},
+});

@@ -1,0 +1,38 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import Plus from 'lucide-react-native/icons/plus';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Swords from 'lucide-react-native/icons/swords';
+import {useTranslation} from 'react-i18next';
+import {useDispatch, useSelector} from 'react-redux';
+import {ART_COLORS} from 'server/domain/artColors';
+import {EmptyState} from 'app/components/EmptyState';
+import {selectIsSignedIn} from 'app/store/sessionSlice';
+import {selectHasSynced, selectIsSyncing} from 'app/store/syncStatusSlice';
+import {syncUserData} from 'app/sync/syncThunks';
+import {RosterListSkeleton} from '../parts/RosterListSkeleton';
+
+/** "No rosters yet" would be untrue before an account's first download ends, so that case has its own states. */
+export function NoRosters({onCreate, onImport}) {
+    const {t} = useTranslation('rosters');
+    const dispatch = useDispatch();
+    const isDownloadPending = useSelector((state) => selectIsSignedIn(state) && !selectHasSynced(state));
+    const isSyncing = useSelector(selectIsSyncing);
+
+    if (isDownloadPending && isSyncing) {
+        return <RosterListSkeleton />;
+    }
+    if (isDownloadPending) {
+        const retryAction = {label: t('common:retry'), icon: RefreshCw, onPress: () => dispatch(syncUserData())};
+        return <EmptyState icon={CloudAlert} title={t('list.failedTitle')} message={t('list.failedMessage')} action={retryAction} />;
+    }
+    return (
+        <EmptyState
+            icon={Swords}
+            color={ART_COLORS.blue}
+            title={t('list.emptyTitle')}
+            message={t('list.emptyMessage')}
+            action={{label: t('newRoster'), icon: Plus, onPress: onCreate}}
+            secondaryAction={{label: t('importRoster'), onPress: onImport}}
+        />
+    );
+}

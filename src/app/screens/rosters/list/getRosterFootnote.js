@@ -1,0 +1,48 @@
+import {differenceInMinutes} from 'date-fns/differenceInMinutes';
+import {format} from 'date-fns/format';
+import {formatDistanceStrict} from 'date-fns/formatDistanceStrict';
+import {isSameYear} from 'date-fns/isSameYear';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Globe from 'lucide-react-native/icons/globe';
+import Link from 'lucide-react-native/icons/link';
+import Lock from 'lucide-react-native/icons/lock';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import {joinDetails} from 'app/i18n/describeEntry';
+
+const VISIBILITY_ICONS = {private: Lock, link: Link, public: Globe};
+const MINUTES_PER_WEEK = 7 * 24 * 60;
+
+function formatEditTime(updatedAt, t) {
+    const now = new Date();
+    const ageMinutes = differenceInMinutes(now, updatedAt);
+    if (ageMinutes < 1) {
+        return t('rosters:list.justNow');
+    }
+    if (ageMinutes < MINUTES_PER_WEEK) {
+        return formatDistanceStrict(updatedAt, now, {addSuffix: true});
+    }
+    return format(updatedAt, isSameYear(updatedAt, now) ? 'd MMM' : 'd MMM yyyy');
+}
+
+/** Returns the `footnote` of a RosterCard: the visibility and sync state of a working copy. */
+export function getRosterFootnote({draft, record}, t) {
+    if (!record) {
+        return {icon: PencilLine, text: t('rosters:list.draft')};
+    }
+    const visibilityLabel = t(`rosters:list.visibility.${record.visibility}`);
+    const prefixVisibility = (text) => joinDetails([record.visibility !== 'private' && visibilityLabel, text]);
+    if (draft) {
+        return {icon: PencilLine, text: prefixVisibility(t('rosters:list.unsaved')), color: 'link'};
+    }
+    if (record.syncState === 'conflict') {
+        return {icon: CloudAlert, text: prefixVisibility(t('rosters:list.conflict')), color: 'error'};
+    }
+    if (record.syncState === 'local') {
+        return {icon: CloudOff, text: prefixVisibility(t('rosters:list.local'))};
+    }
+    return {
+        icon: VISIBILITY_ICONS[record.visibility],
+        text: joinDetails([visibilityLabel, t('rosters:list.edited', {time: formatEditTime(record.updatedAt, t)})]),
+    };
+}

@@ -1,0 +1,86 @@
+import Layers from 'lucide-react-native/icons/layers';
+import {useDeferredValue, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+import {removeFilters} from 'core/browse/filters';
+import {sortEntries} from 'core/browse/sortEntries';
+import {ENTRY_TYPE_BY_SECTION, listSectionEntries} from 'core/roster/entryReferences';
+import {searchEntries} from 'core/search/searchEntries';
+import {EmptyState} from 'app/components/EmptyState';
+import {FilterBar} from 'app/components/filters/FilterBar';
+import {useFilteredItems} from 'app/components/filters/useFilteredItems';
+import {ScreenScrollView} from 'app/components/ScreenScrollView';
+import {NoMatches} from 'app/components/search/NoMatches';
+import {SearchField} from 'app/components/SearchField';
+import {selectCatalog} from 'app/store/catalogSlice';
+import {selectCustomEntries} from 'app/store/customCardSelectors';
+import {SCREEN_MARGIN} from 'app/theme/tokens';
+import {PickerList} from './PickerList';
+
+/** The section already fixes a crisis's card type. */
+const CRISIS_FACETS = ['threatLimit', 'owned'];
+
+/** The search field, filters and cards of one roster section. */
+export function SectionPicker({section, ...listProps}) {
+    const {t} = useTranslation('rosters');
+    const catalog = useSelector(selectCatalog);
+    const customEntries = useSelector(selectCustomEntries);
+    const [inputText, setInputText] = useState('');
+    const [filters, setFilters] = useState([]);
+    const queryText = useDeferredValue(inputText);
+    const entryType = ENTRY_TYPE_BY_SECTION[section];
+
+    const entries = useMemo(
+        () => sortEntries([...listSectionEntries(section, catalog), ...(section === 'characters' ? customEntries : [])]),
+        [section, catalog, customEntries],
+    );
+    const matchingEntries = useMemo(() => searchEntries(entries, queryText), [entries, queryText]);
+    const {filteredItems, suggestion} = useFilteredItems(matchingEntries, filters);
+
+    if (entries.length === 0) {
+        return (
+            <ScreenScrollView>
+                <EmptyState icon={Layers} title={t('picker.emptyTitle')} message={t('picker.emptyMessage')} />
+            </ScreenScrollView>
+        );
+    }
+    return (
+        <>
+            <View style={styles.controls}>
+                <SearchField
+                    value={inputText}
+                    onChangeText={setInputText}
+                    placeholder={t(`picker.search.${section}`)}
+                    selectTextOnFocus
+                    style={styles.searchField}
+                />
+                <FilterBar
+                    entryType={entryType}
+                    facets={entryType === 'crisis' ? CRISIS_FACETS : undefined}
+                    entries={matchingEntries}
+                    filters={filters}
+                    resultCount={filteredItems.length}
+                    onChange={setFilters}
+                />
+            </View>
+            {filteredItems.length > 0 ? (
+                <PickerList section={section} entries={filteredItems} queryText={queryText} filters={filters} {...listProps} />
+            ) : (
+                <ScreenScrollView>
+                    <NoMatches
+                        queryText={queryText}
+                        suggestion={suggestion}
+                        onRemoveFilters={(removedFilters) => setFilters(removeFilters(filters, removedFilters))}
+                        onClearSearch={() => setInputText('')}
+                    />
+                </ScreenScrollView>
+            )}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    controls: {paddingBottom: 5, gap: 5},
+    searchField: {marginHorizontal: SCREEN_MARGIN},
+});

@@ -1,0 +1,19 @@
+import groupBy from 'lodash/groupBy';
+
+const GROUP_ORDER = ['affiliated', 'unrestricted', 'custom', 'other'];
+
+function getGroupId(entry, affiliationId) {
+    if (entry.affiliationIds.includes(affiliationId)) {
+        return 'affiliated';
+    }
+    if (entry.type === 'tactic' && entry.affiliationIds.length === 0) {
+        return 'unrestricted';
+    }
+    return entry.isCustom ? 'custom' : 'other';
+}
+
+/** Returns the non-empty groups of `entries` as `{id, entries}`, with the cards of `affiliationId` first. */
+export function groupPickerEntries(entries, affiliationId) {
+    const entriesByGroupId = groupBy(entries, (entry) => getGroupId(entry, affiliationId));
+    return GROUP_ORDER.filter((id) => entriesByGroupId[id]).map((id) => ({id, entries: entriesByGroupId[id]}));
+}
