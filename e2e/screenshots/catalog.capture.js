@@ -3,9 +3,7 @@ import {expect, test} from './fixtures';
 
 test('catalog segments and layouts', async ({device, page, captureScreen}) => {
     await device.launch();
-    await expect(getSearchField(page)).toBeVisible();
-    await captureScreen('catalog-characters');
-    for (const segment of ['Tactics', 'Crises', 'Miniatures', 'Box Sets']) {
+    for (const segment of ['Miniatures', 'Characters', 'Tactics', 'Crises', 'Box Sets']) {
         await openSegment(page, segment);
         await captureScreen(`catalog-${segment.toLowerCase().replace(' ', '-')}`);
     }
@@ -73,4 +71,29 @@ test('catalog search', async ({device, page, captureScreen}) => {
     await toggleFilters(page, ['Threat 2']);
     await closeFilterSheet(page);
     await captureScreen('catalog-search-filtered-empty');
+});
+
+test('catalog sync states', async ({device, page, server, captureScreen}) => {
+    server.setFaults({isFailing: true});
+    await device.launch();
+    await expect(device.getButton('Retry')).toBeVisible();
+    await captureScreen('catalog-first-sync-failed');
+
+    server.setFaults({delayMs: 6000});
+    await device.getButton('Retry').click();
+    await captureScreen('catalog-first-sync');
+    server.setFaults();
+    await expect(getSearchField(page)).toBeVisible();
+
+    await server.query(`UPDATE cards SET text = text || ' ' WHERE id IN (SELECT id FROM cards WHERE kind = 'stat' ORDER BY name OFFSET 1 LIMIT 1)`);
+    await device.returnToForeground();
+    await expect(device.getButton('What changed, 1 card')).toBeVisible();
+    server.setFaults({isFailing: true});
+    await device.returnToForeground();
+    await expect(device.getText('Couldn’t update the catalog.')).toBeVisible();
+    await captureScreen('catalog-sync-failed');
+
+    await device.goOffline();
+    await device.getButton('Show as grid').click();
+    await captureScreen('catalog-offline');
 });

@@ -4,12 +4,14 @@ import {indexEntries} from 'core/search/searchEntries';
 import {selectCatalog} from './catalogSlice';
 import {selectCustomEntries} from './customCardSelectors';
 import {selectIsCardUpdated} from './lastSeenSlice';
+import {selectRulesSearchIndex} from './rulesSelectors';
 
 const selectCatalogIndex = createSelector([selectCatalog], createCatalogIndex);
 
 /** Returns the index of everything that the Catalog's search field covers. The first call builds it, so start-up must not read it. */
-export const selectGlobalSearchIndex = createSelector([selectCatalogIndex, selectCustomEntries], (catalogIndex, customEntries) =>
-    catalogIndex.concat(indexEntries(customEntries)),
+export const selectGlobalSearchIndex = createSelector(
+    [selectCatalogIndex, selectCustomEntries, selectRulesSearchIndex],
+    (catalogIndex, customEntries, rulesIndex) => catalogIndex.concat(indexEntries(customEntries), rulesIndex),
 );
 
 /** Counts the cards that have an "Updated" badge. It is recomputed only when one of the two slices that decide that changes. */

@@ -1,4 +1,5 @@
 import orderBy from 'lodash/orderBy';
+import {getCardEntry} from 'core/catalog/cardEntries';
 import {createSearchIndex} from './createSearchIndex';
 import {getPassageFields, listEntryPassages} from './entryPassages';
 import {indexEntries} from './searchEntries';
@@ -9,8 +10,8 @@ function listAffiliationItems({affiliations}) {
 
 function listErrataItems(catalog) {
     return orderBy(catalog.errata, 'date', 'desc')
-        .map((errata) => ({key: `errata:${errata.id}`, type: 'errata', errata, entry: catalog.entriesByCardId.get(errata.cardId)}))
-        .filter(({entry}) => entry !== undefined);
+        .filter(({cardId}) => catalog.cardsById.has(cardId))
+        .map((errata) => ({key: `errata:${errata.id}`, type: 'errata', errata, entry: getCardEntry(catalog, catalog.cardsById.get(errata.cardId))}));
 }
 
 /** @returns {import('./createSearchIndex').SearchFields} */

@@ -1,9 +1,10 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Chip} from 'app/components/Chip';
 import {ChipGroup} from 'app/components/ChipGroup';
-import {Section} from 'app/components/Section';
+import {SectionHeader} from 'app/components/SectionHeader';
 import {describeFilter} from 'app/i18n/describeFilter';
 import {selectCatalog} from 'app/store/catalogSlice';
 import {hasFilter, toggleFilter} from 'core/browse/filters';
@@ -46,13 +47,20 @@ export function FacetOptions({facet, entries, filters, isAlone, onChange}) {
         );
     }
 
-    const chips = (
-        <ChipGroup>
-            {visibleOptions.map(renderOption)}
-            {visibleOptions.length < options.length && (
-                <Chip label={t('filters.more')} aria-label={t('filters.moreLabel', {facet: title})} onPress={() => setIsExpanded(true)} />
-            )}
-        </ChipGroup>
+    return (
+        <View style={styles.facet}>
+            {!isAlone && <SectionHeader title={title} style={styles.header} />}
+            <ChipGroup>
+                {visibleOptions.map(renderOption)}
+                {visibleOptions.length < options.length && (
+                    <Chip label={t('filters.more')} aria-label={t('filters.moreLabel', {facet: title})} onPress={() => setIsExpanded(true)} />
+                )}
+            </ChipGroup>
+        </View>
     );
-    return isAlone ? chips : <Section title={title}>{chips}</Section>;
 }
+
+const styles = StyleSheet.create({
+    facet: {paddingBottom: 6},
+    header: {paddingBottom: 3},
+});

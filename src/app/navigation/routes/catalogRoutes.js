@@ -15,6 +15,7 @@ export function CatalogTab() {
             isFocused={isFocused}
             onOpenEntry={links.openEntry}
             onOpenAffiliation={links.openAffiliation}
+            onOpenErrata={links.openCardErrata}
             onOpenRule={links.openRule}
             onOpenWhatChanged={links.openWhatChanged}
             onOpenCollection={links.openCollection}

@@ -5,6 +5,7 @@ import {StatusBanner} from 'app/components/StatusBanner';
 import {getApplicableFilters} from 'core/browse/filters';
 import {BrowseView} from './browse/BrowseView';
 import {CatalogHeader} from './CatalogHeader';
+import {CatalogSkeleton} from './CatalogSkeleton';
 import {SearchBar} from './search/SearchBar';
 import {SearchResults} from './search/SearchResults';
 import {SearchSuggestions} from './search/SearchSuggestions';
@@ -13,7 +14,7 @@ import {SearchSuggestions} from './search/SearchSuggestions';
  * The Catalog tab: segments to browse and, once the search field has had the focus, one search across all of them.
  * `listRef` receives whichever list is showing. `isFocused` is false while another screen covers this one.
  */
-export function CatalogScreen({listRef, isFocused, onOpenEntry, onOpenAffiliation, onOpenRule, onOpenWhatChanged, onOpenCollection}) {
+export function CatalogScreen({listRef, isFocused, onOpenEntry, onOpenAffiliation, onOpenErrata, onOpenRule, onOpenWhatChanged, onOpenCollection}) {
     const [segment, setSegment] = useState('character');
     const [filters, setFilters] = useState([]);
     const [isSearching, setIsSearching] = useState(false);
@@ -44,7 +45,7 @@ export function CatalogScreen({listRef, isFocused, onOpenEntry, onOpenAffiliatio
         <Screen>
             {!isSearching && <CatalogHeader onOpenWhatChanged={onOpenWhatChanged} />}
             {!isSearching && <StatusBanner />}
-            <CatalogGate>
+            <CatalogGate skeleton={<CatalogSkeleton />}>
                 <SearchBar
                     inputRef={inputRef}
                     queryText={queryText}
@@ -64,6 +65,7 @@ export function CatalogScreen({listRef, isFocused, onOpenEntry, onOpenAffiliatio
                         onChangeFilters={setFilters}
                         onOpenEntry={onOpenEntry}
                         onOpenAffiliation={onOpenAffiliation}
+                        onOpenErrata={onOpenErrata}
                         onOpenRule={onOpenRule}
                     />
                 )}

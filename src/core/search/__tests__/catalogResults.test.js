@@ -1,25 +1,29 @@
 import {countResultsByKind, filterResults, groupResults} from '../catalogResults';
+import {createSearchIndex} from '../createSearchIndex';
+import {searchItems} from '../searchItems';
 
-function buildResult(type, matchType = 'name', fields = {}) {
-    return {item: {type, ...fields}, matchType};
+function buildResult(type, fields) {
+    return {item: {type, ...fields}};
 }
 
-function getSectionNames(results) {
-    return groupResults(results).map(({name}) => name);
+/** An item is its own search fields. */
+function findSectionNames(items, queryText) {
+    const index = createSearchIndex(items, (item) => item);
+    return groupResults(searchItems(index, queryText)).map(({name}) => name);
 }
 
 describe('filterResults', () => {
     const filters = [{facet: 'threat', value: 3}];
-    const matchingResult = buildResult('character', 'name', {threat: 3});
+    const matchingResult = buildResult('character', {threat: 3});
 
     it('keeps only the entries that satisfy the filters', () => {
-        const results = [matchingResult, buildResult('character', 'name', {threat: 4}), buildResult('tactic'), buildResult('term')];
+        const results = [matchingResult, buildResult('character', {threat: 4}), buildResult('tactic'), buildResult('term')];
 
         expect(filterResults(results, filters)).toEqual([matchingResult]);
     });
 
     it('filters errata by their card', () => {
-        const errataResult = buildResult('errata', 'text', {entry: matchingResult.item});
+        const errataResult = buildResult('errata', {entry: matchingResult.item});
 
         expect(filterResults([errataResult], filters)).toEqual([errataResult]);
     });
@@ -33,24 +37,42 @@ describe('countResultsByKind', () => {
 
 describe('groupResults', () => {
     it.each([
-        ['character', 'alias', 'names'],
-        ['character', 'label', 'cardText'],
-        ['tactic', 'typo', 'typos'],
-        ['term', 'name', 'names'],
-        ['term', 'text', 'rules'],
-        ['cheatsheet', 'name', 'rules'],
-        ['miniature', 'name', 'products'],
-    ])('puts a %s with a %s match in %s', (type, matchType, expectedSection) => {
-        expect(getSectionNames([buildResult(type, matchType)])).toEqual([expectedSection]);
+        ['an alter ego', {type: 'character', aliases: ['Ida Storm']}, 'names'],
+        ['an ability', {type: 'character', labels: ['Storm Front']}, 'cardText'],
+        ['a misspelled name', {type: 'tactic', name: 'Stork'}, 'typos'],
+        ['the exact glossary term', {type: 'term', name: 'Storm'}, 'names'],
+        ['a longer glossary term', {type: 'term', name: 'Storm Token'}, 'rules'],
+        ['a cheatsheet', {type: 'cheatsheet', name: 'Storm'}, 'rules'],
+        ['a miniature', {type: 'miniature', name: 'Storm'}, 'products'],
+    ])('chooses the section of %s', (_description, item, expectedSection) => {
+        expect(findSectionNames([item], 'storm')).toEqual([expectedSection]);
     });
 
-    it('lists card text before a better-ranked miniature', () => {
-        const results = [buildResult('character'), buildResult('miniature'), buildResult('tactic', 'text')];
+    it('lists an ability name before a rules heading and a miniature', () => {
+        const items = [
+            {type: 'miniature', name: 'Stormcaller'},
+            {type: 'rules', name: 'Storm'},
+            {type: 'character', labels: ['Firestorm']},
+        ];
 
-        expect(getSectionNames(results)).toEqual(['names', 'cardText', 'products']);
+        expect(findSectionNames(items, 'storm')).toEqual(['cardText', 'rules', 'products']);
     });
 
-    it('starts with the section of the best result', () => {
-        expect(getSectionNames([buildResult('boxSet'), buildResult('tactic', 'text')])).toEqual(['products', 'cardText']);
+    it('lists a rules heading before card text that only mentions it', () => {
+        const items = [
+            {type: 'tactic', texts: ['Ignore line of sight.']},
+            {type: 'rules', name: 'Line of Sight'},
+        ];
+
+        expect(findSectionNames(items, 'line of sight')).toEqual(['rules', 'cardText']);
+    });
+
+    it('lists a box set before card text that has the query inside a word', () => {
+        const items = [
+            {type: 'crisis', texts: ['Score 1.']},
+            {type: 'boxSet', name: 'Core Set'},
+        ];
+
+        expect(findSectionNames(items, 'core')).toEqual(['products', 'cardText']);
     });
 });

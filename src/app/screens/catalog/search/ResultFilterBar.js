@@ -1,6 +1,7 @@
 import sumBy from 'lodash/sumBy';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Chip} from 'app/components/Chip';
 import {ChipRow} from 'app/components/ChipRow';
@@ -18,7 +19,7 @@ export function ResultFilterBar({kind, kindCounts, filters, resultCount, onChang
     const options = [{kind: null, count: sumBy(kindCounts, 'count')}, ...kindCounts];
 
     return (
-        <>
+        <View style={styles.bar}>
             <ChipRow>
                 <FilterButton filterCount={filters.length} onPress={() => setIsSheetOpen(true)} />
                 {options.map((option) => (
@@ -46,6 +47,10 @@ export function ResultFilterBar({kind, kindCounts, filters, resultCount, onChang
                 onChange={onChangeFilters}
                 onClose={() => setIsSheetOpen(false)}
             />
-        </>
+        </View>
     );
 }
+
+const styles = StyleSheet.create({
+    bar: {paddingBottom: 4},
+});

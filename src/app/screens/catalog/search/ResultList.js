@@ -5,6 +5,7 @@ import {Keyboard, StyleSheet} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {PanelItem} from 'app/components/PanelItem';
 import {EntryResultRow} from 'app/components/search/EntryResultRow';
+import {RulesResultRow} from 'app/components/search/RulesResultRow';
 import {SectionHeader} from 'app/components/SectionHeader';
 import {addRecentSearch} from 'app/store/browseSlice';
 import {SCREEN_MARGIN} from 'app/theme/tokens';
@@ -23,7 +24,7 @@ function createListItems(results) {
 }
 
 /** Search results in sections. It returns to the top whenever `searchKey` changes. */
-export function ResultList({listRef, results, queryText, searchKey, footer, onOpenEntry, onOpenAffiliation}) {
+export function ResultList({listRef, results, queryText, searchKey, footer, onOpenEntry, onOpenAffiliation, onOpenErrata, onOpenRule}) {
     const {t} = useTranslation('catalog');
     const dispatch = useDispatch();
     const items = useMemo(() => createListItems(results), [results]);
@@ -37,12 +38,12 @@ export function ResultList({listRef, results, queryText, searchKey, footer, onOp
         dispatch(addRecentSearch(queryText));
     }
 
-    function openEntry(entry, cardId, listedItems = items) {
+    function openEntry(entry, cardId) {
         const openedEntry = {...entry, cardId};
         finishSearch();
         onOpenEntry(
             openedEntry,
-            listedItems.filter((item) => item.cardId).map((item) => (item === entry ? openedEntry : item)),
+            items.filter((item) => item.cardId).map((item) => (item === entry ? openedEntry : item)),
         );
     }
 
@@ -51,19 +52,21 @@ export function ResultList({listRef, results, queryText, searchKey, footer, onOp
         onOpenAffiliation(affiliationId);
     }
 
+    function openErrata(cardId) {
+        finishSearch();
+        onOpenErrata(cardId);
+    }
+
     function renderRow(item) {
         switch (item.type) {
             case 'affiliation':
                 return <AffiliationResultRow affiliation={item.affiliation} queryText={queryText} onPress={() => openAffiliation(item.affiliation.id)} />;
             case 'errata':
-                return (
-                    <ErrataResultRow
-                        errata={item.errata}
-                        entry={item.entry}
-                        queryText={queryText}
-                        onPress={() => openEntry(item.entry, item.errata.cardId, [])}
-                    />
-                );
+                return <ErrataResultRow errata={item.errata} entry={item.entry} queryText={queryText} onPress={() => openErrata(item.errata.cardId)} />;
+            case 'rules':
+            case 'cheatsheet':
+            case 'term':
+                return <RulesResultRow item={item} queryText={queryText} onOpen={finishSearch} onOpenRule={onOpenRule} />;
             default:
                 return <EntryResultRow testID="search-result" entry={item} queryText={queryText} hasTypeLabel onPress={openEntry} />;
         }
@@ -71,7 +74,7 @@ export function ResultList({listRef, results, queryText, searchKey, footer, onOp
 
     function renderItem({item, index}) {
         if (item.type === 'header') {
-            return <SectionHeader title={t(`search.sections.${item.key}`)} style={index === 0 ? styles.firstHeader : styles.header} />;
+            return <SectionHeader title={t(`search.sections.${item.key}`)} style={index > 0 && styles.laterHeader} />;
         }
         return (
             <PanelItem isFirst={items[index - 1].type === 'header'} isLast={(items[index + 1]?.type ?? 'header') === 'header'}>
@@ -98,6 +101,5 @@ export function ResultList({listRef, results, queryText, searchKey, footer, onOp
 
 const styles = StyleSheet.create({
     content: {paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN},
-    firstHeader: {paddingTop: 10},
-    header: {paddingTop: 16},
+    laterHeader: {paddingTop: 16},
 });

@@ -1,6 +1,6 @@
 import {useEffect, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
+import {Keyboard, StyleSheet} from 'react-native';
 import {useSelector, useStore} from 'react-redux';
 import {Chip} from 'app/components/Chip';
 import {ChipGroup} from 'app/components/ChipGroup';
@@ -34,7 +34,7 @@ export function SearchSuggestions({listRef, filters, onChangeFilters, onSelect})
     }
 
     return (
-        <ScreenScrollView ref={listRef} keyboardDismissMode="on-drag">
+        <ScreenScrollView ref={listRef} keyboardDismissMode="on-drag" contentContainerStyle={styles.content}>
             {filters.length > 0 && (
                 <ChipGroup>
                     <ActiveFilterChips filters={filters} onChange={onChangeFilters} />
@@ -56,3 +56,7 @@ export function SearchSuggestions({listRef, filters, onChangeFilters, onSelect})
         </ScreenScrollView>
     );
 }
+
+const styles = StyleSheet.create({
+    content: {paddingTop: 10},
+});
