@@ -20,9 +20,12 @@ export function createCatalogRepository(database) {
         return database.select().from(catalogVersions).orderBy(desc(catalogVersions.version)).limit(1);
     }
 
+    // Most requests run this query, so it is built and planned once.
+    const latestVersionQuery = selectLatestVersion().prepare('get_catalog_version');
+
     return {
         async getVersion() {
-            const [latestVersion] = await selectLatestVersion();
+            const [latestVersion] = await latestVersionQuery.execute();
             return formatVersion(latestVersion);
         },
 
