@@ -6,8 +6,9 @@ import {SHEET_ANIMATION_DURATION_MS, SheetPanel} from './SheetPanel';
 /**
  * A bottom sheet as tall as its content, which scrolls when it does not fit. `onClose` must set `isOpen` to false.
  * `headerAction` stands beside the title and `footer` stays below the content. A sheet without a `title` needs a `label`.
+ * `scrollRef` receives the content's scroll view, which cannot scroll before `onOpened` is called.
  */
-export function Sheet({isOpen, onClose, title, label = title, headerAction, footer, children}) {
+export function Sheet({isOpen, onClose, title, label = title, headerAction, footer, scrollRef, onOpened, children}) {
     const isMounted = useDelayedUnmount(isOpen);
     const content = useLastOpenValue({title, headerAction, footer, children}, isOpen);
 
@@ -17,7 +18,7 @@ export function Sheet({isOpen, onClose, title, label = title, headerAction, foot
     return (
         <Overlay label={label} isActive={isOpen} onClose={onClose}>
             <Backdrop isVisible={isOpen} onPress={onClose} />
-            <SheetPanel isOpen={isOpen} onClose={onClose} {...content} />
+            <SheetPanel isOpen={isOpen} onClose={onClose} onOpened={onOpened} scrollRef={scrollRef} {...content} />
         </Overlay>
     );
 }

@@ -15,7 +15,7 @@ export const SHEET_ANIMATION_DURATION_MS = 250;
 const ANIMATION_CONFIG = {duration: SHEET_ANIMATION_DURATION_MS, easing: Easing.out(Easing.cubic)};
 
 /** The sliding part of a Sheet. */
-export function SheetPanel({isOpen, onClose, title, headerAction, footer, children}) {
+export function SheetPanel({isOpen, onClose, onOpened, scrollRef, title, headerAction, footer, children}) {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     const marginHorizontal = (useWindowDimensions().width - useContentWidth()) / 2;
@@ -45,11 +45,12 @@ export function SheetPanel({isOpen, onClose, title, headerAction, footer, childr
             backgroundComponent={SheetBackground}
             handleComponent={SheetHandle}
             enablePanDownToClose
+            onChange={(snapIndex) => snapIndex === 0 && onOpened?.()}
             keyboardBlurBehavior="restore"
             topInset={insets.top + TOUCH_TARGET_SIZE}
             style={{marginHorizontal}}
             onClose={isOpen ? onClose : undefined}>
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
                 <View style={[styles.content, {paddingBottom}]}>
                     {Boolean(title) && (
                         <View style={styles.header}>

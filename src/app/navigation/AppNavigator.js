@@ -1,6 +1,7 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {StatusBar} from 'react-native';
+import {useRulesPreparsing} from 'app/screens/rules/useRulesPreparsing';
 import {useTheme} from 'app/theme/ThemeProvider';
 import {ACCOUNT_ROUTES} from './routes/accountRoutes';
 import {CARD_ROUTES} from './routes/cardRoutes';
@@ -22,6 +23,7 @@ const ROOT_ROUTES = [
 ];
 
 export function AppNavigator() {
+    useRulesPreparsing();
     const {colors, isDark} = useTheme();
     const navigationTheme = useMemo(() => ({...DefaultTheme, dark: isDark, colors: {...DefaultTheme.colors, background: colors.background}}), [colors, isDark]);
 

@@ -32,9 +32,9 @@ export function getRulesSearchFields({name, aliases, text}) {
     return {name, aliases, texts: [text]};
 }
 
-/** Returns an index of `RulesItem`s for `searchItems` and `filterByQuery`: terms, then the sections of chapters, then those of cheatsheets. */
+/** Returns an index of `RulesItem`s for `searchItems` and `filterByQuery`: the sections of chapters, then those of cheatsheets, then terms. */
 export function createRulesSearchIndex(rulesDocuments, glossaryTerms) {
     const {chapters, cheatsheets} = createRulebook(rulesDocuments);
-    const items = [...sortGlossaryTerms(glossaryTerms).map(createTermItem), ...[...chapters, ...cheatsheets].flatMap(createSectionItems)];
+    const items = [...[...chapters, ...cheatsheets].flatMap(createSectionItems), ...sortGlossaryTerms(glossaryTerms).map(createTermItem)];
     return createSearchIndex(items, getRulesSearchFields);
 }

@@ -14,8 +14,8 @@ function searchKeys(queryText) {
     return filterByQuery(searchIndex, queryText).map((item) => item.key);
 }
 
-it('ranks a term, then its heading, then mentions in chapters and cheatsheets', () => {
-    expect(searchKeys('cover')).toEqual(['term:term-cover', 'section:attacks#cover', 'section:attacks#targets', 'section:quick-steps#']);
+it('ranks a heading, then its term, then mentions in chapters and cheatsheets', () => {
+    expect(searchKeys('cover')).toEqual(['section:attacks#cover', 'term:term-cover', 'section:attacks#targets', 'section:quick-steps#']);
 });
 
 it('finds a document by its title', () => {

@@ -1,8 +1,7 @@
-import {DomUtils, parseDocument} from 'htmlparser2';
 import {convertTable} from './convertTable';
+import {getTextContent, hasDescendant, parseHtml} from './parseHtml';
 import {createTextNode, createTokens, getLeadingBoldText, joinTokens, LINE_BREAK_TOKEN, markTitle, trimTokens} from './textNodes';
 
-const COLLAPSIBLE_SPACE_PATTERN = /[\t\n][\t\n ]*| [\t\n ]+/g;
 const HEADING_TAGS = ['h1', 'h2', 'h3', 'h4', 'h5', 'h6'];
 const PARAGRAPH_TAGS = new Set('address article aside caption center dd details div dt figcaption footer header li p section summary title tr'.split(' '));
 const CELL_SEPARATOR_TOKEN = {type: 'text', text: ' · '};
@@ -16,12 +15,17 @@ const FORMATS_BY_TAG = new Map([
     ['del', {isStruck: true}],
 ]);
 
+/** Most text has nothing to collapse, and `includes` is far faster than a pattern on Hermes. */
+function collapseSpaces(text) {
+    return text.includes('\n') || text.includes('  ') || text.includes('\t') ? text.replace(/[\t\n ]+/g, ' ') : text;
+}
+
 function convertHeading({name, children}) {
     const tokens = joinTokens(convertElements(children));
     return tokens.length > 0 ? [{...createTextNode('heading', tokens), level: HEADING_TAGS.indexOf(name) + 1}] : [];
 }
 
-function convertList({name, attribs: attributes, children}) {
+function convertList({name, attributes, children}) {
     const firstNumber = /^\d+$/.test(attributes.start) ? Number(attributes.start) : 1;
     const items = children
         .map((child) => convertElements([child]))
@@ -43,7 +47,7 @@ function convertQuote(element) {
 }
 
 /** Only the catalog's own images load. For any other source, the description remains. */
-function convertImage({attribs: {src: source = '', alt: description = ''}}) {
+function convertImage({attributes: {src: source = '', alt: description = ''}}) {
     const tokens = trimTokens(createTokens(description, {}));
     const imagePath = source.replace(/^\.?\//, '');
     if (/^[^/:][^:]*$/.test(imagePath)) {
@@ -54,8 +58,7 @@ function convertImage({attribs: {src: source = '', alt: description = ''}}) {
 
 /** A table with a heading inside was left unclosed, or lays out a page. Its content is kept as lines of text. */
 function convertTableOrLayout(element) {
-    const hasHeading = DomUtils.existsOne(({name}) => HEADING_TAGS.includes(name), element.children);
-    return hasHeading ? convertElements(element.children) : convertTable(element, convertElements);
+    return hasDescendant(element, HEADING_TAGS) ? convertElements(element.children) : convertTable(element, convertElements);
 }
 
 const BLOCK_CONVERTERS_BY_TAG = new Map([
@@ -66,15 +69,15 @@ const BLOCK_CONVERTERS_BY_TAG = new Map([
     ['img', convertImage],
     ['table', convertTableOrLayout],
     ['hr', () => [{type: 'hr', children: []}]],
-    ['pre', (element) => [createTextNode('code_block', createTokens(DomUtils.textContent(element).trimEnd(), {}))]],
+    ['pre', (element) => [createTextNode('code_block', createTokens(getTextContent(element).trimEnd(), {}))]],
 ]);
 
-function getChildFormat({name, attribs: attributes}, format) {
+function getChildFormat({name, attributes}, format) {
     const addedFormat = name === 'a' ? {href: attributes.href} : FORMATS_BY_TAG.get(name);
     return addedFormat ? {...format, ...addedFormat} : format;
 }
 
-/** Converts sibling elements to block nodes. An unknown tag contributes its content; scripts, styles and comments contribute nothing. */
+/** Converts sibling elements to block nodes. An unknown tag contributes its content; scripts and styles contribute nothing. */
 function convertElements(elements) {
     const nodes = [];
     let pendingTokens = [];
@@ -85,6 +88,12 @@ function convertElements(elements) {
             nodes.push(createTextNode('paragraph', tokens));
         }
         pendingTokens = [];
+    }
+
+    function visitText(text, format) {
+        if (pendingTokens.length > 0 || text.trim() !== '') {
+            pendingTokens.push(...createTokens(collapseSpaces(text), format));
+        }
     }
 
     function visitTag(element, format) {
@@ -106,12 +115,12 @@ function convertElements(elements) {
 
     function visitElements(siblings, format) {
         for (const element of siblings) {
-            if (element.name === 'br') {
+            if (element.text !== undefined) {
+                visitText(element.text, format);
+            } else if (element.name === 'br') {
                 pendingTokens.push(LINE_BREAK_TOKEN);
-            } else if (element.type === 'tag') {
+            } else if (element.name !== 'script' && element.name !== 'style') {
                 visitTag(element, format);
-            } else if (element.type === 'text' && (pendingTokens.length > 0 || element.data.trim() !== '')) {
-                pendingTokens.push(...createTokens(element.data.replace(COLLAPSIBLE_SPACE_PATTERN, ' '), format));
             }
         }
     }
@@ -123,5 +132,5 @@ function convertElements(elements) {
 
 /** @returns {import('./textNodes').RulesNode[]} The top-level nodes, still without keys. */
 export function convertHtmlToNodes(html) {
-    return convertElements(parseDocument(html).children);
+    return convertElements(parseHtml(html));
 }

@@ -25,7 +25,7 @@ function convertRows(rowElements, convertElements) {
     return rowElements.map((rowElement, rowIndex) => {
         const cells = [];
         let columnIndex = 0;
-        for (const {attribs: attributes, children} of rowElement.children.filter(isCell)) {
+        for (const {attributes, children} of rowElement.children.filter(isCell)) {
             for (; firstFreeRowIndexes[columnIndex] > rowIndex; columnIndex += 1) {
                 cells.push(createCell([], columnIndex));
             }

@@ -30,7 +30,10 @@ export function KeepAwakeToggle() {
 
     function handlePress() {
         dispatch(setKeepAwakeEnabled(!isEnabled));
-        showToast({message: t(isEnabled ? 'cheatsheets.keepAwakeOff' : 'cheatsheets.keepAwakeOn'), tone: 'info'});
+        // A compact chip has no label to say what changed.
+        if (isCompact) {
+            showToast({message: t(isEnabled ? 'cheatsheets.keepAwakeOff' : 'cheatsheets.keptAwake'), tone: 'info'});
+        }
     }
 
     const label = t(isEnabled ? 'cheatsheets.keptAwake' : 'cheatsheets.keepAwake');

@@ -1,5 +1,5 @@
 import BookA from 'lucide-react-native/icons/book-a';
-import BookDashed from 'lucide-react-native/icons/book-dashed';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'react-redux';
@@ -24,5 +24,5 @@ export function NoRulesState({hasGlossary, onOpenGlossary}) {
         ? {action: {label: t('home.openGlossary'), icon: BookA, onPress: onOpenGlossary}, secondaryAction: updateAction}
         : {action: {...updateAction, icon: RefreshCw}};
 
-    return <EmptyState icon={BookDashed} title={t('home.emptyTitle')} message={t('home.emptyMessage')} {...actions} />;
+    return <EmptyState icon={BookOpen} title={t('home.emptyTitle')} message={t('home.emptyMessage')} {...actions} />;
 }

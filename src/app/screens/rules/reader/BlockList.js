@@ -1,6 +1,6 @@
 import {FlashList} from '@shopify/flash-list';
 import groupBy from 'lodash/groupBy';
-import BookDashed from 'lucide-react-native/icons/book-dashed';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import {useCallback, useContext, useEffect, useImperativeHandle, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
@@ -73,7 +73,7 @@ export function BlockList({ref, initialPosition, matches, currentMatch, footer, 
             renderItem={renderBlock}
             initialScrollIndex={initialPosition.blockIndex}
             initialScrollIndexParams={{viewOffset: initialPosition.offsetInBlock}}
-            ListEmptyComponent={<EmptyState icon={BookDashed} title={t('reader.blankTitle')} message={t('reader.blankMessage')} />}
+            ListEmptyComponent={<EmptyState icon={BookOpen} title={t('reader.blankTitle')} message={t('reader.blankMessage')} />}
             ListFooterComponent={footer}
             ListFooterComponentStyle={{minHeight: minFooterHeight}}
             keyboardShouldPersistTaps="handled"
