@@ -1,5 +1,6 @@
+import {getRowsByIds} from 'core/catalog/getRowsByIds';
 import {MAX_QUANTITY} from 'server/domain/limits';
-import {getEntryItem, getItemRowsById, listBoxSetItems} from './items';
+import {getEntryItem, getItemRowsById} from './items';
 
 /**
  * @typedef {object} ItemOwnership
@@ -18,7 +19,7 @@ import {getEntryItem, getItemRowsById, listBoxSetItems} from './items';
  * @property {Set<string>} miniatureCharacterIds The characters of the owned miniatures.
  */
 
-const NOT_OWNED = {quantity: 0, boxedQuantity: 0, boxSetIds: []};
+const NOT_OWNED = createItemOwnership(0);
 
 /**
  * Derives what a player owns from the explicit marks, which are all that is stored. A mark on an item that left the catalog is ignored.
@@ -27,29 +28,39 @@ const NOT_OWNED = {quantity: 0, boxedQuantity: 0, boxSetIds: []};
  * @returns {Ownership}
  */
 export function deriveOwnership(ownedItems, catalog) {
-    const ownership = {box: new Map(), miniature: new Map(), card: new Map()};
+    const ownership = {box: new Map(), miniature: new Map(), card: new Map(), miniatureCharacterIds: new Set()};
 
     for (const {content} of ownedItems) {
         if (content.quantity > 0 && getItemRowsById(catalog, content.itemType).has(content.itemId)) {
-            ownership[content.itemType].set(content.itemId, {...NOT_OWNED, quantity: content.quantity});
+            ownership[content.itemType].set(content.itemId, createItemOwnership(content.quantity));
         }
     }
-    for (const [boxSetId, {quantity}] of ownership.box) {
-        for (const item of listBoxSetItems(catalog.boxSetsById.get(boxSetId), catalog)) {
-            ownership[item.itemType].set(item.itemId, addBoxedCopies(getItemOwnership(ownership, item), boxSetId, quantity));
-        }
+    ownership.box.forEach(({quantity}, boxSetId) => {
+        const {miniatureIds, cardIds} = catalog.boxSetsById.get(boxSetId);
+        addBoxedCopies(ownership.miniature, getRowsByIds(catalog.miniaturesById, miniatureIds), boxSetId, quantity);
+        addBoxedCopies(ownership.card, getRowsByIds(catalog.cardsById, cardIds), boxSetId, quantity);
+    });
+    for (const miniatureId of ownership.miniature.keys()) {
+        catalog.miniaturesById.get(miniatureId).characterIds.forEach((characterId) => ownership.miniatureCharacterIds.add(characterId));
     }
-
-    const miniatures = [...ownership.miniature.keys()].map((id) => catalog.miniaturesById.get(id));
-    return {...ownership, miniatureCharacterIds: new Set(miniatures.flatMap(({characterIds}) => characterIds))};
+    return ownership;
 }
 
-function addBoxedCopies({quantity, boxedQuantity, boxSetIds}, boxSetId, copyCount) {
-    return {
-        quantity: Math.min(quantity + copyCount, MAX_QUANTITY),
-        boxedQuantity: Math.min(boxedQuantity + copyCount, MAX_QUANTITY),
-        boxSetIds: boxSetIds.includes(boxSetId) ? boxSetIds : [...boxSetIds, boxSetId],
-    };
+function createItemOwnership(quantity) {
+    return {quantity, boxedQuantity: 0, boxSetIds: []};
+}
+
+/** Updates `itemOwnershipsById` in place. */
+function addBoxedCopies(itemOwnershipsById, rows, boxSetId, copyCount) {
+    rows.forEach(({id}) => {
+        const itemOwnership = itemOwnershipsById.get(id) ?? createItemOwnership(0);
+        itemOwnership.quantity = Math.min(itemOwnership.quantity + copyCount, MAX_QUANTITY);
+        itemOwnership.boxedQuantity = Math.min(itemOwnership.boxedQuantity + copyCount, MAX_QUANTITY);
+        if (!itemOwnership.boxSetIds.includes(boxSetId)) {
+            itemOwnership.boxSetIds.push(boxSetId);
+        }
+        itemOwnershipsById.set(id, itemOwnership);
+    });
 }
 
 /** @returns {ItemOwnership} */
