@@ -1,0 +1,19 @@
+import {useScrollToTop} from '@react-navigation/native';
+import {useRef} from 'react';
+import {CollectionScreen} from 'app/screens/collection/CollectionScreen';
+import {useLinks} from '../../useLinks';
+
+export function CollectionTab({navigation}) {
+    const links = useLinks();
+    const listRef = useRef(null);
+    useScrollToTop(listRef);
+
+    return (
+        <CollectionScreen
+            listRef={listRef}
+            onOpenEntry={links.openEntry}
+            onOpenCustomCards={links.openCustomCards}
+            onOpenAffiliationProgress={() => navigation.push('AffiliationProgress')}
+        />
+    );
+}

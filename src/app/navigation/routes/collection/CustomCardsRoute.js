@@ -1,0 +1,7 @@
+import {CustomCardsScreen} from 'app/screens/customCards/CustomCardsScreen';
+import {useLinks} from '../../useLinks';
+
+export function CustomCardsRoute() {
+    const links = useLinks();
+    return <CustomCardsScreen onBack={links.goBack} onCreateCard={() => links.createCustomCard()} onEditCard={links.editCustomCard} />;
+}

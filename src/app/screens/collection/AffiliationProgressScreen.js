@@ -1,0 +1,26 @@
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {Panel} from 'app/components/Panel';
+import {Screen} from 'app/components/Screen';
+import {ScreenScrollView} from 'app/components/ScreenScrollView';
+import {StackHeader} from 'app/components/StackHeader';
+import {selectAffiliationProgress} from 'app/store/collectionSelectors';
+import {AffiliationProgressRow} from './AffiliationProgressRow';
+
+export function AffiliationProgressScreen({onBack, onOpenAffiliation}) {
+    const {t} = useTranslation('collection');
+    const progressRows = useSelector(selectAffiliationProgress);
+
+    return (
+        <Screen>
+            <StackHeader title={t('affiliations.title')} onBack={onBack} />
+            <ScreenScrollView hasBottomInset>
+                <Panel>
+                    {progressRows.map((progress) => (
+                        <AffiliationProgressRow key={progress.affiliation.id} {...progress} onPress={() => onOpenAffiliation(progress.affiliation.id)} />
+                    ))}
+                </Panel>
+            </ScreenScrollView>
+        </Screen>
+    );
+}

@@ -1,0 +1,59 @@
+import {useTranslation} from 'react-i18next';
+import {Keyboard, StyleSheet, View} from 'react-native';
+import {Chip} from 'app/components/Chip';
+import {ChipGroup} from 'app/components/ChipGroup';
+import {SearchField} from 'app/components/SearchField';
+import {SegmentedControl} from 'app/components/SegmentedControl';
+import {TextButton} from 'app/components/TextButton';
+import {GAP} from 'app/theme/tokens';
+import {OWNERSHIP_FILTERS} from 'core/collection/itemEntries';
+import {ITEM_TYPES} from 'core/collection/items';
+
+/** `onChange` receives the changed fields of `options`. */
+export function CollectionControls({options, countsByFilter, onChange}) {
+    const {t} = useTranslation('collection');
+
+    function handleCancelPress() {
+        Keyboard.dismiss();
+        onChange({isSearching: false, queryText: ''});
+    }
+
+    return (
+        <View>
+            <SegmentedControl
+                label={t('itemTypeLabel')}
+                options={ITEM_TYPES.map((itemType) => ({value: itemType, label: t(`itemTypes.${itemType}`)}))}
+                value={options.itemType}
+                onChange={(itemType) => onChange({itemType})}
+            />
+            <View style={styles.searchRow}>
+                <SearchField
+                    placeholder={t(`search.${options.itemType}`)}
+                    value={options.queryText}
+                    onChangeText={(queryText) => onChange({queryText})}
+                    onFocus={() => onChange({isSearching: true})}
+                    style={styles.searchField}
+                />
+                {options.isSearching && <TextButton label={t('common:cancel')} onPress={handleCancelPress} />}
+            </View>
+            <ChipGroup role="radiogroup" aria-label={t('filterLabel')} style={styles.filters}>
+                {OWNERSHIP_FILTERS.map((ownershipFilter) => (
+                    <Chip
+                        key={ownershipFilter}
+                        role="radio"
+                        aria-checked={ownershipFilter === options.ownershipFilter}
+                        isSelected={ownershipFilter === options.ownershipFilter}
+                        label={t(`filters.${ownershipFilter}`, {count: countsByFilter[ownershipFilter]})}
+                        onPress={() => onChange({ownershipFilter})}
+                    />
+                ))}
+            </ChipGroup>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    searchRow: {marginTop: GAP, flexDirection: 'row', alignItems: 'center', gap: GAP},
+    searchField: {flex: 1},
+    filters: {marginVertical: 6},
+});

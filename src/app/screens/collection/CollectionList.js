@@ -1,0 +1,72 @@
+import {FlashList} from '@shopify/flash-list';
+import {useCallback, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useDispatch} from 'react-redux';
+import {PanelItem} from 'app/components/PanelItem';
+import {useRefreshControl} from 'app/hooks/useRefreshControl';
+import {syncCatalog} from 'app/sync/syncCatalog';
+import {syncUserData} from 'app/sync/syncThunks';
+import {GAP, SCREEN_MARGIN} from 'app/theme/tokens';
+import {BoxSetRow} from './BoxSetRow';
+import {CollectionControls} from './CollectionControls';
+import {CollectionEmptyState} from './CollectionEmptyState';
+import {CollectionOverview} from './CollectionOverview';
+import {QuantityRow} from './QuantityRow';
+import {useListedEntries} from './useListedEntries';
+
+const INITIAL_OPTIONS = {itemType: 'box', ownershipFilter: 'all', queryText: '', isSearching: false};
+
+/** FlashList otherwise follows the first visible row when a search reorders the list. */
+const NO_SCROLL_ANCHORING = {disabled: true};
+
+const getEntryKey = (entry) => entry.key;
+
+export function CollectionList({listRef, onOpenEntry, onOpenCustomCards}) {
+    const dispatch = useDispatch();
+    const [options, setOptions] = useState(INITIAL_OPTIONS);
+    const {entries, countsByFilter} = useListedEntries(options);
+    const refreshControl = useRefreshControl(() => Promise.all([dispatch(syncUserData()), dispatch(syncCatalog())]));
+
+    const updateOptions = (changes) => setOptions((currentOptions) => ({...currentOptions, ...changes}));
+
+    const renderRow = useCallback(
+        ({item: entry, index}) => {
+            const Row = entry.type === 'boxSet' ? BoxSetRow : QuantityRow;
+            return (
+                <PanelItem isFirst={index === 0} isLast={index === entries.length - 1}>
+                    <Row entry={entry} queryText={options.queryText} onOpenEntry={onOpenEntry} />
+                </PanelItem>
+            );
+        },
+        [entries.length, options.queryText, onOpenEntry],
+    );
+
+    // A search hides the overview, which leaves the room above the keyboard to the results.
+    const header = (
+        <View style={styles.header}>
+            {!options.isSearching && <CollectionOverview onOpenCustomCards={onOpenCustomCards} />}
+            <CollectionControls options={options} countsByFilter={countsByFilter} onChange={updateOptions} />
+        </View>
+    );
+
+    return (
+        <FlashList
+            ref={listRef}
+            data={entries}
+            keyExtractor={getEntryKey}
+            renderItem={renderRow}
+            ListHeaderComponent={header}
+            ListEmptyComponent={<CollectionEmptyState options={options} hiddenCount={countsByFilter.all} onChange={updateOptions} />}
+            maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+            keyboardDismissMode="on-drag"
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            contentContainerStyle={styles.content}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    content: {paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN},
+    header: {gap: GAP},
+});

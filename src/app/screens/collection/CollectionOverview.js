@@ -1,0 +1,38 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import LogIn from 'lucide-react-native/icons/log-in';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDispatch, useSelector} from 'react-redux';
+import {Banner} from 'app/components/Banner';
+import {useRequireSignIn} from 'app/screens/account/signIn/useRequireSignIn';
+import {CustomCardsLink} from 'app/screens/customCards/CustomCardsLink';
+import {selectIsSignedIn} from 'app/store/sessionSlice';
+import {selectHasSynced, selectIsSyncing} from 'app/store/syncStatusSlice';
+import {syncUserData} from 'app/sync/syncThunks';
+import {CollectionSummary} from './CollectionSummary';
+
+export const CollectionOverview = memo(function CollectionOverviewContent({onOpenCustomCards}) {
+    const {t} = useTranslation('collection');
+    const dispatch = useDispatch();
+    const requireSignIn = useRequireSignIn();
+    const isSignedIn = useSelector(selectIsSignedIn);
+    const isDownloadPending = useSelector((state) => isSignedIn && !selectHasSynced(state));
+    const isDownloading = useSelector((state) => isDownloadPending && selectIsSyncing(state));
+
+    return (
+        <>
+            {!isSignedIn && <Banner icon={LogIn} message={t('banner.guest')} actionLabel={t('banner.signIn')} onPress={() => requireSignIn()} />}
+            {isDownloadPending && !isDownloading && (
+                <Banner
+                    tone="warning"
+                    icon={CloudAlert}
+                    message={t('banner.downloadFailed')}
+                    actionLabel={t('common:retry')}
+                    onPress={() => dispatch(syncUserData())}
+                />
+            )}
+            <CollectionSummary isLoading={isDownloading} />
+            <CustomCardsLink onPress={onOpenCustomCards} />
+        </>
+    );
+});

@@ -1,0 +1,95 @@
+import {FlashList} from '@shopify/flash-list';
+import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
+import Plus from 'lucide-react-native/icons/plus';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useDispatch, useSelector} from 'react-redux';
+import {Button} from 'app/components/Button';
+import {EmptyState} from 'app/components/EmptyState';
+import {PanelItem} from 'app/components/PanelItem';
+import {Screen} from 'app/components/Screen';
+import {ScreenScrollView} from 'app/components/ScreenScrollView';
+import {NoMatches} from 'app/components/search/NoMatches';
+import {SearchField} from 'app/components/SearchField';
+import {SkeletonList} from 'app/components/SkeletonList';
+import {StackHeader} from 'app/components/StackHeader';
+import {Text} from 'app/components/Text';
+import {useRefreshControl} from 'app/hooks/useRefreshControl';
+import {selectCustomEntriesWithDrafts} from 'app/store/customCardSelectors';
+import {selectHasSynced, selectIsSyncing} from 'app/store/syncStatusSlice';
+import {syncUserData} from 'app/sync/syncThunks';
+import {GAP, SCREEN_MARGIN} from 'app/theme/tokens';
+import {searchEntries} from 'core/search/searchEntries';
+import {ART_COLORS} from 'server/domain/artColors';
+import {CustomCardRow} from './CustomCardRow';
+
+/** A shorter list fits on the screen. */
+const MIN_CARD_COUNT_FOR_SEARCH = 8;
+
+export function CustomCardsScreen({onBack, onCreateCard, onEditCard}) {
+    const {t} = useTranslation('customCards');
+    const dispatch = useDispatch();
+    const insets = useSafeAreaInsets();
+    const allEntries = useSelector(selectCustomEntriesWithDrafts);
+    const isDownloading = useSelector((state) => !selectHasSynced(state) && selectIsSyncing(state));
+    const refreshControl = useRefreshControl(() => dispatch(syncUserData()));
+    const [queryText, setQueryText] = useState('');
+    const entries = searchEntries(allEntries, queryText);
+
+    const renderRow = ({item: entry, index}) => (
+        <PanelItem isFirst={index === 0} isLast={index === entries.length - 1}>
+            <CustomCardRow entry={entry} queryText={queryText} onEditCard={onEditCard} />
+        </PanelItem>
+    );
+
+    function renderEmptyState() {
+        if (allEntries.length > 0) {
+            return <NoMatches queryText={queryText} onClearSearch={() => setQueryText('')} />;
+        }
+        if (isDownloading) {
+            return <SkeletonList />;
+        }
+        const action = {label: t('list.emptyAction'), icon: Plus, onPress: onCreateCard};
+        return <EmptyState icon={PencilRuler} color={ART_COLORS.orange} title={t('list.emptyTitle')} message={t('list.emptyMessage')} action={action} />;
+    }
+
+    return (
+        <Screen>
+            <StackHeader title={t('title')} onBack={onBack}>
+                <Button isCompact icon={Plus} label={t('list.new')} onPress={onCreateCard} style={styles.newButton} />
+            </StackHeader>
+            {(allEntries.length >= MIN_CARD_COUNT_FOR_SEARCH || queryText !== '') && (
+                <SearchField placeholder={t('list.search')} value={queryText} onChangeText={setQueryText} style={styles.searchField} />
+            )}
+            {entries.length === 0 ? (
+                <ScreenScrollView hasBottomInset refreshControl={refreshControl}>
+                    {renderEmptyState()}
+                </ScreenScrollView>
+            ) : (
+                <FlashList
+                    data={entries}
+                    keyExtractor={(entry) => entry.key}
+                    renderItem={renderRow}
+                    ListFooterComponent={
+                        <Text variant="caption" color="textSecondary" style={styles.hint}>
+                            {t('list.hint')}
+                        </Text>
+                    }
+                    maintainVisibleContentPosition={{disabled: true}}
+                    keyboardDismissMode="on-drag"
+                    keyboardShouldPersistTaps="handled"
+                    refreshControl={refreshControl}
+                    contentContainerStyle={{paddingHorizontal: SCREEN_MARGIN, paddingBottom: insets.bottom}}
+                />
+            )}
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    newButton: {marginRight: 8},
+    searchField: {marginHorizontal: SCREEN_MARGIN, marginBottom: GAP},
+    hint: {padding: SCREEN_MARGIN, textAlign: 'center'},
+});

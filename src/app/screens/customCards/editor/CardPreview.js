@@ -1,0 +1,70 @@
+import sumBy from 'lodash/sumBy';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
+import {Chip} from 'app/components/Chip';
+import {Icon} from 'app/components/Icon';
+import {Panel} from 'app/components/Panel';
+import {AbilityRow} from 'app/components/statCard/AbilityRow';
+import {StatGrid} from 'app/components/statCard/StatGrid';
+import {Text} from 'app/components/Text';
+import {Touchable} from 'app/components/Touchable';
+import {selectCatalog} from 'app/store/catalogSlice';
+import {TOUCH_TARGET_SIZE} from 'app/theme/tokens';
+import {compareCardSides} from 'core/catalog/cardSides';
+import {createCustomEntry} from 'core/customCard/customEntries';
+import {PreviewHeader} from './PreviewHeader';
+
+const MAX_SHOWN_ABILITY_COUNT = 2;
+const MAX_SHOWN_TEXT_LENGTH = 160;
+
+/** Returns how many of the leading abilities fit without pushing the name field off the screen. The first is always shown. */
+function countShownAbilities(abilities) {
+    const candidates = abilities.slice(0, MAX_SHOWN_ABILITY_COUNT);
+    return sumBy(candidates, 'ability.text.length') > MAX_SHOWN_TEXT_LENGTH ? 1 : candidates.length;
+}
+
+/** The card as it is typed, in short, built from Card Detail's parts. */
+export function CardPreview({customCard, onOpenFullPreview}) {
+    const {t} = useTranslation('customCards');
+    const entry = createCustomEntry(customCard, useSelector(selectCatalog));
+    const [selectedSideName, setSelectedSideName] = useState('healthy');
+    const {sideName, otherSideName, stats, abilities} = compareCardSides(entry.cards[0].stats, selectedSideName);
+    const shownCount = countShownAbilities(abilities);
+
+    return (
+        <Panel role="group" aria-label={t('preview.title')}>
+            <PreviewHeader entry={entry}>
+                {sideName !== otherSideName && (
+                    <Chip
+                        isOnArt
+                        icon={RefreshCw}
+                        label={t(`cards:side.${sideName}`)}
+                        aria-label={t(`preview.flip.${otherSideName}`)}
+                        onPress={() => setSelectedSideName(otherSideName)}
+                    />
+                )}
+            </PreviewHeader>
+            <StatGrid stats={stats} isFlipped={sideName === 'injured'} style={styles.statGrid} />
+            {abilities.slice(0, shownCount).map(({ability, isExclusive}, index) => (
+                <AbilityRow key={index} ability={ability} isExclusive={isExclusive} />
+            ))}
+            {abilities.length > shownCount && (
+                <Touchable onPress={onOpenFullPreview} style={styles.moreRow}>
+                    <Text variant="captionStrong" color="link">
+                        {t('preview.moreAbilities', {count: abilities.length - shownCount})}
+                    </Text>
+                    <Icon icon={ChevronRight} size={16} color="link" />
+                </Touchable>
+            )}
+        </Panel>
+    );
+}
+
+const styles = StyleSheet.create({
+    statGrid: {borderWidth: 0, borderRadius: 0},
+    moreRow: {minHeight: TOUCH_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 2},
+});

@@ -1,0 +1,81 @@
+import {FormikProvider} from 'formik';
+import Eye from 'lucide-react-native/icons/eye';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
+import {Button} from 'app/components/Button';
+import {IconButton} from 'app/components/IconButton';
+import {LeaveDialog} from 'app/components/LeaveDialog';
+import {Screen} from 'app/components/Screen';
+import {ScreenScrollView} from 'app/components/ScreenScrollView';
+import {StackHeader} from 'app/components/StackHeader';
+import {MAX_CUSTOM_CARD_NAME_LENGTH} from 'server/domain/limits';
+import {getPreviewContent} from '../previewContent';
+import {AbilityList} from './AbilityList';
+import {AffiliationsField} from './AffiliationsField';
+import {CardPreview} from './CardPreview';
+import {DeleteCardButton} from './DeleteCardButton';
+import {EditorNotices} from './EditorNotices';
+import {NameField} from './NameField';
+import {StatFields} from './StatFields';
+import {useCustomCardForm} from './useCustomCardForm';
+
+/** Keeps the form still while the preview above it changes height. */
+const SCROLL_ANCHORING = {minIndexForVisible: 0};
+
+/** Edits the card or draft with `customCardId`, or creates one with that id, from the catalog card `sourceCardId` if that is set. */
+export function CustomCardEditorScreen({customCardId, sourceCardId, leaveGuard, onBack, onOpenPreview}) {
+    const {t} = useTranslation('customCards');
+    const {formik, content, hasRestoredChanges, discardChanges} = useCustomCardForm({customCardId, sourceCardId});
+    const [expandedAbilityKey, setExpandedAbilityKey] = useState(null);
+    const previewCard = {id: customCardId, content: getPreviewContent(content, t)};
+
+    function revealFirstError(errors) {
+        const abilityIndex = errors.abilities?.findIndex(Boolean) ?? -1;
+        if (errors.name) {
+            formik.setStatus({fieldToFocus: 'name'});
+        } else if (abilityIndex >= 0) {
+            setExpandedAbilityKey(formik.values.abilities[abilityIndex].key);
+            formik.setStatus({fieldToFocus: `abilities.${abilityIndex}.${errors.abilities[abilityIndex].name ? 'name' : 'text'}`});
+        } else {
+            Keyboard.dismiss();
+        }
+    }
+
+    async function saveCard() {
+        revealFirstError(await formik.validateForm());
+        return formik.submitForm();
+    }
+
+    async function handleSavePress() {
+        if (await saveCard()) {
+            leaveGuard.leave();
+        }
+    }
+
+    function openPreview() {
+        Keyboard.dismiss();
+        onOpenPreview(previewCard);
+    }
+
+    return (
+        <Screen>
+            <StackHeader title={t('editor.title')} onBack={onBack}>
+                <IconButton icon={Eye} label={t('preview.open')} onPress={openPreview} />
+                <Button isCompact label={t('editor.save')} isDisabled={formik.isSubmitting} onPress={handleSavePress} />
+                <DeleteCardButton customCardId={customCardId} onDeleted={leaveGuard.leave} />
+            </StackHeader>
+            <FormikProvider value={formik}>
+                <ScreenScrollView hasBottomInset maintainVisibleContentPosition={SCROLL_ANCHORING}>
+                    <EditorNotices customCardId={customCardId} hasRestoredChanges={hasRestoredChanges} onDraftDiscarded={leaveGuard.leave} />
+                    <CardPreview customCard={previewCard} onOpenFullPreview={openPreview} />
+                    <NameField name="name" label={t('editor.name')} placeholder={t('editor.namePlaceholder')} maxLength={MAX_CUSTOM_CARD_NAME_LENGTH} />
+                    <AffiliationsField />
+                    <StatFields />
+                    <AbilityList previewAbilities={previewCard.content.abilities} expandedKey={expandedAbilityKey} onExpand={setExpandedAbilityKey} />
+                </ScreenScrollView>
+            </FormikProvider>
+            <LeaveDialog hasChanges={formik.dirty} leaveGuard={leaveGuard} onSave={saveCard} onDiscard={discardChanges} />
+        </Screen>
+    );
+}

@@ -1,0 +1,52 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {HeroArt} from 'app/components/art/HeroArt';
+import {Badge} from 'app/components/Badge';
+import {Text} from 'app/components/Text';
+import {ThreatBadge} from 'app/components/ThreatBadge';
+import {useContentWidth} from 'app/hooks/useContentWidth';
+import {useTheme} from 'app/theme/ThemeProvider';
+import {SCREEN_MARGIN} from 'app/theme/tokens';
+
+const MIN_HEIGHT = 116;
+const IMAGE_SIZE = 170;
+const INITIALS_WIDTH = 112;
+const LONG_NAME_LENGTH = 14;
+
+/** The art and the name at the top of the preview. Its children stand beside the badges. */
+export function PreviewHeader({entry, children}) {
+    const {t} = useTranslation();
+    const {getTextStyle} = useTheme();
+    const width = useContentWidth() - 2 * SCREEN_MARGIN;
+    const [height, setHeight] = useState(MIN_HEIGHT);
+    const fontSize = getTextStyle('screenTitle').fontSize * (entry.name.length > LONG_NAME_LENGTH ? 0.68 : 0.92);
+
+    return (
+        <View onLayout={({nativeEvent}) => setHeight(Math.max(Math.ceil(nativeEvent.layout.height), MIN_HEIGHT))} style={styles.header}>
+            <HeroArt
+                name={entry.name}
+                color={entry.color}
+                imagePath={null}
+                width={width}
+                height={height}
+                centerX={width - INITIALS_WIDTH / 2 - 6}
+                centerY={height / 2}
+                imageSize={IMAGE_SIZE}
+            />
+            <View style={styles.badges}>
+                <ThreatBadge threat={entry.threat} variant="accent" />
+                <Badge label={t('entry.custom')} tone="onArt" />
+                {children}
+            </View>
+            <Text variant="screenTitle" color="onArt" style={{fontSize, lineHeight: fontSize * 1.1}}>
+                {entry.name}
+            </Text>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    header: {minHeight: MIN_HEIGHT, paddingLeft: 14, paddingRight: INITIALS_WIDTH, paddingTop: 9, paddingBottom: 11, justifyContent: 'space-between'},
+    badges: {minHeight: 44, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', alignContent: 'center', columnGap: 8},
+});
