@@ -71,12 +71,12 @@ paths:
         default:
           $ref: './common.yaml#/components/responses/Error'
   /r/{slug}:
+    parameters:
+      - {name: slug, in: path, required: true, schema: {type: string}}
     get:
       operationId: getSharedRoster
       summary: Returns a shared roster as JSON, or as a web page when `Accept` prefers HTML
-      parameters:
-        - {name: slug, in: path, required: true, schema: {type: string}}
-      responses:
+      responses: &sharedRosterResponses
         '200':
           description: The roster.
           content:
@@ -93,6 +93,10 @@ paths:
               schema: {type: string}
         default:
           $ref: './common.yaml#/components/responses/Error'
+    head:
+      operationId: checkSharedRoster
+      summary: The status of GET, for link checkers
+      responses: *sharedRosterResponses
 components:
   responses:
     Roster:

@@ -1,4 +1,5 @@
 import {cleanEnv, makeValidator, str} from 'envalid';
+import pickBy from 'lodash/pickBy.js';
 
 const MIN_SECRET_LENGTH = 32;
 
@@ -63,9 +64,9 @@ const VARIABLES = {
     ANDROID_CERTIFICATE_FINGERPRINTS: commaSeparatedList({default: undefined}),
 };
 
-/** Validates the environment. On a missing or invalid variable, it prints every problem and exits the process. */
+/** Validates the environment, in which an empty variable counts as unset. On a missing or invalid variable, it prints every problem and exits the process. */
 export function loadConfig(environment) {
-    const variables = cleanEnv(environment, VARIABLES);
+    const variables = cleanEnv(pickBy(environment), VARIABLES);
     return {
         databaseUrl: variables.DATABASE_URL,
         hmacKey: variables.HMAC_KEY,

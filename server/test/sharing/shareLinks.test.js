@@ -63,6 +63,12 @@ describe.each(STORAGE_KINDS)('share links on %s', (storageKind) => {
         expect((await openLink(await createSharedRoster(client, {crisisCardIds: []}))).body.status).toBe('incomplete');
     });
 
+    it('answers a HEAD request', async () => {
+        const {shareSlug} = await createSharedRoster(client);
+
+        expect((await server.guest.head(`/r/${shareSlug}`)).status).toBe(200);
+    });
+
     it('forbids caching', async () => {
         expect((await openLink(await createSharedRoster(client))).headers['cache-control']).toBe('no-store');
     });
