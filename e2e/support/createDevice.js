@@ -3,6 +3,7 @@ import {expect} from '@playwright/test';
 const EXPECTED_CONSOLE_MESSAGES = [
     // The browser logs every blocked request and error status.
     /^Failed to load resource/,
+    /^Cache\.add\(\) failed/,
     // react-native-web deprecates props that React Native and its libraries use.
     /^props\.pointerEvents is deprecated/,
     /^"(textS|s)hadow\*" style props are deprecated/,

@@ -1,4 +1,5 @@
 import {addListener} from '@reduxjs/toolkit';
+import {saveGuestRosterDrafts} from 'app/store/rosterThunks';
 import {selectIsSignedIn, selectUserId, setCodeRequest, setUser, signedIn, signedOut} from 'app/store/sessionSlice';
 import {closeSignInPrompt, openSignInPrompt, selectSignInPrompt} from 'app/store/signInPromptSlice';
 import {requestWithSession} from './requestWithSession';
@@ -52,6 +53,9 @@ export const verifySignInCode =
             dispatch(signedOut());
         }
         dispatch(signedIn({user, sessionId: services.createId()}));
+        if (previousUserId === null) {
+            await dispatch(saveGuestRosterDrafts());
+        }
         return {isNewUser};
     };
 

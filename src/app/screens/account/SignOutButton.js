@@ -1,3 +1,4 @@
+import size from 'lodash/size';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -5,17 +6,20 @@ import {useDispatch, useSelector} from 'react-redux';
 import {Button} from 'app/components/Button';
 import {ConfirmDialog} from 'app/components/ConfirmDialog';
 import {useShowToast} from 'app/providers/ToastProvider';
+import {selectCustomCardDraftsById} from 'app/store/customCardDraftsSlice';
 import {selectUnsyncedChanges} from 'app/store/recordSelectors';
 import {selectRosterDraftsById} from 'app/store/rosterDraftsSlice';
 import {signOut} from 'app/sync/accountThunks';
 import {pushUserData} from 'app/sync/syncThunks';
+
+const selectDraftCount = (state) => size(selectRosterDraftsById(state)) + size(selectCustomCardDraftsById(state));
 
 export function SignOutButton() {
     const {t} = useTranslation('account');
     const dispatch = useDispatch();
     const showToast = useShowToast();
     const unsyncedCount = useSelector(selectUnsyncedChanges).length;
-    const draftCount = Object.keys(useSelector(selectRosterDraftsById)).length;
+    const draftCount = useSelector(selectDraftCount);
     const [isConfirming, setIsConfirming] = useState(false);
 
     // The warning's count falls to zero if this last push succeeds.
