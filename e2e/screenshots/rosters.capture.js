@@ -92,7 +92,6 @@ test('saved rosters', async ({device, page, server, captureScreen}) => {
     await closeOverlay(page);
     await goBack(device);
 
-    await server.query(`insert into errata (id, card_id, date, summary, text) values ('new', 'stat-stormcaller', now(), 'Stamina raised', '')`);
     await server.query(`delete from cards where id = 'tactic-masked-ball'`);
     await device.returnToForeground();
     await expect(device.getText('Card retired')).toBeVisible();
@@ -104,6 +103,14 @@ test('saved rosters', async ({device, page, server, captureScreen}) => {
     await device.getButton('Cancel').click();
     await getRosterCard(device, 'Midnight court').click();
     await captureScreen('rosters-editor-retired');
+    await device.getButton('Add characters').click();
+    await captureScreen('rosters-picker-custom-cards');
+    await device
+        .getButton(/^Open /)
+        .first()
+        .click();
+    await device.getButton('Add to roster').click();
+    await captureScreen('rosters-add-to-roster');
 });
 
 test('importing a roster', async ({device, page, captureScreen}) => {
@@ -124,8 +131,7 @@ test('a full roster', async ({device, page, captureScreen}) => {
     await device.launch();
     await importRoster(device, 'The longest night of the league season, second half (final)', CHARACTER_NAMES);
     await device.getButton('Add characters').click();
-    await pickCard(device, 'Contrail');
-    await page.getByRole('searchbox').fill('');
+    await page.getByRole('checkbox', {checked: false}).first().click();
     await captureScreen('rosters-picker-refusal');
     await device.getButton('Done').click();
     await device.getButton('Reorder Kestrel').hover();

@@ -1,7 +1,8 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'react-redux';
-import {findReferenceIndex, moveCharacter, removeReference} from 'core/roster/editRoster';
+import {findReferenceIndex, hasReference, moveCharacter, removeReference} from 'core/roster/editRoster';
+import {isSameRosterContent} from 'core/roster/rosterContent';
 import {useShowToast} from 'app/providers/ToastProvider';
 import {selectWorkingCopy} from 'app/store/rosterSelectors';
 import {addToRosterDraft, editRosterDraft} from 'app/store/rosterThunks';
@@ -14,8 +15,9 @@ export function useRosterEdits(rosterId) {
     const showToast = useShowToast();
 
     return useMemo(() => {
-        const findItemIndex = ({reference}) => findReferenceIndex(selectWorkingCopy(getState(), rosterId).content, reference);
-        const removeItem = ({reference}) => dispatch(editRosterDraft(rosterId, (content) => removeReference(content, reference)));
+        const getContent = () => selectWorkingCopy(getState(), rosterId)?.content;
+        const editContent = (updateContent) => dispatch(editRosterDraft(rosterId, updateContent));
+        const removeItem = ({reference}) => editContent((content) => removeReference(content, reference));
 
         function addItem(item, index) {
             const refusal = dispatch(addToRosterDraft(rosterId, item.reference, index));
@@ -24,15 +26,27 @@ export function useRosterEdits(rosterId) {
             }
         }
 
-        return {
-            toggleItem: (item) => (findItemIndex(item) === -1 ? addItem(item) : removeItem(item)),
-            moveItem: (fromIndex, toIndex) => dispatch(editRosterDraft(rosterId, (content) => moveCharacter(content, fromIndex, toIndex))),
+        function removeItemWithUndo(item) {
+            const contentBefore = getContent();
+            removeItem(item);
+            const contentAfter = getContent();
 
-            removeItemWithUndo(item) {
-                const index = findItemIndex(item);
-                removeItem(item);
-                showToast({message: t('editor.removed', {name: getItemName(item, t)}), action: {label: t('common:undo'), onPress: () => addItem(item, index)}});
-            },
+            // An immediate Undo restores even a roster that was over its limit. After other edits, it is an ordinary addition.
+            function undoRemoval() {
+                if (isSameRosterContent(getContent(), contentAfter)) {
+                    editContent(() => contentBefore);
+                } else {
+                    addItem(item, findReferenceIndex(contentBefore, item.reference));
+                }
+            }
+
+            showToast({message: t('editor.removed', {name: getItemName(item, t)}), action: {label: t('common:undo'), onPress: undoRemoval}});
+        }
+
+        return {
+            toggleItem: (item) => (hasReference(getContent(), item.reference) ? removeItem(item) : addItem(item)),
+            moveItem: (fromIndex, toIndex) => editContent((content) => moveCharacter(content, fromIndex, toIndex)),
+            removeItemWithUndo,
         };
     }, [dispatch, getState, rosterId, showToast, t]);
 }

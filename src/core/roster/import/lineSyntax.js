@@ -3,8 +3,9 @@ import {splitWords} from 'core/search/normalizeText';
 const LINE_BREAKS = /[\n\r\v\f\u0085\u2028\u2029]/;
 /** A horizontal rule or a code fence. */
 const PUNCTUATION_LINE = /^[\s!-/:-@[-`{-~–—•]*$/;
+const BULLET = /^[-*+•–—>]\s+/;
 
-/** "1.", "2)", "1x", "a)" or "[x]". Bullet symbols need no pattern, because names are compared without punctuation. */
+/** "1.", "2)", "1x", "a)" or "[x]". Other symbols need no pattern, because names are compared without punctuation. */
 const LIST_MARKER = /^\W{0,4}(?:\d{1,2}(?: ?x)?[.):\s]|[a-z][.)\]]\s)/i;
 /** A threat value, a quantity, a label, or capital letters such as the "R" of a restricted card. */
 const TRAILING_ANNOTATION =
@@ -24,7 +25,7 @@ export function splitLines(text) {
     return text
         .split(LINE_BREAKS)
         .filter((line) => !PUNCTUATION_LINE.test(line))
-        .map((line) => line.trim());
+        .map((line) => line.trim().replace(BULLET, ''));
 }
 
 /** Returns the roster sections that a heading such as "Team Tactics (10)" introduces, or null if `text` is not a heading. */

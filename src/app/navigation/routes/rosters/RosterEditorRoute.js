@@ -13,7 +13,7 @@ export function RosterEditorRoute({navigation, route}) {
             leaveGuard={leaveGuard}
             onBack={links.goBack}
             onOpenEntry={links.openEntry}
-            onOpenErrata={links.openCard}
+            onOpenErrata={links.openCardErrata}
             onOpenPicker={(section) => navigation.navigate('RosterPicker', {rosterId, section})}
             onOpenRoster={links.openRoster}
         />

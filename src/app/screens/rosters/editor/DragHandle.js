@@ -8,7 +8,7 @@ import {TOUCH_TARGET_SIZE} from 'app/theme/tokens';
 const INDEX_OFFSETS = {moveUp: -1, moveDown: 1};
 
 /** Starts a drag on touch. A screen reader gets the actions "Move up" and "Move down" instead. */
-export function DragHandle({name, index, itemCount, onDragStart, onMove}) {
+export function DragHandle({name, index, itemCount, isDragging, onDragStart, onMove}) {
     const {t} = useTranslation('rosters');
     const actionNames = [index > 0 && 'moveUp', index < itemCount - 1 && 'moveDown'].filter(Boolean);
 
@@ -22,11 +22,12 @@ export function DragHandle({name, index, itemCount, onDragStart, onMove}) {
         <Touchable
             testID="drag-handle"
             aria-label={t('editor.reorder', {name})}
+            aria-selected={isDragging}
             accessibilityActions={actionNames.map((actionName) => ({name: actionName, label: t(`editor.${actionName}`)}))}
             onAccessibilityAction={handleAccessibilityAction}
             onPressIn={onDragStart}
             style={styles.handle}>
-            <Icon icon={GripVertical} color="textSecondary" />
+            <Icon icon={GripVertical} color={isDragging ? 'link' : 'textSecondary'} />
         </Touchable>
     );
 }

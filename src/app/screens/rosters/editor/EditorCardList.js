@@ -41,7 +41,9 @@ export function EditorCardList({listRef, rosterId, roster, header, footer, onOpe
     const renderCharacter = useCallback(
         ({item, drag, isActive}) => {
             const index = sections.characters.indexOf(item);
-            const dragHandle = <DragHandle name={getItemName(item, t)} index={index} itemCount={characterCount} onDragStart={drag} onMove={moveItem} />;
+            const dragHandle = (
+                <DragHandle name={getItemName(item, t)} index={index} itemCount={characterCount} isDragging={isActive} onDragStart={drag} onMove={moveItem} />
+            );
             return (
                 <ScaleDecorator activeScale={1.03}>
                     <PanelItem isFirst={index === 0 || isActive} isLast={index === characterCount - 1 || isActive} style={isActive && styles.lifted}>

@@ -6,6 +6,7 @@ import {useSelector} from 'react-redux';
 import {Button} from 'app/components/Button';
 import {MissingItemsSection} from 'app/components/collection/MissingItemsSection';
 import {IconButton} from 'app/components/IconButton';
+import {LeaveDialog} from 'app/components/LeaveDialog';
 import {Panel} from 'app/components/Panel';
 import {Screen} from 'app/components/Screen';
 import {StackHeader} from 'app/components/StackHeader';
@@ -17,7 +18,7 @@ import {EditorCardList} from './EditorCardList';
 import {RosterNameField} from './RosterNameField';
 import {RosterNotices} from './RosterNotices';
 import {RosterSettings} from './RosterSettings';
-import {UnsavedChangesDialog} from './UnsavedChangesDialog';
+import {useEditorChanges} from './useEditorChanges';
 import {useRosterForm} from './useRosterForm';
 import {ValiditySummary} from './ValiditySummary';
 
@@ -25,7 +26,8 @@ export function RosterEditor({workingCopy, leaveGuard, onBack, onOpenEntry, onOp
     const {t} = useTranslation('rosters');
     const {id, content, draft, record} = workingCopy;
     const roster = useSelector((state) => selectResolvedRoster(state, content));
-    const form = useRosterForm(workingCopy);
+    const form = useRosterForm(workingCopy, roster);
+    const {hasChanges, discardChanges} = useEditorChanges(workingCopy);
     const {removeItemWithUndo} = useRosterEdits(id);
     const [isMenuOpen, setIsMenuOpen] = useState(false);
     const [openSettingField, setOpenSettingField] = useState(null);
@@ -75,9 +77,10 @@ export function RosterEditor({workingCopy, leaveGuard, onBack, onOpenEntry, onOp
                 isOpen={isMenuOpen}
                 onClose={() => setIsMenuOpen(false)}
                 onOpenRoster={onOpenRoster}
+                onSave={saveRoster}
                 onBeforeDelete={leaveGuard.leave}
             />
-            <UnsavedChangesDialog workingCopy={workingCopy} leaveGuard={leaveGuard} onSave={saveRoster} />
+            <LeaveDialog hasChanges={hasChanges} leaveGuard={leaveGuard} onSave={saveRoster} onDiscard={discardChanges} />
         </Screen>
     );
 }

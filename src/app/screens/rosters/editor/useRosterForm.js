@@ -9,7 +9,7 @@ import {selectIsOnline} from 'app/store/statusSlice';
 import {useSaveRoster} from '../useSaveRoster';
 
 /** The Formik state of a roster's name, affiliation and format. Each change is written to the draft too, so that it survives a restart. */
-export function useRosterForm({id, content}) {
+export function useRosterForm({id, content}, roster) {
     const {t} = useTranslation('rosters');
     const dispatch = useDispatch();
     const isOnline = useSelector(selectIsOnline);
@@ -19,7 +19,9 @@ export function useRosterForm({id, content}) {
 
     async function submitRoster() {
         const record = await saveRoster(id);
-        if (record) {
+        if (record?.visibility === 'public' && roster.status !== 'valid') {
+            showToast({tone: 'info', message: t('editor.savedHidden')});
+        } else if (record) {
             showToast({message: t(isOnline ? 'editor.saved' : 'editor.savedOffline')});
         }
         return record;

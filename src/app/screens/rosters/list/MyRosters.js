@@ -8,8 +8,8 @@ import {selectWorkingCopies} from 'app/store/rosterSelectors';
 import {syncCatalog} from 'app/sync/syncCatalog';
 import {syncUserData} from 'app/sync/syncThunks';
 import {SCREEN_MARGIN} from 'app/theme/tokens';
-import {RosterMenu} from '../menu/RosterMenu';
 import {MyRosterCard} from './MyRosterCard';
+import {MyRosterMenu} from './MyRosterMenu';
 import {NoRosters} from './NoRosters';
 
 /** An edited roster moves to the top, and the list must not follow the card that was there. */
@@ -46,7 +46,12 @@ export function MyRosters({listRef, onCreate, onImport, onOpenRoster}) {
                 contentContainerStyle={styles.content}
             />
             {menuWorkingCopy && (
-                <RosterMenu workingCopy={menuWorkingCopy} isOpen={menu.isOpen} onClose={() => setMenu({...menu, isOpen: false})} onOpenRoster={onOpenRoster} />
+                <MyRosterMenu
+                    workingCopy={menuWorkingCopy}
+                    isOpen={menu.isOpen}
+                    onClose={() => setMenu({...menu, isOpen: false})}
+                    onOpenRoster={onOpenRoster}
+                />
             )}
         </>
     );

@@ -13,20 +13,19 @@ import {joinDetails} from 'app/i18n/describeEntry';
 const VISIBILITY_ICONS = {private: Lock, link: Link, public: Globe};
 const MINUTES_PER_WEEK = 7 * 24 * 60;
 
-function formatEditTime(updatedAt, t) {
-    const now = new Date();
-    const ageMinutes = differenceInMinutes(now, updatedAt);
+function formatEditTime(updatedAt, currentTime, t) {
+    const ageMinutes = differenceInMinutes(currentTime, updatedAt);
     if (ageMinutes < 1) {
         return t('rosters:list.justNow');
     }
     if (ageMinutes < MINUTES_PER_WEEK) {
-        return formatDistanceStrict(updatedAt, now, {addSuffix: true});
+        return formatDistanceStrict(updatedAt, currentTime, {addSuffix: true});
     }
-    return format(updatedAt, isSameYear(updatedAt, now) ? 'd MMM' : 'd MMM yyyy');
+    return format(updatedAt, isSameYear(updatedAt, currentTime) ? 'd MMM' : 'd MMM yyyy');
 }
 
 /** Returns the `footnote` of a RosterCard: the visibility and sync state of a working copy. */
-export function getRosterFootnote({draft, record}, t) {
+export function getRosterFootnote({draft, record}, roster, currentTime, t) {
     if (!record) {
         return {icon: PencilLine, text: t('rosters:list.draft')};
     }
@@ -41,8 +40,11 @@ export function getRosterFootnote({draft, record}, t) {
     if (record.syncState === 'local') {
         return {icon: CloudOff, text: prefixVisibility(t('rosters:list.local'))};
     }
+    if (record.visibility === 'public' && roster.status !== 'valid') {
+        return {icon: Globe, text: t('rosters:list.publishedInvalid'), color: 'warning'};
+    }
     return {
         icon: VISIBILITY_ICONS[record.visibility],
-        text: joinDetails([visibilityLabel, t('rosters:list.edited', {time: formatEditTime(record.updatedAt, t)})]),
+        text: joinDetails([visibilityLabel, t('rosters:list.edited', {time: formatEditTime(record.updatedAt, currentTime, t)})]),
     };
 }

@@ -11,13 +11,13 @@ import {describeRoster, getRosterTitle} from '../describeRoster';
 import {PortraitStrip} from './PortraitStrip';
 
 /**
- * The summary of a resolved roster. `footnote` is `{icon, text, color}`.
+ * The summary of a resolved roster. `footnote` is `{icon, text, color, trailing}`.
  * `cornerControl` lies over the bottom right corner, outside the pressable area.
  */
 export function RosterCard({roster, badges, footnote, cornerControl, onPress, onLongPress}) {
     const {t} = useTranslation();
     const styles = useStyles();
-    const {icon, text, color = 'textSecondary'} = footnote;
+    const {icon, text, color = 'textSecondary', trailing} = footnote;
     const content = (
         <>
             <View style={styles.titleLine}>
@@ -38,6 +38,7 @@ export function RosterCard({roster, badges, footnote, cornerControl, onPress, on
                 <Text variant="caption" color={color} style={styles.lineText}>
                     {text}
                 </Text>
+                {trailing}
             </View>
         </>
     );
@@ -63,7 +64,7 @@ const useStyles = createStylesHook(({colors}) => ({
     title: {maxWidth: '100%'},
     badges: {maxWidth: '100%', paddingVertical: 4, flexDirection: 'row', flexWrap: 'wrap', gap: 6},
     line: {flexDirection: 'row', alignItems: 'center', gap: 7},
-    lineText: {flex: 1},
+    lineText: {flexShrink: 1},
     description: {marginTop: 1, marginBottom: 10},
     footnote: {marginTop: 12},
     beforeControl: {paddingRight: 32},

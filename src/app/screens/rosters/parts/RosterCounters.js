@@ -56,7 +56,7 @@ export function RosterCounters({roster, selectedSection, onSectionPress}) {
 const useStyles = createStylesHook(({colors}) => ({
     counters: {padding: 4, flexDirection: 'row'},
     counter: {flex: 1, paddingHorizontal: 6, paddingTop: 4, paddingBottom: 8, borderRadius: RADIUS.control, borderWidth: 2, borderColor: colors.surface},
-    wideCounter: {flex: 1.5},
+    wideCounter: {flex: 1.35},
     selected: {borderColor: colors.link},
     meter: {marginTop: 5},
 }));

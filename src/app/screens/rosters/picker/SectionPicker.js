@@ -52,7 +52,7 @@ export function SectionPicker({section, ...listProps}) {
                     value={inputText}
                     onChangeText={setInputText}
                     placeholder={t(`picker.search.${section}`)}
-                    selectTextOnFocus
+
                     style={styles.searchField}
                 />
                 <FilterBar

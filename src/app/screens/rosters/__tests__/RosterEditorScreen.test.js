@@ -1,0 +1,165 @@
+import {fireEventAsync, screen} from '@testing-library/react-native';
+import {selectWorkingCopy} from 'app/store/rosterSelectors';
+import {buildErrata, buildTacticCard} from 'test/builders/catalog';
+import {buildCharacterRefs, buildRosterContent, buildRosterTables} from 'test/builders/roster';
+import {createFakeLeaveGuard} from 'test/fakes/createFakeLeaveGuard';
+import {renderWithProviders} from 'test/renderWithProviders';
+import {RosterEditorScreen} from '../editor/RosterEditorScreen';
+
+const ROSTER_ID = 'roster-1';
+
+async function renderEditor({content, tables, visibility, rosterId = ROSTER_ID, leaveGuard = createFakeLeaveGuard(), onOpenErrata} = {}) {
+    const {store, user} = await renderWithProviders(<RosterEditorScreen rosterId={rosterId} leaveGuard={leaveGuard} onOpenErrata={onOpenErrata} />, {
+        tables: buildRosterTables(tables),
+        account: {rosters: [{id: ROSTER_ID, content: buildRosterContent(content), visibility}]},
+    });
+    return {
+        user,
+        getWorkingCopy: () => selectWorkingCopy(store.getState(), ROSTER_ID),
+        pressButton: async (name) => user.press(await screen.findByRole('button', {name})),
+    };
+}
+
+function changeName(name) {
+    return fireEventAsync.changeText(screen.getByLabelText('Roster name'), name);
+}
+
+describe('RosterEditorScreen form', () => {
+    it.each([
+        ['  ', 'Name required'],
+        ['x'.repeat(61), 'Use 60 characters or fewer'],
+    ])('does not save the name %j', async (name, expectedError) => {
+        const {getWorkingCopy, pressButton} = await renderEditor();
+
+        await changeName(name);
+        await pressButton('Save');
+
+        expect(await screen.findByText(expectedError)).toBeOnTheScreen();
+        expect(getWorkingCopy().record.content.name).toBe('League night');
+    });
+
+    it('saves the edited name and removes the draft', async () => {
+        const {getWorkingCopy, pressButton} = await renderEditor();
+
+        await changeName('Sky patrol ');
+        await pressButton('Save');
+
+        await screen.findByText('Roster saved');
+        expect(getWorkingCopy()).toMatchObject({draft: undefined, record: {content: {name: 'Sky patrol'}}});
+    });
+
+    it('flags a tactic after the affiliation changes', async () => {
+        const {user, pressButton} = await renderEditor();
+
+        await pressButton('Affiliation: Skywatch');
+        await user.press(await screen.findByRole('radio', {name: 'Wildkin'}));
+
+        expect(await screen.findByText('Requires affiliation Skywatch')).toBeOnTheScreen();
+    });
+
+    it('applies the limits of the chosen format', async () => {
+        const {user, pressButton} = await renderEditor();
+
+        await pressButton('Format: Classic format');
+        await user.press(await screen.findByRole('radio', {name: /Event/}));
+
+        expect(await screen.findByRole('button', {name: 'Secure crises: 3 of 5'})).toBeOnTheScreen();
+    });
+
+    it('has no format picker when the catalog has no formats', async () => {
+        await renderEditor({tables: {rosterFormats: []}});
+
+        expect(screen.queryByRole('button', {name: /^Format/})).toBeNull();
+    });
+
+    it('tells the owner that a save has hidden a published roster', async () => {
+        const {pressButton} = await renderEditor({visibility: 'public'});
+
+        await pressButton('Remove Stormcaller');
+        await pressButton('Save');
+
+        expect(await screen.findByText(/Roster saved. It’s hidden from Published/)).toBeOnTheScreen();
+    });
+
+    it('enables the leave guard after an edit', async () => {
+        const leaveGuard = createFakeLeaveGuard();
+        await renderEditor({leaveGuard});
+
+        await changeName('Sky patrol');
+
+        expect(leaveGuard.setIsEnabled).toHaveBeenLastCalledWith(true);
+    });
+
+    it('reports a roster that does not exist', async () => {
+        await renderEditor({rosterId: 'deleted'});
+
+        expect(screen.getByText('Roster no longer available')).toBeOnTheScreen();
+    });
+});
+
+describe('RosterEditorScreen cards', () => {
+    const characterRefs = buildCharacterRefs(['stormcaller', 'elan', 'old-fang']);
+
+    it('restores a removed card at its index after another edit', async () => {
+        const {getWorkingCopy, pressButton} = await renderEditor({content: {characterRefs}});
+
+        await pressButton('Remove Élan');
+        await changeName('Sky patrol');
+        await pressButton('Undo');
+
+        expect(getWorkingCopy().content).toMatchObject({name: 'Sky patrol', characterRefs});
+    });
+
+    it('restores a card that was removed from a roster over its limit', async () => {
+        const {getWorkingCopy, pressButton} = await renderEditor({
+            content: {characterRefs: buildCharacterRefs(buildRosterTables().characters.map(({id}) => id))},
+        });
+
+        await pressButton('Remove Élan');
+        await pressButton('Undo');
+
+        expect(getWorkingCopy().content.characterRefs).toHaveLength(11);
+    });
+
+    it('moves a character with a screen reader action', async () => {
+        const {getWorkingCopy} = await renderEditor({content: {characterRefs}});
+
+        await fireEventAsync(screen.getByRole('button', {name: 'Reorder Élan'}), 'accessibilityAction', {nativeEvent: {actionName: 'moveUp'}});
+
+        expect(getWorkingCopy().content.characterRefs).toEqual(buildCharacterRefs(['elan', 'stormcaller', 'old-fang']));
+    });
+
+    it('names a retired card and removes it on request', async () => {
+        const row = buildTacticCard({name: 'Smoke Screen'});
+        const {getWorkingCopy, pressButton} = await renderEditor({
+            content: {tacticCardIds: [row.id]},
+            tables: {deletedRows: [{table: 'cards', id: row.id, row}]},
+        });
+
+        await pressButton(/Card retired: Smoke Screen/);
+
+        expect(getWorkingCopy().content.tacticCardIds).toEqual([]);
+    });
+});
+
+describe('RosterEditorScreen with newer errata', () => {
+    const tables = {version: 2, errata: [buildErrata({version: 2})]};
+
+    it('leads to the errata', async () => {
+        const onOpenErrata = jest.fn();
+        const {pressButton} = await renderEditor({tables, onOpenErrata});
+
+        await pressButton(/Updated card: Stormcaller/);
+
+        expect(onOpenErrata).toHaveBeenCalledWith('stat-stormcaller');
+    });
+
+    it('clears "Updated card" on a save', async () => {
+        const {pressButton} = await renderEditor({tables});
+
+        await pressButton('Save');
+
+        await screen.findByText('Roster saved');
+        expect(screen.queryByText(/Updated card/)).toBeNull();
+    });
+});

@@ -1,0 +1,71 @@
+import {screen} from '@testing-library/react-native';
+import {selectWorkingCopies} from 'app/store/rosterSelectors';
+import {buildCharacterRefs, buildRosterTables} from 'test/builders/roster';
+import {createFakeLeaveGuard} from 'test/fakes/createFakeLeaveGuard';
+import {renderWithProviders} from 'test/renderWithProviders';
+import {RosterImportScreen} from '../import/RosterImportScreen';
+
+async function pasteText(clipboardText) {
+    const {store, services, user} = await renderWithProviders(<RosterImportScreen leaveGuard={createFakeLeaveGuard()} onOpenRoster={jest.fn()} />, {
+        tables: buildRosterTables(),
+    });
+    services.clipboard.getText.mockResolvedValue(clipboardText);
+    await user.press(screen.getByRole('button', {name: 'Paste'}));
+    return {user, getImportedContent: () => selectWorkingCopies(store.getState())[0].content};
+}
+
+async function reviewText(text) {
+    const rendered = await pasteText(text);
+    await rendered.user.press(screen.getByRole('button', {name: 'Review'}));
+    return rendered;
+}
+
+describe('RosterImportScreen', () => {
+    it('reports an empty clipboard', async () => {
+        await pasteText('');
+
+        expect(screen.getByText('There’s no text on the clipboard')).toBeOnTheScreen();
+    });
+
+    it('names the length limit', async () => {
+        await pasteText('x'.repeat(20001));
+
+        expect(screen.getByText(/20,001 characters, and the limit is 20,000/)).toBeOnTheScreen();
+    });
+
+    it('reports text without a card', async () => {
+        await reviewText('See you at eight');
+
+        expect(screen.getByText('No cards found')).toBeOnTheScreen();
+    });
+
+    it('lists the item codes that it does not import', async () => {
+        await reviewText('00100101-00990101,00100103-00990102');
+
+        expect(screen.getByText('00990101 · 00990102')).toBeOnTheScreen();
+    });
+
+    it('disables the import while a question is unanswered', async () => {
+        await reviewText('Stormcaller\nVigil');
+
+        expect(screen.getByRole('button', {name: 'Import 1 card'})).toBeDisabled();
+    });
+
+    it('imports the chosen character', async () => {
+        const {user, getImportedContent} = await reviewText('Stormcaller\nVigil');
+
+        await user.press(screen.getByRole('radio', {name: /Noor Haddad/}));
+        await user.press(screen.getByRole('button', {name: 'Import 2 cards'}));
+
+        expect(getImportedContent().characterRefs).toEqual(buildCharacterRefs(['stormcaller', 'vigil-heir']));
+    });
+
+    it('omits a close match that is unchecked', async () => {
+        const {user, getImportedContent} = await reviewText('Stormcaller\nOld Fnag');
+
+        await user.press(screen.getByRole('checkbox', {name: /Old Fnag/}));
+        await user.press(screen.getByRole('button', {name: 'Import 1 card'}));
+
+        expect(getImportedContent().characterRefs).toEqual(buildCharacterRefs(['stormcaller']));
+    });
+});
