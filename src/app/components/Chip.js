@@ -43,7 +43,8 @@ const useStyles = createStylesHook(({colors}) => ({
         gap: 6,
         backgroundColor: colors.surfaceRaised,
     },
-    onArt: {minHeight: 28, backgroundColor: applyOpacity(colors.onArt, 0.18)},
+    // The dark fill keeps the label readable where a chip overlaps a bright image.
+    onArt: {minHeight: 28, borderWidth: 1, borderColor: applyOpacity(colors.onArt, 0.28), backgroundColor: applyOpacity(colors.artShade, 0.6)},
     selected: {backgroundColor: colors.accent},
     label: {flexShrink: 1},
 }));

@@ -2,6 +2,7 @@ import {diffArrays} from 'diff/lib/diff/array.js';
 import {parseCardText} from './parseCardText';
 
 const WORD_OR_SEPARATOR_PATTERN = /\s+|[.,:;!?()"“”]|[^\s.,:;!?()"“”]+/g;
+const SEPARATOR = {type: 'text', text: ' ', isBold: false, change: 'unchanged'};
 
 function splitIntoWords(text) {
     return parseCardText(text).flatMap((token) =>
@@ -35,15 +36,28 @@ function groupIntoHunks(parts) {
     return hunks;
 }
 
-function joinWords(words, change) {
+function diffWords(previousText, currentText) {
+    return groupIntoHunks(diffArrays(splitIntoWords(previousText), splitIntoWords(currentText), {comparator: isSameWord}));
+}
+
+function isWhiteSpace(word) {
+    return word.text.trim() === '';
+}
+
+/** Sets `change` on a run of words. White space at either end stays unchanged, so that a highlight covers only the words. */
+function markWords(words, change) {
+    return words.map((word, index) => ({...word, change: isWhiteSpace(word) && (index === 0 || index === words.length - 1) ? 'unchanged' : change}));
+}
+
+function joinWords(words) {
     const tokens = [];
 
     for (const word of words) {
         const lastToken = tokens[tokens.length - 1];
-        if (word.type === 'text' && lastToken?.type === 'text' && lastToken.isBold === word.isBold) {
+        if (word.type === 'text' && lastToken?.type === 'text' && lastToken.isBold === word.isBold && lastToken.change === word.change) {
             lastToken.text += word.text;
         } else {
-            tokens.push({...word, change});
+            tokens.push({...word});
         }
     }
 
@@ -52,17 +66,25 @@ function joinWords(words, change) {
 
 /**
  * Compares two card texts word by word. A symbol counts as one word.
+ * A space separates a removal from its replacement, so that 1 changed to 2 does not read as 12.
+ *
  * @returns {(import('./parseCardText').CardTextToken & {change: 'removed'|'added'|'unchanged'})[]}
  */
 export function diffCardText(previousText, currentText) {
-    const parts = diffArrays(splitIntoWords(previousText), splitIntoWords(currentText), {comparator: isSameWord});
+    const words = diffWords(previousText, currentText).flatMap(({removed, added, unchanged}) => {
+        const isSeparatorNeeded = [removed[removed.length - 1], added[0]].every((word) => word && !isWhiteSpace(word));
+        return [
+            ...markWords(removed, 'removed'),
+            ...(isSeparatorNeeded ? [SEPARATOR] : []),
+            ...markWords(added, 'added'),
+            ...markWords(unchanged, 'unchanged'),
+        ];
+    });
 
-    return groupIntoHunks(parts).flatMap((hunk) => ['removed', 'added', 'unchanged'].flatMap((change) => joinWords(hunk[change], change)));
+    return joinWords(words);
 }
 
 /** Returns the tokens of `text`, with the change `different` on the words that `comparedText` lacks. */
 export function markDifferentWords(text, comparedText) {
-    return diffCardText(comparedText, text)
-        .filter(({change}) => change !== 'removed')
-        .map((token) => (token.change === 'added' ? {...token, change: 'different'} : token));
+    return joinWords(diffWords(comparedText, text).flatMap(({added, unchanged}) => [...markWords(added, 'different'), ...markWords(unchanged, 'unchanged')]));
 }

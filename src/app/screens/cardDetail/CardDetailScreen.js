@@ -49,7 +49,7 @@ export function CardDetailScreen({cardId, cardIds, initialSection, ...callbacks}
     return (
         <Screen hasTopInset={false}>
             <Pager items={listedCards} index={currentIndex} onIndexChange={handleIndexChange} renderPage={renderPage} />
-            {catalog.cardsById.has(currentCard.id) && <CardFooter card={currentCard} />}
+            {catalog.cardsById.has(currentCard.id) && <CardFooter card={currentCard} onOpenRoster={callbacks.onOpenRoster} />}
         </Screen>
     );
 }

@@ -3,14 +3,18 @@ import {OwnedControl} from 'app/components/collection/OwnedControl';
 import {ScreenFooter} from 'app/components/ScreenFooter';
 import {selectCatalog} from 'app/store/catalogSlice';
 import {getCardEntry} from 'core/catalog/cardEntries';
+import {AddToRosterButton} from '../rosters/cardDetail/AddToRosterButton';
 
-/** The actions on a card that is in the catalog. */
-export function CardFooter({card}) {
+/** The actions on a current card. Any form of a character adds that character to a roster. */
+export function CardFooter({card, onOpenRoster}) {
     const catalog = useSelector(selectCatalog);
+    const catalogEntry = catalog.entriesByCardId.get(card.id);
 
     return (
         <ScreenFooter>
-            <OwnedControl entry={getCardEntry(catalog, card)} />
+            <OwnedControl entry={getCardEntry(catalog, card)}>
+                {catalogEntry && <AddToRosterButton entry={catalogEntry} onOpenRoster={onOpenRoster} />}
+            </OwnedControl>
         </ScreenFooter>
     );
 }

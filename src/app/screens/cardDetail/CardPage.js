@@ -16,7 +16,7 @@ import {usePreviousSeenAt} from './usePreviousSeenAt';
 import {useSectionScroll} from './useSectionScroll';
 
 /** Everything about one current or retired card. Its children follow the last section. */
-export function CardPage({card, initialSection, onSelectForm, onBack, onCreateCustomCard, onOpenAffiliation, onOpenEntry, children}) {
+export function CardPage({card, initialSection, onSelectForm, onBack, onCreateCustomCard, onOpenAffiliation, onOpenEntry, onOpenRoster, children}) {
     const {t} = useTranslation('cards');
     const catalog = useSelector(selectCatalog);
     const seenAt = usePreviousSeenAt(card);
@@ -51,7 +51,7 @@ export function CardPage({card, initialSection, onSelectForm, onBack, onCreateCu
                     <ErrataSection errataList={errataList} unseenErrataList={unseenErrataList} />
                 </View>
             )}
-            <CardRelations card={card} onOpenEntry={onOpenEntry} />
+            <CardRelations card={card} onOpenEntry={onOpenEntry} onOpenRoster={onOpenRoster} />
             {card.kind === 'stat' && !isRetired && !card.hasMalformedStats && <StartingPointLink onPress={() => onCreateCustomCard(card.id)} />}
             {children}
         </EntryDetailView>

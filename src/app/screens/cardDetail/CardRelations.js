@@ -5,11 +5,12 @@ import {EntrySection} from 'app/components/entryDetail/EntrySection';
 import {selectCatalog} from 'app/store/catalogSlice';
 import {findCharactersNamedByTactic, findTacticsNamingCharacter} from 'core/catalog/characterMentions';
 import {getCardBoxSets, getCharacterMiniatures} from 'core/catalog/relatedEntries';
+import {RostersWithCardSection} from '../rosters/cardDetail/RostersWithCardSection';
 
 const INITIAL_ROW_COUNT = 4;
 
-/** Links from a card to its box sets and miniatures, and between a character and the tactics that name it. */
-export const CardRelations = memo(function CardRelationsContent({card, onOpenEntry}) {
+/** Links from a card to its box sets, rosters and miniatures, and between a character and the tactics that name it. */
+export const CardRelations = memo(function CardRelationsContent({card, onOpenEntry, onOpenRoster}) {
     const {t} = useTranslation('cards');
     const catalog = useSelector(selectCatalog);
     const entry = catalog.entriesByCardId.get(card.id);
@@ -22,15 +23,10 @@ export const CardRelations = memo(function CardRelationsContent({card, onOpenEnt
             )}
             <EntrySection title={t('related.boxSets')} entries={getCardBoxSets(catalog, card)} {...sectionProps} />
             {entry?.type === 'character' && (
-                <>
-                    <EntrySection
-                        title={t('related.namingTactics', {name: entry.name})}
-                        entries={findTacticsNamingCharacter(catalog, entry)}
-                        {...sectionProps}
-                    />
-                    <EntrySection title={t('related.miniature')} entries={getCharacterMiniatures(catalog, entry.id)} {...sectionProps} />
-                </>
+                <EntrySection title={t('related.namingTactics', {name: entry.name})} entries={findTacticsNamingCharacter(catalog, entry)} {...sectionProps} />
             )}
+            {entry && <RostersWithCardSection entry={entry} onOpenRoster={onOpenRoster} />}
+            <EntrySection title={t('related.miniature')} entries={getCharacterMiniatures(catalog, card.characterId)} {...sectionProps} />
         </>
     );
 });

@@ -18,7 +18,7 @@ export function SiblingLinks({cards, index, onIndexChange}) {
         const isNext = direction === 'next';
 
         if (!sibling) {
-            return null;
+            return <View style={styles.spacer} />;
         }
         return (
             <Touchable
@@ -55,6 +55,7 @@ const useStyles = createStylesHook(({colors}) => ({
     container: {marginTop: 'auto', paddingTop: 8, gap: 8},
     links: {flexDirection: 'row', gap: GAP},
     link: {flex: 1, padding: 8, borderRadius: RADIUS.control, borderWidth: 1, borderColor: colors.border, flexDirection: 'row', alignItems: 'center', gap: 4},
+    spacer: {flex: 1},
     nextLink: {flexDirection: 'row-reverse'},
     texts: {flex: 1},
     nextText: {textAlign: 'right'},

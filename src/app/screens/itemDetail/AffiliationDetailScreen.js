@@ -35,8 +35,10 @@ export function AffiliationDetailScreen({affiliationId, onBack, onOpenEntry}) {
         t('affiliation.characterCount', {count: characterCount}),
         tactics.length > 0 && t('affiliation.tacticCount', {count: tactics.length}),
     ]);
+    // An affiliation has no image of its own, so it shows a leader whose art is in its color.
+    const imagePath = leaders.find((leader) => leader.color === color)?.imagePath;
     const hero = (
-        <HeroHeader title={affiliation.name} subtitle={subtitle} color={color}>
+        <HeroHeader title={affiliation.name} subtitle={subtitle} color={color} imagePath={imagePath}>
             <Chip label={t('affiliation.label')} isOnArt />
         </HeroHeader>
     );

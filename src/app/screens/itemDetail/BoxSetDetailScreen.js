@@ -1,3 +1,4 @@
+import Barcode from 'lucide-react-native/icons/barcode';
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
@@ -9,7 +10,6 @@ import {EntrySection} from 'app/components/entryDetail/EntrySection';
 import {NotFoundView} from 'app/components/entryDetail/NotFoundView';
 import {Screen} from 'app/components/Screen';
 import {ScreenFooter} from 'app/components/ScreenFooter';
-import {describeEntry} from 'app/i18n/describeEntry';
 import {selectCatalog} from 'app/store/catalogSlice';
 import {getEntry} from 'core/catalog/entries';
 import {getBoxSetContents} from 'core/catalog/relatedEntries';
@@ -29,8 +29,8 @@ export function BoxSetDetailScreen({boxSetId, onBack, onOpenEntry}) {
         <Screen hasTopInset={false}>
             <EntryDetailView
                 entry={entry}
-                subtitle={describeEntry(entry, catalog, t)}
-                chips={<Chip label={t('common:entry.types.boxSet')} isOnArt />}
+                subtitle={t('common:entry.types.boxSet')}
+                chips={Boolean(entry.row.sku) && <Chip label={entry.row.sku} icon={Barcode} isOnArt />}
                 onBack={onBack}>
                 {sections.map(([entryType, entries]) => (
                     <EntrySection key={entryType} title={t(`related.${entryType}`)} entries={entries} onOpenEntry={onOpenEntry} />

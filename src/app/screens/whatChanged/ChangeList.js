@@ -13,6 +13,7 @@ import {NoOwnedMatches} from 'app/components/filters/NoOwnedMatches';
 import {OwnedOnlyChip} from 'app/components/filters/OwnedOnlyChip';
 import {useOwnedFilter} from 'app/components/filters/useOwnedFilter';
 import {PanelItem} from 'app/components/PanelItem';
+import {ScreenScrollView} from 'app/components/ScreenScrollView';
 import {SectionHeader} from 'app/components/SectionHeader';
 import {useRefreshControl} from 'app/hooks/useRefreshControl';
 import {markCardsSeen, selectCardChanges} from 'app/store/lastSeenSlice';
@@ -79,19 +80,24 @@ export function ChangeList({onBack, onOpenCard}) {
         );
     }
 
+    if (changeCount === 0) {
+        return (
+            <ScreenScrollView hasBottomInset refreshControl={refreshControl}>
+                <EmptyState
+                    icon={RotateCcwClock}
+                    title={t('whatChanged.emptyTitle')}
+                    message={t('whatChanged.emptyMessage')}
+                    action={{label: t('goBack'), onPress: onBack}}
+                />
+            </ScreenScrollView>
+        );
+    }
+
     const listHeader = (
         <View style={styles.listHeader}>
             {unseenChanges.length === 0 && <Banner tone="success" icon={CircleCheck} message={t('whatChanged.caughtUp')} />}
             <OwnedOnlyChip isChecked={isOwnedOnly} onPress={toggleOwnedOnly} />
         </View>
-    );
-    const emptyState = (
-        <EmptyState
-            icon={RotateCcwClock}
-            title={t('whatChanged.emptyTitle')}
-            message={t('whatChanged.emptyMessage')}
-            action={{label: t('goBack'), onPress: onBack}}
-        />
     );
 
     return (
@@ -102,8 +108,8 @@ export function ChangeList({onBack, onOpenCard}) {
             renderItem={({item}) => (item.type === 'header' ? renderSectionHeader(item) : renderChange(item))}
             refreshControl={refreshControl}
             maintainVisibleContentPosition={SCROLL_ANCHORING}
-            ListHeaderComponent={changeCount > 0 ? listHeader : null}
-            ListEmptyComponent={changeCount > 0 ? <NoOwnedMatches hiddenCount={changeCount} onRemoveFilter={toggleOwnedOnly} /> : emptyState}
+            ListHeaderComponent={listHeader}
+            ListEmptyComponent={<NoOwnedMatches hiddenCount={changeCount} onRemoveFilter={toggleOwnedOnly} />}
             contentContainerStyle={{paddingHorizontal: SCREEN_MARGIN, paddingBottom: insets.bottom + SCREEN_MARGIN}}
         />
     );

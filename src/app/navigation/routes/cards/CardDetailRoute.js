@@ -11,6 +11,7 @@ export function CardDetailRoute({route}) {
             onCreateCustomCard={links.createCustomCard}
             onOpenAffiliation={links.openAffiliation}
             onOpenEntry={links.openEntry}
+            onOpenRoster={links.openRoster}
         />
     );
 }
