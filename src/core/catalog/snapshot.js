@@ -10,7 +10,7 @@ export const TABLE_NAMES = ['affiliations', 'characters', 'cards', 'errata', 'gl
  * A table that the update leaves alone keeps its identity, so whatever is memoized on it stays valid.
  */
 export function applyCatalogUpdate(snapshot, response) {
-    const update = {...response, cards: response.cards.map(replaceMalformedStats)};
+    const update = {...response, cards: response.cards.map(replaceMalformedStats), deletedRows: response.deletedRows.map(replaceRetiredCardStats)};
     const baseSnapshot = update.isReplacement ? null : snapshot;
     const tables = Object.fromEntries(TABLE_NAMES.map((table) => [table, mergeRows(baseSnapshot?.[table] ?? [], update, table)]));
 
@@ -27,6 +27,10 @@ export function applyCatalogUpdate(snapshot, response) {
 /** Returns the latest `updatedAt` of `rows`, or null when there are no rows. */
 export function getLatestUpdatedAt(rows) {
     return rows.reduce((latest, {updatedAt}) => (latest === null || updatedAt > latest ? updatedAt : latest), null);
+}
+
+function replaceRetiredCardStats(deletedRow) {
+    return deletedRow.table === 'cards' ? {...deletedRow, row: replaceMalformedStats(deletedRow.row)} : deletedRow;
 }
 
 function getChangedIds(update, table) {

@@ -1,4 +1,4 @@
-import {useCallback, useState} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {selectGlossaryTerm} from 'app/store/cardSelectors';
@@ -10,12 +10,19 @@ import {GlossaryDefinition} from './GlossaryDefinition';
 export function GlossaryProvider({onOpenRule, onOpenMentions, children}) {
     const {t} = useTranslation('cards');
     const [termIdStack, setTermIdStack] = useState([]);
+    const scrollRef = useRef(null);
     const glossaryTerm = useSelector((state) => selectGlossaryTerm(state, termIdStack[termIdStack.length - 1]));
 
     const openTerm = useCallback((termId) => setTermIdStack([termId]), []);
     const pushTerm = useCallback((termId) => setTermIdStack((termIds) => [...termIds, termId]), []);
     const popTerm = () => setTermIdStack((termIds) => termIds.slice(0, -1));
     const closeSheet = () => setTermIdStack([]);
+
+    useEffect(() => {
+        if (glossaryTerm) {
+            scrollRef.current?.scrollTo({y: 0, animated: false});
+        }
+    }, [glossaryTerm]);
 
     function handleOpenRule(rulesLocation) {
         closeSheet();
@@ -30,7 +37,7 @@ export function GlossaryProvider({onOpenRule, onOpenMentions, children}) {
     return (
         <>
             <GlossaryContext value={openTerm}>{children}</GlossaryContext>
-            <Sheet isOpen={glossaryTerm !== undefined} label={t('glossary.title')} onClose={closeSheet}>
+            <Sheet isOpen={glossaryTerm !== undefined} label={t('glossary.title')} scrollRef={scrollRef} onClose={closeSheet}>
                 {glossaryTerm && (
                     <GlossaryContext value={pushTerm}>
                         <GlossaryDefinition
