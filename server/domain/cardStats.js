@@ -3,7 +3,7 @@ export const SIDE_NAMES = ['healthy', 'injured'];
 export const SPEEDS = ['short', 'medium', 'long'];
 export const ABILITY_TYPES = ['attack', 'superpower', 'active', 'reactive', 'innate', 'leadership'];
 export const DAMAGE_TYPES = ['physical', 'energy', 'mystic'];
-export const TACTIC_TIMINGS = ['active', 'reactive', 'either'];
+const TACTIC_TIMINGS = ['active', 'reactive', 'either'];
 
 const MAX_QUOTED_VALUE_LENGTH = 40;
 
