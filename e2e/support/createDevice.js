@@ -1,4 +1,5 @@
 import {expect} from '@playwright/test';
+import {trackStorageWrites, waitForStorageWrites} from './storageWrites';
 
 const EXPECTED_CONSOLE_MESSAGES = [
     // The browser logs every blocked request and error status.
@@ -25,6 +26,8 @@ export async function createDevice(page, {previewUrl, apiUrl, fontScale, safeAre
     // An installed app starts without a connection, so "offline" blocks the API alone. A cookie carries the state across restarts.
     await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', {get: () => !document.cookie.includes('network=offline')}));
 
+    await trackStorageWrites(page);
+
     async function setNetworkState(state) {
         await page.context().addCookies([{name: 'network', value: state, url: previewUrl}]);
         await page.evaluate((eventType) => window.dispatchEvent(new Event(eventType)), state);
@@ -36,12 +39,14 @@ export async function createDevice(page, {previewUrl, apiUrl, fontScale, safeAre
 
         /** Starts the app, or kills and restarts it. */
         async launch() {
+            await waitForStorageWrites(page);
             await page.goto(previewUrl);
             await expect(tabBar).toBeVisible();
         },
 
         /** Starts the app from a link, such as a roster's share link. */
         async openLink(url) {
+            await waitForStorageWrites(page);
             await page.goto(`${previewUrl}${new URL(url).pathname}`);
         },
 
