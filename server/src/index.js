@@ -7,7 +7,7 @@ import {createRepositories} from './createRepositories.js';
 import {connectDatabase} from './db/connectDatabase.js';
 import {closeServer, waitForShutdownSignal} from './httpServer.js';
 import {loadEnvironment} from './loadEnvironment.js';
-import {createLogger} from './logger.js';
+import {createBufferedDestination, createLogger} from './logger.js';
 import {createSmtpMailer} from './mail/smtpMailer.js';
 import {purgeExpiredRows} from './maintenance/purgeExpiredRows.js';
 
@@ -15,7 +15,7 @@ const STATEMENT_TIMEOUT_MS = 10_000;
 const PURGE_INTERVAL_MS = 10 * 60 * 1000;
 
 const config = loadConfig(loadEnvironment());
-const logger = createLogger(config.logLevel);
+const logger = createLogger(config.logLevel, createBufferedDestination());
 const connection = connectDatabase(config.databaseUrl, {logger, poolSize: config.databasePoolSize, statementTimeoutMs: STATEMENT_TIMEOUT_MS});
 const app = createApp({
     repositories: createRepositories(connection.database),

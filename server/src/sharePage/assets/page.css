@@ -139,7 +139,7 @@ footer {
 .hero-initials {
     display: grid;
     place-items: center;
-    font: italic 800 96px var(--condensed-font);
+    font: italic 800 calc(var(--art-size) * 0.4) var(--condensed-font);
     text-shadow: 4px 4px 0 #0000004d;
 }
 
