@@ -6,7 +6,7 @@ import {createRulebook, getChapterNumber} from 'core/rules/rulebook';
 import {selectCatalog} from './catalogSlice';
 import {selectBookmarks, selectLastChapterId, selectReadingPosition} from './readingSlice';
 
-const selectRulesDocuments = (state) => selectCatalog(state).rulesDocs;
+export const selectRulesDocuments = (state) => selectCatalog(state).rulesDocs;
 const selectGlossaryTerms = (state) => selectCatalog(state).glossaryTerms;
 const selectLastChapterPosition = (state) => selectReadingPosition(state, selectLastChapterId(state));
 
