@@ -1,24 +1,38 @@
-import orderBy from 'lodash/orderBy';
+import groupBy from 'lodash/groupBy';
+import sortBy from 'lodash/sortBy';
 import {splitWords} from 'core/search/normalizeText';
 import {NO_AFFILIATION} from './facets';
 
 export const DEFAULT_SORT_ORDER = 'name';
 
 const NUMBER_WIDTH = 8;
+const THREAT_ENTRY_TYPES = ['character', 'crisis'];
+
+function padNumber(number) {
+    return String(number).padStart(NUMBER_WIDTH, '0');
+}
 
 /** Ignores case, accents and punctuation, and pads numbers so that "Drone 2" precedes "Drone 10". */
 function getNameSortKey({name}) {
-    return splitWords(name)
-        .join(' ')
-        .replace(/\d+/g, (digits) => digits.padStart(NUMBER_WIDTH, '0'));
+    return splitWords(name).join(' ').replace(/\d+/g, padNumber);
 }
 
+const getThreatSortKey = ({threat}) => padNumber(threat);
+
+/** Entries with equal keys, and those of an order without a key, are in name order. */
 const SORT_ORDERS = {
-    name: {keys: [getNameSortKey], directions: ['asc']},
-    threatAscending: {keys: ['threat', getNameSortKey], directions: ['asc', 'asc'], entryTypes: ['character', 'crisis']},
-    threatDescending: {keys: ['threat', getNameSortKey], directions: ['desc', 'asc'], entryTypes: ['character', 'crisis']},
-    updated: {keys: ['updatedAt', getNameSortKey], directions: ['desc', 'asc']},
+    name: {},
+    threatAscending: {getSortKey: getThreatSortKey, entryTypes: THREAT_ENTRY_TYPES},
+    threatDescending: {getSortKey: getThreatSortKey, isDescending: true, entryTypes: THREAT_ENTRY_TYPES},
+    updated: {getSortKey: ({updatedAt}) => updatedAt, isDescending: true},
 };
+
+/** A stable sort by string keys. Without a comparison function, Hermes compares the keys natively. */
+function sortByKey(entries, getSortKey, isDescending = false) {
+    const entriesByKey = groupBy(entries, getSortKey);
+    const keys = Object.keys(entriesByKey).sort();
+    return (isDescending ? keys.reverse() : keys).flatMap((key) => entriesByKey[key]);
+}
 
 export function listSortOrders(entryType) {
     return Object.keys(SORT_ORDERS).filter((sortOrder) => SORT_ORDERS[sortOrder].entryTypes?.includes(entryType) ?? true);
@@ -31,11 +45,12 @@ export function resolveSortOrder(sortOrder, entryType) {
 
 /** Returns a sorted copy. The default order reads only `name`, so it sorts any named rows. */
 export function sortEntries(entries, sortOrder = DEFAULT_SORT_ORDER) {
-    const {keys, directions} = SORT_ORDERS[sortOrder];
-    return orderBy(entries, keys, directions);
+    const {getSortKey, isDescending} = SORT_ORDERS[sortOrder];
+    const entriesInNameOrder = sortByKey(entries, getNameSortKey);
+    return getSortKey ? sortByKey(entriesInNameOrder, getSortKey, isDescending) : entriesInNameOrder;
 }
 
 /** Sorts by affiliation name, with `NO_AFFILIATION` last. */
 export function sortAffiliationIds(affiliationIds, affiliationsById) {
-    return orderBy(affiliationIds, (id) => (id === NO_AFFILIATION ? undefined : getNameSortKey(affiliationsById.get(id))));
+    return sortBy(affiliationIds, (id) => (id === NO_AFFILIATION ? undefined : getNameSortKey(affiliationsById.get(id))));
 }

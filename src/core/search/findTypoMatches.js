@@ -11,14 +11,17 @@ function countFewestTypos(term, candidates, countCandidateTypos) {
 }
 
 function getWholeNameDistance(names, term) {
-    return hasFragment(term, names.compact) ? DISTANCE_PER_TYPO * countFewestTypos(term, names.compact.split('|'), countTypos) : Infinity;
+    if (names.compact.length < term.text.length || !hasFragment(term, names.compact)) {
+        return Infinity;
+    }
+    return DISTANCE_PER_TYPO * countFewestTypos(term, names.compact.slice(1, -1).split('|'), countTypos);
 }
 
 function getWordsDistance(names, terms) {
     if (!terms.every((term) => hasFragment(term, names.compact))) {
         return Infinity;
     }
-    const suffixes = names.suffixes.replaceAll('|', '').split(' ');
+    const suffixes = names.suffixes.replaceAll('|', '').slice(1).split(' ');
     return terms.reduce((distance, term) => distance + DISTANCE_PER_TYPO * countFewestTypos(term, suffixes, countPrefixTypos), PARTIAL_NAME_DISTANCE);
 }
 
