@@ -32,13 +32,15 @@ export function CardPreview({customCard, onOpenFullPreview}) {
     const {t} = useTranslation('customCards');
     const entry = createCustomEntry(customCard, useSelector(selectCatalog));
     const [selectedSideName, setSelectedSideName] = useState('healthy');
-    const {sideName, otherSideName, stats, abilities} = compareCardSides(entry.cards[0].stats, selectedSideName);
+    const [card] = entry.cards;
+    const {sideName, stats, abilities} = compareCardSides(card.stats, selectedSideName);
+    const otherSideName = card.stats.sides.find(({side}) => side !== sideName)?.side;
     const shownCount = countShownAbilities(abilities);
 
     return (
         <Panel role="group" aria-label={t('preview.title')}>
             <PreviewHeader entry={entry}>
-                {sideName !== otherSideName && (
+                {otherSideName && (
                     <Chip
                         isOnArt
                         icon={RefreshCw}

@@ -1,0 +1,67 @@
+import {act, screen} from '@testing-library/react-native';
+import times from 'lodash/times';
+import {setCustomCardDraft} from 'app/store/customCardDraftsSlice';
+import {signedOut} from 'app/store/sessionSlice';
+import {saveRecord} from 'app/sync/recordThunks';
+import {CUSTOM_CARD} from 'core/sync/recordTypes';
+import {buildCustomCard} from 'test/builders/customCard';
+import {renderWithProviders} from 'test/renderWithProviders';
+import {CustomCardsScreen} from '../CustomCardsScreen';
+
+async function renderScreen(customCards) {
+    const callbacks = {onCreateCard: jest.fn(), onEditCard: jest.fn()};
+    const {store, user} = await renderWithProviders(<CustomCardsScreen {...callbacks} />, {account: {customCards}});
+    return {user, dispatch: (action) => act(async () => store.dispatch(action)), ...callbacks};
+}
+
+describe('CustomCardsScreen', () => {
+    it('starts a card from the empty state', async () => {
+        const {user, onCreateCard} = await renderScreen([]);
+
+        await user.press(screen.getByRole('button', {name: 'Make your first card'}));
+
+        expect(onCreateCard).toHaveBeenCalled();
+    });
+
+    it('opens a card in the editor', async () => {
+        const {user, onEditCard} = await renderScreen([buildCustomCard()]);
+
+        await user.press(screen.getByText('Tin Jackal'));
+
+        expect(onEditCard).toHaveBeenCalledWith('custom-tin-jackal');
+    });
+
+    it('lists a draft without a name', async () => {
+        const {dispatch} = await renderScreen([]);
+
+        await dispatch(setCustomCardDraft({...buildCustomCard({name: ''}), baseRecord: null}));
+
+        expect(screen.getByRole('button', {name: /Unnamed card/})).toHaveTextContent(/Draft · not saved yet/);
+    });
+
+    it('shows no draft of the previous account after sign-out', async () => {
+        const {dispatch} = await renderScreen([]);
+        await dispatch(setCustomCardDraft({...buildCustomCard(), baseRecord: null}));
+
+        await dispatch(signedOut());
+
+        expect(screen.getByText('No custom cards yet')).toBeOnTheScreen();
+    });
+
+    it('marks a card that has not synced', async () => {
+        const {dispatch} = await renderScreen([]);
+
+        await dispatch(saveRecord({recordType: CUSTOM_CARD, ...buildCustomCard()}));
+
+        expect(screen.getByText('Saved on this phone · will sync')).toBeOnTheScreen();
+    });
+
+    it('searches a long list', async () => {
+        const {user} = await renderScreen([buildCustomCard(), ...times(7, (index) => buildCustomCard({name: `Drone ${index}`}))]);
+
+        await user.type(screen.getByRole('searchbox'), 'jackal');
+
+        expect(screen.getByText('Tin Jackal')).toBeOnTheScreen();
+        expect(screen.queryByText(/Drone/)).not.toBeOnTheScreen();
+    });
+});
