@@ -1,5 +1,6 @@
 const js = require('@eslint/js');
 const reactNativeConfig = require('@react-native/eslint-config/flat');
+const importPlugin = require('eslint-plugin-import');
 const globals = require('globals');
 
 const DEVELOPMENT_IMPORTS = {regex: '^(\\.\\./)*(server/)?(dev|test|e2e|bench)/', message: 'Release code must not import development or test code.'};
@@ -31,6 +32,16 @@ module.exports = [
             'no-nested-ternary': 'error',
             'no-unused-vars': ['error', {argsIgnorePattern: '^_', ignoreRestSiblings: true}],
             'prefer-const': 'error',
+        },
+    },
+    {
+        // Without a type checker, these rules are what catches an import of a missing file or export.
+        plugins: {import: importPlugin},
+        settings: {'import/resolver': {node: {paths: ['src', '.'], extensions: ['.js', '.mjs']}}, 'import/ignore': ['node_modules']},
+        rules: {
+            'import/named': 'error',
+            'import/no-duplicates': 'error',
+            'import/no-unresolved': ['error', {ignore: ['^(?!\\.|(app|core|infra|server|test)/)']}],
         },
     },
     {files: ['*.js', '**/*.mjs', '{bench,e2e,server,test}/**/*.js', '**/__tests__/**/*.js'], languageOptions: {globals: globals.node}},
