@@ -1,10 +1,9 @@
+import {CRISIS_COLORS, NO_AFFILIATION_COLOR} from '../../domain/artColors.js';
 import {listStatCardSources} from './buildCards.js';
 import {drawEmblemArt} from './drawEmblemArt.js';
 import {readSampleSources} from './readSampleSources.js';
 import {getImagePath, getStatCardId} from './sampleIds.js';
 
-const UNAFFILIATED_COLOR = '#4a5568';
-const CRISIS_COLORS = {crisis_secure: '#2563d9', crisis_extract: '#c42b2b'};
 // Cheatsheet tiles crop the square image to about 2:1.
 const CHEATSHEET_EMBLEM_SCALE = 0.38;
 
@@ -12,7 +11,7 @@ function buildDiagramImage({baseName, text}) {
     return {imagePath: getImagePath(`diagram-${baseName}`), svg: text};
 }
 
-function buildEmblemImage({id, emblem, color = UNAFFILIATED_COLOR, emblemScale}) {
+function buildEmblemImage({id, emblem, color = NO_AFFILIATION_COLOR, emblemScale}) {
     return {imagePath: getImagePath(id), svg: drawEmblemArt({emblem, color, emblemScale})};
 }
 

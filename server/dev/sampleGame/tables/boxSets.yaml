@@ -1,10 +1,11 @@
 # characterIds stands for every stat card of those characters and the standard miniature of each card.
+# color must be that of the first character's affiliation, which the app uses for the header behind the art.
 - id: box-hc-01
   name: Halcyon City Core Set
   sku: HC-01
   emblem: modern-city
   color: '#c42b2b'
-  characterIds: [stormcaller, kestrel, ash-walker, old-fang, doc-sawbuck, the-comptroller, mr-rivet, blackdamp, cinder-king, temp-9]
+  characterIds: [cinder-king, stormcaller, kestrel, ash-walker, old-fang, doc-sawbuck, the-comptroller, mr-rivet, blackdamp, temp-9]
   cardIds:
     - tactic-air-cover
     - tactic-weather-the-storm
@@ -136,7 +137,7 @@
   sku: HC-14
   emblem: duality-mask
   color: '#b02a76'
-  characterIds: [captain-zenith, nadir]
+  characterIds: [nadir, captain-zenith]
   cardIds: [tactic-since-the-academy, tactic-the-speech, tactic-deja-vu]
 
 - id: box-hc-15
