@@ -11,7 +11,7 @@ function countFewestTypos(term, candidates, countCandidateTypos) {
 }
 
 function getWholeNameDistance(names, term) {
-    if (names.compact.length < term.text.length || !hasFragment(term, names.compact)) {
+    if (names.compact.length < term.text.length - term.maxTypoCount || !hasFragment(term, names.compact)) {
         return Infinity;
     }
     return DISTANCE_PER_TYPO * countFewestTypos(term, names.compact.slice(1, -1).split('|'), countTypos);
