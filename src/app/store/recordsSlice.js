@@ -1,12 +1,11 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {createSlice, original} from '@reduxjs/toolkit';
 import pick from 'lodash/pick';
 import {applyEdit, clearRejection, discardPendingMutation, rejectMutation, startMutation} from 'core/sync/recordState';
-import {applyPushResponse, createRecordTable, mergeServerRecords, updateRecordState} from 'core/sync/recordTable';
+import {applyPushResponse, copyRecordTable, EMPTY_RECORD_TABLE, mergeServerRecords, updateRecordState} from 'core/sync/recordTable';
 import {CUSTOM_CARD, OWNED_ITEM, ROSTER} from 'core/sync/recordTypes';
 import {selectUserId, signedIn, signedOut} from './sessionSlice';
 
 const STATE_KEYS = {[ROSTER]: 'rosterRecords', [CUSTOM_CARD]: 'customCardRecords', [OWNED_ITEM]: 'ownedItemRecords'};
-const EMPTY_TABLE = createRecordTable();
 
 /** Tables are keyed by user id because slices are stored separately: a kill between two writes must not show one user's records to another. */
 const initialState = {tablesByUserId: {}};
@@ -14,8 +13,10 @@ const initialState = {tablesByUserId: {}};
 /** Every action's payload names a `userId` and a `recordType`. */
 function createTableReducer(updateTable) {
     return (state, {payload}) => {
-        state.tablesByUserId[payload.userId] ??= createRecordTable();
-        updateTable(state.tablesByUserId[payload.userId], payload);
+        // A plain copy is several times faster than an Immer draft when hundreds of records change.
+        const table = copyRecordTable(original(state).tablesByUserId[payload.userId] ?? EMPTY_RECORD_TABLE);
+        updateTable(table, payload);
+        state.tablesByUserId[payload.userId] = table;
     };
 }
 
@@ -65,4 +66,4 @@ function createRecordsReducer(recordType) {
 export const recordsReducers = Object.fromEntries(Object.entries(STATE_KEYS).map(([recordType, key]) => [key, createRecordsReducer(recordType)]));
 export const {editRecord, retryRejectedEdit, discardRejectedEdit, startMutations, applyPushResults, applyPulledPage, storeServerRecord} = recordsSlice.actions;
 
-export const selectRecordTable = (state, recordType) => state[STATE_KEYS[recordType]].tablesByUserId[selectUserId(state)] ?? EMPTY_TABLE;
+export const selectRecordTable = (state, recordType) => state[STATE_KEYS[recordType]].tablesByUserId[selectUserId(state)] ?? EMPTY_RECORD_TABLE;

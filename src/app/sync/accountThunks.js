@@ -1,4 +1,5 @@
 import {addListener} from '@reduxjs/toolkit';
+import {saveGuestCustomCardDrafts} from 'app/store/customCardThunks';
 import {saveGuestRosterDrafts} from 'app/store/rosterThunks';
 import {selectIsSignedIn, selectUserId, setCodeRequest, setUser, signedIn, signedOut} from 'app/store/sessionSlice';
 import {closeSignInPrompt, openSignInPrompt, selectSignInPrompt} from 'app/store/signInPromptSlice';
@@ -54,6 +55,7 @@ export const verifySignInCode =
         }
         dispatch(signedIn({user, sessionId: services.createId()}));
         if (previousUserId === null) {
+            await dispatch(saveGuestCustomCardDrafts());
             await dispatch(saveGuestRosterDrafts());
         }
         return {isNewUser};

@@ -1,15 +1,17 @@
 import {EMPTY_RECORD_STATE, getLatestMutation, mergeServerRecord} from './recordState';
 
 /**
- * A record table holds one user's records of one type. The functions here update it in place, as an Immer draft.
+ * A record table holds one user's records of one type. The functions here update it in place, but never mutate a record's state.
  *
  * @typedef {object} RecordTable
  * @property {?number} cursor The revision up to which records have been pulled, or null before the first pull.
  * @property {Object<string, import('./recordState').RecordState>} statesById
  */
 
-export function createRecordTable() {
-    return {cursor: null, statesById: {}};
+export const EMPTY_RECORD_TABLE = {cursor: null, statesById: {}};
+
+export function copyRecordTable({cursor, statesById}) {
+    return {cursor, statesById: {...statesById}};
 }
 
 /** Replaces a record's state with `update(state)`, and removes the entry if nothing is left in it. */
