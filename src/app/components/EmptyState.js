@@ -7,18 +7,21 @@ import {Icon} from './Icon';
 import {Text} from './Text';
 import {TextButton} from './TextButton';
 
-const EMBLEM_SIZE = 72;
+/**
+ * An empty or error state. `action` holds the props of a Button and `secondaryAction` those of a TextButton. Place it in something that scrolls.
+ * `isCompact` keeps the action in view below other controls or above the keyboard.
+ */
+export function EmptyState({icon, color = ART_COLORS.teal, title, message, action, secondaryAction, isCompact = false}) {
+    const emblemSize = isCompact ? 44 : 72;
 
-/** An empty or error state. `action` holds the props of a Button and `secondaryAction` those of a TextButton. Place it in something that scrolls. */
-export function EmptyState({icon, color = ART_COLORS.teal, title, message, action, secondaryAction}) {
     return (
-        <View style={styles.container}>
-            <View style={styles.card}>
+        <View style={[styles.container, isCompact && styles.compactContainer]}>
+            <View style={[styles.card, isCompact && styles.compactCard]}>
                 <RayBurst color={color} hasHalftone />
                 <View style={styles.emblemShadow}>
-                    <Icon icon={icon} size={EMBLEM_SIZE} color="artShade" />
+                    <Icon icon={icon} size={emblemSize} color="artShade" />
                 </View>
-                <Icon icon={icon} size={EMBLEM_SIZE} color="onArt" />
+                <Icon icon={icon} size={emblemSize} color="onArt" />
             </View>
             <Text role="heading" variant="heading" style={styles.text}>
                 {title}
@@ -44,6 +47,8 @@ const styles = StyleSheet.create({
         justifyContent: 'center',
         transform: [{rotate: '-6deg'}],
     },
+    compactContainer: {paddingVertical: 16},
+    compactCard: {width: 76, height: 96, marginBottom: 8, borderRadius: RADIUS.control},
     emblemShadow: {position: 'absolute', opacity: 0.4, transform: [{translateX: 2}, {translateY: 3}]},
     text: {maxWidth: 320, textAlign: 'center'},
     action: {minWidth: 180, marginTop: 10},

@@ -1,4 +1,5 @@
 import difference from 'lodash/difference';
+import {getDistinguishingAlterEgo} from 'core/catalog/getDistinguishingAlterEgo';
 import {getRowsByIds} from 'core/catalog/getRowsByIds';
 
 /** Joins the parts of a subtitle, leaving out empty ones. */
@@ -20,7 +21,8 @@ export function describeEntry(entry, catalog, t) {
         default: {
             const leaderships = getNames(entry.ledAffiliationIds).map((affiliation) => t('common:entry.leads', {affiliation}));
             const memberships = getNames(difference(entry.affiliationIds, entry.ledAffiliationIds));
-            return joinDetails([...leaderships, ...memberships]) || t('common:entry.unaffiliated');
+            const affiliations = joinDetails([...leaderships, ...memberships]) || t('common:entry.unaffiliated');
+            return joinDetails([getDistinguishingAlterEgo(entry, catalog), affiliations]);
         }
     }
 }

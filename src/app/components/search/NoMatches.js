@@ -18,6 +18,7 @@ export function NoMatches({queryText, suggestion, onRemoveFilters, onClearSearch
     if (!suggestion) {
         return (
             <EmptyState
+                isCompact
                 icon={SearchX}
                 title={t('empty.searchTitle', {query: truncate(queryText.trim(), {length: MAX_QUOTED_QUERY_LENGTH, omission: '…'})})}
                 message={t('empty.searchMessage')}
@@ -30,6 +31,7 @@ export function NoMatches({queryText, suggestion, onRemoveFilters, onClearSearch
     const filters = describeFilters(removedFilters, catalog, t);
     return (
         <EmptyState
+            isCompact
             icon={SlidersHorizontal}
             color={ART_COLORS.violet}
             title={t('empty.filteredTitle')}

@@ -3,7 +3,7 @@ import {RefreshControl} from 'react-native';
 import {selectCatalogSnapshot, setCatalogSnapshot} from 'app/store/catalogSlice';
 import {applyCatalogUpdate} from 'core/catalog/snapshot';
 import {buildBrowseTables} from 'test/builders/browse';
-import {buildCatalogUpdate, buildStatCard} from 'test/builders/catalog';
+import {buildCatalogUpdate, buildCharacter, buildStatCard} from 'test/builders/catalog';
 import {buildOwnedItem} from 'test/builders/collection';
 import {expectRows, renderCatalogScreen} from 'test/renderCatalogScreen';
 
@@ -27,6 +27,14 @@ describe('Catalog segments', () => {
         await pressControl('tab', segmentName);
 
         expect(screen.getByRole('heading', {name: expectedCount})).toBeOnTheScreen();
+    });
+
+    it('tells two characters with one name apart by their alter egos', async () => {
+        const characters = ['Jun Pike', 'Odessa Pike'].map((alterEgo) => buildCharacter({id: alterEgo, name: 'Porchlight', alterEgo}));
+
+        await renderCatalogScreen({tables: {characters}});
+
+        expectEntries(['Jun Pike', 'Odessa Pike']);
     });
 
     it('opens an entry with the list that it is in', async () => {

@@ -28,6 +28,7 @@ export function EmptySegment({segment, suggestion, onRemoveFilters, onOpenCollec
     if (!suggestion) {
         return (
             <EmptyState
+                isCompact
                 icon={Layers}
                 title={t('empty.segmentTitle')}
                 message={t('empty.segmentMessage', {kind: t(`kinds.${segment}`)})}
@@ -38,6 +39,7 @@ export function EmptySegment({segment, suggestion, onRemoveFilters, onOpenCollec
     if (!hasCollection && hasFilter(suggestion.removedFilters, OWNED_FILTER)) {
         return (
             <EmptyState
+                isCompact
                 icon={PackageOpen}
                 color={ART_COLORS.green}
                 title={t('empty.collectionTitle')}

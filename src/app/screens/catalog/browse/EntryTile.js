@@ -32,6 +32,7 @@ export function EntryTile({entry, width, onPress}) {
                 imagePath={entry.imagePath}
                 width="100%"
                 height={Math.round(width / ART_ASPECT_RATIO)}
+                initialsSize={width * 0.28}
                 borderRadius={0}
             />
             <View style={styles.texts}>
@@ -42,7 +43,7 @@ export function EntryTile({entry, width, onPress}) {
                     <EntryBadge entry={entry} />
                 </View>
                 <View style={styles.subtitleLine}>
-                    <Text variant="caption" color="textSecondary" numberOfLines={2} style={styles.subtitle}>
+                    <Text variant="caption" color="textSecondary" numberOfLines={3} style={styles.subtitle}>
                         {preventBreakAfterNumber(describeEntry(entry, catalog, t))}
                     </Text>
                     <OwnedMark entry={entry} />
@@ -50,7 +51,7 @@ export function EntryTile({entry, width, onPress}) {
             </View>
             {entry.threat !== null && (
                 <View style={styles.threat}>
-                    <ThreatBadge threat={entry.threat} variant="onArt" size={34} />
+                    <ThreatBadge threat={entry.threat} variant="onArt" size={30} />
                 </View>
             )}
         </Touchable>
@@ -64,5 +65,5 @@ const useStyles = createStylesHook(({colors}) => ({
     title: {maxWidth: '100%'},
     subtitleLine: {flexDirection: 'row', alignItems: 'flex-end', gap: 4},
     subtitle: {flex: 1},
-    threat: {position: 'absolute', top: 8, right: 8},
+    threat: {position: 'absolute', top: 7, right: 8},
 }));
