@@ -1,13 +1,9 @@
+import {jumpToHeading} from '../support/rules';
 import {test} from './fixtures';
 
 async function openRulesTab(device) {
     await device.launch();
     await device.openTab('Rules');
-}
-
-async function jumpToHeading(device, name) {
-    await device.getButton('Contents').click();
-    await device.page.getByRole('dialog').getByRole('button', {name}).click();
 }
 
 test('reader', async ({device, page, captureScreen}) => {

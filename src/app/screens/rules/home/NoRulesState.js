@@ -16,7 +16,7 @@ export function NoRulesState({hasGlossary, onOpenGlossary}) {
     async function handleUpdatePress() {
         await store.dispatch(syncCatalog());
         const hasFailed = selectCatalogSyncStatus(store.getState()) === 'failed';
-        showToast(hasFailed ? {message: t('common:status.syncFailed'), tone: 'error'} : {message: t('home.checked')});
+        showToast(hasFailed ? {message: t('home.checkFailed'), tone: 'error'} : {message: t('home.checked')});
     }
 
     const updateAction = {label: t('home.checkForUpdates'), onPress: handleUpdatePress};
