@@ -1,5 +1,6 @@
 import {useCallback, useEffect, useState} from 'react';
 import {createAppStore} from './store/createAppStore';
+import {startSharedRosterRefresh} from './store/sharedRostersApi';
 import {startCatalogSync} from './sync/startCatalogSync';
 import {startUserDataSync} from './sync/startUserDataSync';
 
@@ -23,6 +24,7 @@ export function useStartup(services) {
 
     useEffect(() => store?.dispatch(startCatalogSync()), [store]);
     useEffect(() => store?.dispatch(startUserDataSync()), [store]);
+    useEffect(() => store?.dispatch(startSharedRosterRefresh()), [store]);
 
     return {status, store, retryStartup: loadStore};
 }

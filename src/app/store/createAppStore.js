@@ -5,6 +5,7 @@ import {createSessionClient} from 'app/sync/createSessionClient';
 import {createTaskQueue} from 'app/sync/createTaskQueue';
 import {createPersistConfig} from './createPersistConfig';
 import {createRootReducer, PERSISTED_KEYS} from './rootReducer';
+import {sharedRostersApi} from './sharedRostersApi';
 import {addFailedStorageKey, removeFailedStorageKey, selectFailedStorageKeys} from './statusSlice';
 
 /**
@@ -62,7 +63,9 @@ export async function createAppStore(services) {
         reducer: createRootReducer(persistSlice),
         middleware: (getDefaultMiddleware) =>
             // Both development checks would traverse the whole catalog on every action.
-            getDefaultMiddleware({thunk: {extraArgument}, immutableCheck: false, serializableCheck: false}).prepend(listenerMiddleware.middleware),
+            getDefaultMiddleware({thunk: {extraArgument}, immutableCheck: false, serializableCheck: false})
+                .prepend(listenerMiddleware.middleware)
+                .concat(sharedRostersApi.middleware),
     });
     const persistor = await rehydrateStore(store);
     return store;

@@ -9,7 +9,9 @@ import {recordsReducers} from './recordsSlice';
 import {rosterDraftsReducer} from './rosterDraftsSlice';
 import {sessionReducer} from './sessionSlice';
 import {settingsReducer} from './settingsSlice';
+import {sharedRostersApi} from './sharedRostersApi';
 import {signInPromptReducer} from './signInPromptSlice';
+import {squadsReducer} from './squadsSlice';
 import {statusReducer} from './statusSlice';
 import {syncStatusReducer} from './syncStatusSlice';
 
@@ -23,10 +25,12 @@ const PERSISTED_REDUCERS = {
     rosterDrafts: rosterDraftsReducer,
     session: sessionReducer,
     settings: settingsReducer,
+    squads: squadsReducer,
     ...recordsReducers,
 };
 
 const TRANSIENT_REDUCERS = {
+    [sharedRostersApi.reducerPath]: sharedRostersApi.reducer,
     signInPrompt: signInPromptReducer,
     status: statusReducer,
     syncStatus: syncStatusReducer,

@@ -1,0 +1,31 @@
+import {saveRecord} from 'app/sync/recordThunks';
+import {prepareRosterContent} from 'core/roster/rosterContent';
+import {copySharedRoster} from 'core/sharing/copySharedRoster';
+import {RecordLimitError} from 'core/sync/RecordLimitError';
+import {CUSTOM_CARD, RECORD_LIMITS, ROSTER} from 'core/sync/recordTypes';
+import {selectCatalog} from './catalogSlice';
+import {selectCustomCards, selectRecords} from './recordSelectors';
+
+function assertCapacity(state, recordType, addedCount) {
+    const limit = RECORD_LIMITS[recordType];
+    if (addedCount > 0 && selectRecords(state, recordType).length + addedCount > limit) {
+        throw new RecordLimitError(recordType, limit);
+    }
+}
+
+/** Saves a shared roster and its custom cards to the player's account, and resolves with the roster's record. Past a limit it saves nothing. */
+export const saveRosterCopy =
+    (sharedRoster) =>
+    async (dispatch, getState, {services}) => {
+        const state = getState();
+        const {content, newCustomCards} = copySharedRoster(sharedRoster, selectCustomCards(state), services.createId);
+        assertCapacity(state, ROSTER, 1);
+        assertCapacity(state, CUSTOM_CARD, newCustomCards.length);
+
+        const edits = [
+            ...newCustomCards.map((customCard) => ({recordType: CUSTOM_CARD, ...customCard})),
+            {recordType: ROSTER, id: services.createId(), content: prepareRosterContent(content, selectCatalog(state))},
+        ];
+        const records = await Promise.all(edits.map((edit) => dispatch(saveRecord(edit))));
+        return records.at(-1);
+    };
