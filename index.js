@@ -8,6 +8,7 @@ import {clipboard} from 'infra/clipboard';
 import {createCrashReporter} from 'infra/crashReporter';
 import {createId} from 'infra/createId';
 import {images} from 'infra/images';
+import {createIncomingLinks} from 'infra/incomingLinks';
 import {keepAwake} from 'infra/keepAwake';
 import {network} from 'infra/network';
 import {secureStore} from 'infra/secureStore';
@@ -24,6 +25,7 @@ const services = {
     crashReporter: createCrashReporter(),
     createId,
     images,
+    incomingLinks: createIncomingLinks(),
     keepAwake,
     network,
     secureStore,

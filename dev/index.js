@@ -9,6 +9,7 @@ import {version as appVersion} from '../package.json';
 import {clipboard} from './standIns/clipboard';
 import {crashReporter} from './standIns/crashReporter';
 import {images} from './standIns/images';
+import {incomingLinks} from './standIns/incomingLinks';
 import {keepAwake} from './standIns/keepAwake';
 import {network} from './standIns/network';
 import {secureStore} from './standIns/secureStore';
@@ -23,6 +24,7 @@ const services = {
     crashReporter,
     createId: () => crypto.randomUUID(),
     images,
+    incomingLinks,
     keepAwake,
     network,
     secureStore,

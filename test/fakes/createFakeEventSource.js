@@ -1,4 +1,4 @@
-/** A fake of the `network` and `appLifecycle` services. `emit` calls every subscribed listener. */
+/** A fake of the `network`, `appLifecycle` and `incomingLinks` services. `emit` calls every subscribed listener. */
 export function createFakeEventSource() {
     const listeners = new Set();
 

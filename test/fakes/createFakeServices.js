@@ -15,6 +15,7 @@ export function createFakeServices(overrides) {
         crashReporter: {reportError: jest.fn(), setUserId: jest.fn()},
         createId: randomUUID,
         images: {Image: 'Image', prefetchImages: jest.fn()},
+        incomingLinks: createFakeEventSource(),
         keepAwake: {activate: jest.fn(), deactivate: jest.fn()},
         network: createFakeEventSource(),
         secureStore: createFakeSecureStore(),

@@ -2,6 +2,7 @@ import {Portal} from '@gorhom/portal';
 import {useContext, useEffect, useId} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {useBackHandler} from 'app/hooks/useBackHandler';
+import {useScreenBlurHandler} from 'app/hooks/useScreenBlurHandler';
 import {OVERLAY_HOST_NAME, OverlayContext} from 'app/providers/OverlayProvider';
 
 /**
@@ -18,6 +19,8 @@ export function Overlay({label, isActive = true, onClose, children}) {
     useEffect(() => (isActive ? registerOverlay() : undefined), [isActive, registerOverlay]);
     useEffect(() => Keyboard.dismiss(), []);
     useBackHandler(isActive, onClose);
+    // An incoming link opens a screen at any time, and the overlay would cover it.
+    useScreenBlurHandler(() => isActive && onClose());
 
     return (
         <Portal hostName={OVERLAY_HOST_NAME}>

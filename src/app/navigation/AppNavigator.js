@@ -1,4 +1,4 @@
-import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {DefaultTheme, NavigationContainer, useNavigationContainerRef} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {StatusBar} from 'react-native';
 import {useRulesPreparsing} from 'app/screens/rules/useRulesPreparsing';
@@ -11,6 +11,7 @@ import {RULES_ROUTES} from './routes/rulesRoutes';
 import {SHARING_ROUTES} from './routes/sharingRoutes';
 import {StackNavigator} from './StackNavigator';
 import {TabNavigator} from './TabNavigator';
+import {useShareLinks} from './useShareLinks';
 
 const ROOT_ROUTES = [
     {name: 'Tabs', component: TabNavigator},
@@ -24,11 +25,13 @@ const ROOT_ROUTES = [
 
 export function AppNavigator() {
     useRulesPreparsing();
+    const navigationRef = useNavigationContainerRef();
+    useShareLinks(navigationRef);
     const {colors, isDark} = useTheme();
     const navigationTheme = useMemo(() => ({...DefaultTheme, dark: isDark, colors: {...DefaultTheme.colors, background: colors.background}}), [colors, isDark]);
 
     return (
-        <NavigationContainer theme={navigationTheme}>
+        <NavigationContainer ref={navigationRef} theme={navigationTheme}>
             <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
             <StackNavigator routes={ROOT_ROUTES} />
         </NavigationContainer>

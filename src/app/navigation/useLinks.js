@@ -37,6 +37,8 @@ function createLinks(navigation) {
         openRoster: (rosterId) => navigation.push('RosterEditor', {rosterId}),
         /** `target` is `{documentId}` and the position in it. */
         openRule: (target) => navigation.push('RulesReader', target),
+        openSharedRoster: (slug) => navigation.push('RosterViewer', {slug}),
+        openSquadPlanner: (rosterId) => navigation.push('SquadPlanner', {rosterId}),
         openWhatChanged: () => navigation.push('WhatChanged'),
     };
 }

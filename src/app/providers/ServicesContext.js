@@ -11,6 +11,7 @@ import {createContext, useContext} from 'react';
  * @property {{reportError: (error: Error) => void, setUserId: (userId: ?string) => void}} crashReporter
  * @property {() => string} createId Returns a random UUID.
  * @property {{Image: Function, prefetchImages: (urls: string[]) => void}} images An image component on a disk cache, and the way to fill that cache.
+ * @property {{subscribe: (listener: (url: string) => void) => Function}} incomingLinks Reports the link that launched the app once, then each later one.
  * @property {{activate: () => void, deactivate: () => void}} keepAwake
  * @property {{subscribe: (listener: (isOnline: boolean) => void) => Function}} network Reports the current state, then each change.
  * @property {typeof import('infra/secureStore').secureStore} secureStore

@@ -1,0 +1,13 @@
+import {useEffect, useState} from 'react';
+
+/** Returns the last `value` that stayed unchanged for `delayMs`. */
+export function useDebouncedValue(value, delayMs) {
+    const [debouncedValue, setDebouncedValue] = useState(value);
+
+    useEffect(() => {
+        const timeoutId = setTimeout(() => setDebouncedValue(value), delayMs);
+        return () => clearTimeout(timeoutId);
+    }, [value, delayMs]);
+
+    return debouncedValue;
+}

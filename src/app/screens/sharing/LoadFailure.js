@@ -1,0 +1,29 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {EmptyState} from 'app/components/EmptyState';
+import {selectIsOnline} from 'app/store/statusSlice';
+import {ART_COLORS} from 'server/domain/artColors';
+import {describeRequestError} from './describeRequestError';
+
+/** The offline or error state of a query without data. `keyPrefix` selects the strings: `published` or `viewer`. */
+export function LoadFailure({keyPrefix, error, onRetry}) {
+    const {t} = useTranslation('sharing');
+    const isOnline = useSelector(selectIsOnline);
+    const action = {label: t('common:retry'), icon: RefreshCw, onPress: () => onRetry()};
+
+    if (!isOnline) {
+        return <EmptyState icon={CloudOff} title={t(`${keyPrefix}.offlineTitle`)} message={t(`${keyPrefix}.offlineMessage`)} action={action} />;
+    }
+    return (
+        <EmptyState
+            icon={CloudAlert}
+            color={ART_COLORS.orange}
+            title={t(`${keyPrefix}.failedTitle`)}
+            message={describeRequestError(error, t)}
+            action={action}
+        />
+    );
+}

@@ -1,0 +1,36 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Link from 'lucide-react-native/icons/link';
+import Lock from 'lucide-react-native/icons/lock';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {EmptyState} from 'app/components/EmptyState';
+import {Text} from 'app/components/Text';
+import {describeRequestError} from '../describeRequestError';
+import {QrCode} from './QrCode';
+
+/** Stands in for the link of a private roster: the pending request for one, its `error`, or the way to send it. */
+export function LinkRequest({isPending, error, onCreateLink}) {
+    const {t} = useTranslation('sharing');
+
+    if (isPending) {
+        return (
+            <>
+                <QrCode />
+                <Text color="textSecondary" style={styles.status}>
+                    {t('link.creating')}
+                </Text>
+            </>
+        );
+    }
+    if (error) {
+        const retryAction = {label: t('common:retry'), icon: RefreshCw, onPress: onCreateLink};
+        return <EmptyState icon={CloudOff} title={t('link.failedTitle')} message={describeRequestError(error, t)} action={retryAction} />;
+    }
+    const createAction = {label: t('link.create'), icon: Link, onPress: onCreateLink};
+    return <EmptyState icon={Lock} title={t('link.privateTitle')} message={t('link.privateMessage')} action={createAction} />;
+}
+
+const styles = StyleSheet.create({
+    status: {textAlign: 'center'},
+});

@@ -1,0 +1,44 @@
+import Copy from 'lucide-react-native/icons/copy';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDispatch, useSelector} from 'react-redux';
+import {Button} from 'app/components/Button';
+import {useShowToast} from 'app/providers/ToastProvider';
+import {useRequireSignIn} from 'app/screens/account/signIn/useRequireSignIn';
+import {selectRoster} from 'app/store/recordSelectors';
+import {saveRosterCopy} from 'app/store/saveRosterCopy';
+import {RecordLimitError} from 'core/sync/RecordLimitError';
+
+/** "Copy to my rosters". A guest signs in first. Once the copy exists, the button opens it. */
+export function CopyRosterButton({sharedRoster, onOpenRoster}) {
+    const {t} = useTranslation('sharing');
+    const dispatch = useDispatch();
+    const requireSignIn = useRequireSignIn();
+    const showToast = useShowToast();
+    const [isSaving, setIsSaving] = useState(false);
+    const [copyId, setCopyId] = useState(null);
+    const hasCopy = useSelector((state) => Boolean(selectRoster(state, copyId)));
+
+    async function copyRoster() {
+        if (!(await requireSignIn({notice: t('copy.signInNotice', {name: sharedRoster.content.name})}))) {
+            return;
+        }
+        setIsSaving(true);
+        try {
+            const record = await dispatch(saveRosterCopy(sharedRoster));
+            setCopyId(record.id);
+            showToast({message: t('copy.done', {count: sharedRoster.customCards.length})});
+        } catch (error) {
+            const message = error instanceof RecordLimitError ? t(`copy.limit.${error.recordType}`, {limit: error.limit}) : t('common:status.storageFailed');
+            showToast({tone: 'error', message});
+        } finally {
+            setIsSaving(false);
+        }
+    }
+
+    if (hasCopy) {
+        return <Button variant="secondary" icon={PencilLine} label={t('copy.open')} onPress={() => onOpenRoster(copyId)} />;
+    }
+    return <Button icon={Copy} label={t('copy.action')} isLoading={isSaving} onPress={copyRoster} />;
+}

@@ -1,0 +1,40 @@
+import Users from 'lucide-react-native/icons/users';
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from 'app/components/EmptyState';
+import {EntrySection} from 'app/components/entryDetail/EntrySection';
+import {useShowToast} from 'app/providers/ToastProvider';
+import {listCrisesWithLimit} from 'core/squad/threatLimits';
+import {CandidateGrid} from './CandidateGrid';
+import {SquadAffiliations} from './SquadAffiliations';
+import {SquadSummary} from './SquadSummary';
+import {SquadTactics} from './SquadTactics';
+import {ThreatLimitPicker} from './ThreatLimitPicker';
+import {useSquad} from './useSquad';
+
+export function SquadPlanner({roster, rosterKey, onOpenAffiliation, onOpenEntry}) {
+    const {t} = useTranslation('sharing');
+    const showToast = useShowToast();
+    const {squad, threatLimits, setThreatLimit, setMembers, toggleMember} = useSquad(roster, rosterKey);
+    const {candidates, members, threatLimit} = squad;
+
+    if (candidates.length === 0) {
+        return <EmptyState icon={Users} title={t('squad.emptyTitle')} message={t('squad.emptyMessage')} />;
+    }
+
+    function clearSquad() {
+        setMembers([]);
+        showToast({message: t('squad.cleared'), action: {label: t('common:undo'), onPress: () => setMembers(members)}});
+    }
+
+    return (
+        <>
+            <ThreatLimitPicker threatLimits={threatLimits} value={threatLimit} onChange={setThreatLimit} />
+            <SquadSummary squad={squad} onClear={clearSquad} />
+            <CandidateGrid candidates={candidates} onToggle={toggleMember} onOpenEntry={onOpenEntry} />
+            {members.length > 0 && <SquadAffiliations squad={squad} onOpenAffiliation={onOpenAffiliation} />}
+            <EntrySection title={t('squad.members')} entries={members} onOpenEntry={onOpenEntry} />
+            <SquadTactics squad={squad} format={roster.format} onOpenEntry={onOpenEntry} />
+            <EntrySection title={t('squad.crises', {threatLimit})} entries={listCrisesWithLimit(roster, threatLimit)} onOpenEntry={onOpenEntry} />
+        </>
+    );
+}
