@@ -16,6 +16,7 @@ export function RosterEditorRoute({navigation, route}) {
             onOpenErrata={links.openCardErrata}
             onOpenPicker={(section) => navigation.navigate('RosterPicker', {rosterId, section})}
             onOpenRoster={links.openRoster}
+            onPlanSquad={links.openSquadPlanner}
         />
     );
 }

@@ -22,7 +22,7 @@ import {useEditorChanges} from './useEditorChanges';
 import {useRosterForm} from './useRosterForm';
 import {ValiditySummary} from './ValiditySummary';
 
-export function RosterEditor({workingCopy, leaveGuard, onBack, onOpenEntry, onOpenErrata, onOpenPicker, onOpenRoster}) {
+export function RosterEditor({workingCopy, leaveGuard, onBack, onOpenEntry, onOpenErrata, onOpenPicker, onOpenRoster, onPlanSquad}) {
     const {t} = useTranslation('rosters');
     const {id, content, draft, record} = workingCopy;
     const roster = useSelector((state) => selectResolvedRoster(state, content));
@@ -77,6 +77,7 @@ export function RosterEditor({workingCopy, leaveGuard, onBack, onOpenEntry, onOp
                 isOpen={isMenuOpen}
                 onClose={() => setIsMenuOpen(false)}
                 onOpenRoster={onOpenRoster}
+                onPlanSquad={onPlanSquad}
                 onSave={saveRoster}
                 onBeforeDelete={leaveGuard.leave}
             />

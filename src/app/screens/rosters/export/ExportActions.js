@@ -6,14 +6,14 @@ import {Button} from 'app/components/Button';
 import {useServices} from 'app/providers/ServicesContext';
 import {useShowToast} from 'app/providers/ToastProvider';
 
-export function ExportActions({title, text}) {
+export function ExportActions({title, text, copiedMessage}) {
     const {t} = useTranslation('rosters');
     const {clipboard, crashReporter, share} = useServices();
     const showToast = useShowToast();
 
     async function copyText() {
         await clipboard.setText(text);
-        showToast({message: t('export.copied')});
+        showToast({message: copiedMessage ?? t('export.copied')});
     }
 
     async function shareText() {

@@ -17,7 +17,7 @@ const SCROLL_ANCHORING = {disabled: true};
 
 const getWorkingCopyId = ({id}) => id;
 
-export function MyRosters({listRef, onCreate, onImport, onOpenRoster}) {
+export function MyRosters({listRef, onCreate, onImport, onOpenRoster, onPlanSquad}) {
     const dispatch = useDispatch();
     const workingCopies = useSelector(selectWorkingCopies);
     const refreshControl = useRefreshControl(() => Promise.all([dispatch(syncUserData()), dispatch(syncCatalog())]));
@@ -51,6 +51,7 @@ export function MyRosters({listRef, onCreate, onImport, onOpenRoster}) {
                     isOpen={menu.isOpen}
                     onClose={() => setMenu({...menu, isOpen: false})}
                     onOpenRoster={onOpenRoster}
+                    onPlanSquad={onPlanSquad}
                 />
             )}
         </>

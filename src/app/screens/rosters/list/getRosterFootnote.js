@@ -13,7 +13,7 @@ import {joinDetails} from 'app/i18n/describeEntry';
 const VISIBILITY_ICONS = {private: Lock, link: Link, public: Globe};
 const MINUTES_PER_WEEK = 7 * 24 * 60;
 
-function formatEditTime(updatedAt, currentTime, t) {
+export function formatEditTime(updatedAt, currentTime, t) {
     const ageMinutes = differenceInMinutes(currentTime, updatedAt);
     if (ageMinutes < 1) {
         return t('rosters:list.justNow');
