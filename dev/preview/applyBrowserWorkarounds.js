@@ -18,3 +18,16 @@ const fontScale = parseFloat(getComputedStyle(document.documentElement).fontSize
 const applyFontScale = memoize((dimensions) => ({...dimensions, fontScale}));
 Dimensions.get = (name) => applyFontScale(getDimensions(name));
 Dimensions.addEventListener = (type, listener) => addDimensionsListener(type, (sizes) => listener(mapValues(sizes, applyFontScale)));
+
+// A phone cancels a press once a gesture takes over. A browser still clicks the element on which the drag started.
+const MAX_CLICK_DISTANCE = 16;
+let pointerDownEvent = null;
+document.addEventListener('pointerdown', (event) => (pointerDownEvent = event), {capture: true});
+document.addEventListener('click', suppressClickAfterDrag, {capture: true});
+
+function suppressClickAfterDrag(event) {
+    const isPointerClick = event.detail > 0 && pointerDownEvent !== null;
+    if (isPointerClick && Math.hypot(event.clientX - pointerDownEvent.clientX, event.clientY - pointerDownEvent.clientY) > MAX_CLICK_DISTANCE) {
+        event.stopPropagation();
+    }
+}

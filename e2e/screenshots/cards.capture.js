@@ -37,7 +37,14 @@ test('card layouts', async ({device, page, captureScreen}) => {
     await page.getByRole('tab', {name: 'Injured'}).click();
     await captureScreen('cards-injured');
 
-    const cardNamesByLayout = {forms: 'Linden', 'one-sided': 'Temp-9', tactic: 'Manhole Lid', banned: 'Rush Hour', crisis: 'Ion Storm Hits the Grid'};
+    const cardNamesByLayout = {
+        forms: 'Linden',
+        'one-sided': 'Temp-9',
+        tactic: 'Manhole Lid',
+        'restricted-tactic': 'Storm Front',
+        banned: 'Rush Hour',
+        crisis: 'Ion Storm Hits the Grid',
+    };
     for (const [layout, cardName] of Object.entries(cardNamesByLayout)) {
         await goBack(page);
         await openSearchResult(page, cardName);

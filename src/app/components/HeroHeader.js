@@ -10,6 +10,8 @@ import {Text} from './Text';
 
 const MIN_HEIGHT = 216;
 const MAX_IMAGE_SIZE = 250;
+/** Keeps the image above wrapped rows of chips in a tall header. */
+const MAX_ART_OFFSET = 124;
 const LONG_TITLE_LENGTH = 28;
 
 /** The average width of a capital in the display font, as a fraction of the font size. */
@@ -27,7 +29,7 @@ export function HeroHeader({title, subtitle, badge, color, imagePath, artName = 
 
     const imageSize = Math.min(width * 0.62, MAX_IMAGE_SIZE);
     const centerX = width - imageSize * 0.4;
-    const centerY = isLargeText ? insets.top + 100 : (insets.top + 24 + height) / 2;
+    const centerY = isLargeText ? insets.top + 100 : Math.min((insets.top + 24 + height) / 2, insets.top + MAX_ART_OFFSET);
     const textWidth = isLargeText ? width - 2 * SCREEN_MARGIN : centerX - imageSize * 0.3 - SCREEN_MARGIN;
     const fontSize = fitFontSize(title, textWidth, getTextStyle('screenTitle').fontSize);
     const paddingTop = insets.top + (isLargeText ? 170 : STACK_HEADER_HEIGHT + 4);

@@ -1,3 +1,4 @@
+import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {OwnedControl} from 'app/components/collection/OwnedControl';
 import {ScreenFooter} from 'app/components/ScreenFooter';
@@ -13,8 +14,13 @@ export function CardFooter({card, onOpenRoster}) {
     return (
         <ScreenFooter>
             <OwnedControl entry={getCardEntry(catalog, card)}>
-                {catalogEntry && <AddToRosterButton entry={catalogEntry} onOpenRoster={onOpenRoster} />}
+                {catalogEntry && <AddToRosterButton entry={catalogEntry} onOpenRoster={onOpenRoster} style={styles.addButton} />}
             </OwnedControl>
         </ScreenFooter>
     );
 }
+
+const styles = StyleSheet.create({
+    // With the default padding the button wraps to a second row on a 375-point screen.
+    addButton: {paddingHorizontal: 6},
+});

@@ -32,7 +32,7 @@ function createSectionItems(date, changes) {
         key: change.key,
         type: 'change',
         change,
-        hasDate: date === null,
+        isUnseen: date === null,
         isFirst: index === 0,
         isLast: index === changes.length - 1,
     }));
@@ -72,10 +72,10 @@ export function ChangeList({onBack, onOpenCard}) {
         return <SectionHeader title={formatCalendarDate(date)} detail={t('common:entry.cardCount', {count: cards.length})} style={styles.sectionHeader} />;
     }
 
-    function renderChange({change, hasDate, isFirst, isLast}) {
+    function renderChange({change, isUnseen, isFirst, isLast}) {
         return (
             <PanelItem isFirst={isFirst} isLast={isLast}>
-                <ChangeRow change={change} hasDate={hasDate} onPress={() => handleChangePress(change)} />
+                <ChangeRow change={change} isUnseen={isUnseen} onPress={() => handleChangePress(change)} />
             </PanelItem>
         );
     }

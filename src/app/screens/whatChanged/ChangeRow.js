@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {Badge} from 'app/components/Badge';
 import {ErrataText} from 'app/components/cardText/ErrataText';
 import {EntryRow} from 'app/components/EntryRow';
 import {joinDetails} from 'app/i18n/describeEntry';
@@ -8,15 +9,23 @@ import {convertToPlainText} from 'core/cardText/parseCardText';
 import {formatCalendarDate} from 'core/catalog/calendarDate';
 
 /** A link to a changed card above the text of its errata. */
-export function ChangeRow({change: {entry, errata}, hasDate, onPress}) {
+export function ChangeRow({change: {entry, errata}, isUnseen, onPress}) {
     const {t} = useTranslation('cards');
     const subtitle = errata
-        ? joinDetails([convertToPlainText(errata.summary), hasDate && formatCalendarDate(errata.date)])
+        ? joinDetails([convertToPlainText(errata.summary), isUnseen && formatCalendarDate(errata.date)])
         : t('whatChanged.editedWithoutErrata');
 
     return (
         <>
-            <EntryRow entry={entry} subtitle={subtitle} artworkSize={44} trailing={null} hasChevron onPress={onPress} />
+            <EntryRow
+                entry={entry}
+                subtitle={subtitle}
+                artworkSize={44}
+                badge={isUnseen && <Badge label={t('common:entry.updated')} />}
+                trailing={null}
+                hasChevron
+                onPress={onPress}
+            />
             {Boolean(errata?.text || errata?.previousText) && (
                 <View style={styles.text}>
                     <ErrataText errata={errata} />
