@@ -1,4 +1,5 @@
 import {closeFilterSheet, getSearchField, openSegment, scrollList, searchCatalog, toggleFilters} from '../support/catalog';
+import {SAMPLE_EMAIL, signIn} from '../support/signIn';
 import {expect, test} from './fixtures';
 
 test('catalog segments and layouts', async ({device, page, captureScreen}) => {
@@ -52,6 +53,8 @@ test('catalog search', async ({device, page, captureScreen}) => {
     await scrollList(page, 650);
     await captureScreen('catalog-search-scrolled');
 
+    await searchCatalog(page, 'line of sight');
+    await captureScreen('catalog-search-rules');
     await searchCatalog(page, 'captian');
     await captureScreen('catalog-search-typo');
     await searchCatalog(page, 'stamina');
@@ -96,4 +99,15 @@ test('catalog sync states', async ({device, page, server, captureScreen}) => {
     await device.goOffline();
     await device.getButton('Show as grid').click();
     await captureScreen('catalog-offline');
+});
+
+test('catalog of a player with a collection', async ({device, page, server, captureScreen}) => {
+    await device.launch();
+    await signIn(device, server, SAMPLE_EMAIL);
+    await device.openTab('Catalog');
+    await captureScreen('catalog-owned');
+
+    await device.getButton('Owned only').click();
+    await device.getButton('Show as grid').click();
+    await captureScreen('catalog-owned-grid');
 });

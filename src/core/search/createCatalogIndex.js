@@ -1,7 +1,7 @@
 import orderBy from 'lodash/orderBy';
 import {getCardEntry} from 'core/catalog/cardEntries';
 import {createSearchIndex} from './createSearchIndex';
-import {getPassageFields, listEntryPassages} from './entryPassages';
+import {getEntrySearchFields} from './entryPassages';
 import {indexEntries} from './searchEntries';
 
 function listAffiliationItems({affiliations}) {
@@ -22,7 +22,7 @@ export function getCatalogSearchFields(item) {
         case 'errata':
             return {texts: [item.entry.name, item.errata.summary, item.errata.text]};
         default:
-            return getPassageFields(listEntryPassages(item));
+            return getEntrySearchFields(item);
     }
 }
 

@@ -46,3 +46,7 @@ export function getPassageFields(passages) {
         texts: passages.map(({text}) => text),
     };
 }
+
+export function getEntrySearchFields(entry) {
+    return getPassageFields(listEntryPassages(entry));
+}

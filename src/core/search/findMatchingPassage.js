@@ -1,8 +1,14 @@
 import {createSearchIndex} from './createSearchIndex';
 import {getPassageFields, listEntryPassages} from './entryPassages';
-import {normalizeText} from './normalizeText';
+import {indexNames} from './matchNames';
 import {parseQuery} from './parseQuery';
 import {searchItems} from './searchItems';
+
+function listWordsOutsideName(name, queryText) {
+    const {words, terms} = parseQuery(queryText);
+    const {spaced} = indexNames([name]);
+    return words.filter((_word, index) => !spaced.includes(terms[index].substring));
+}
 
 /**
  * Returns the passage that explains why `entry` matches `queryText`. It is computed for each visible row, not for each result.
@@ -11,14 +17,14 @@ import {searchItems} from './searchItems';
  */
 export function findMatchingPassage(entry, queryText) {
     const passages = listEntryPassages(entry);
-    const name = normalizeText(entry.name);
-    const wordsOutsideName = parseQuery(queryText).words.filter((word) => !name.includes(word));
+    const [namePassage] = passages;
+    const wordsOutsideName = listWordsOutsideName(entry.name, queryText);
     if (wordsOutsideName.length === 0) {
-        return passages[0];
+        return namePassage;
     }
 
     // The words of a query may be spread over several passages, so each attempt asks for fewer of them.
     const index = createSearchIndex(passages, (passage) => getPassageFields([passage]));
     const result = searchItems(index, queryText)[0] ?? searchItems(index, wordsOutsideName.join(' '))[0] ?? searchItems(index, wordsOutsideName[0])[0];
-    return result?.item ?? passages[0];
+    return result?.item ?? namePassage;
 }

@@ -1,5 +1,5 @@
 import {createSearchRecord} from './createSearchIndex';
-import {getPassageFields, listEntryPassages} from './entryPassages';
+import {getEntrySearchFields} from './entryPassages';
 import {filterByQuery} from './searchItems';
 
 /** Every list and picker that shows an entry shares its record. A catalog update replaces the entries, which frees their records. */
@@ -7,7 +7,7 @@ const recordsByEntry = new WeakMap();
 
 function getEntryRecord(entry) {
     if (!recordsByEntry.has(entry)) {
-        recordsByEntry.set(entry, createSearchRecord(entry, getPassageFields(listEntryPassages(entry))));
+        recordsByEntry.set(entry, createSearchRecord(entry, getEntrySearchFields(entry)));
     }
     return recordsByEntry.get(entry);
 }

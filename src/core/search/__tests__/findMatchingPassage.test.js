@@ -6,7 +6,10 @@ const [entry] = buildCatalog({
     cards: [
         buildStatCard({
             name: 'Linden',
-            abilities: [buildAbility({name: 'Branch', text: 'Push the target, then use Take Root.'}), buildAbility({name: 'Take Root', text: 'Heal 1.'})],
+            abilities: [
+                buildAbility({name: 'Branch', text: 'Push the target, then use Take Root.'}),
+                buildAbility({name: 'Take Root', text: 'Heal 1 and defend.'}),
+            ],
         }),
         buildStatCard({id: 'stat-great-oak', name: 'Great Oak', abilities: [buildAbility({name: 'Timber'})]}),
     ],
@@ -19,6 +22,7 @@ describe('findMatchingPassage', () => {
         ['the alter ego', 'marrow', 'Ida Marrow'],
         ['the ability with that name before one that mentions it', 'take root', 'Take Root'],
         ['the ability whose text matches', 'push', 'Branch'],
+        ['the ability, when a short word is only inside the name', 'de', 'Take Root'],
         ['the ability that has the words that the name lacks', 'linden heal', 'Take Root'],
         ['the ability with the longest word when the words are in several', 'heal target', 'Branch'],
     ])('returns %s', (_description, queryText, expectedTitle) => {

@@ -78,9 +78,9 @@ export function SegmentTabs({segment, onChange}) {
     );
 }
 
-const useStyles = createStylesHook(({colors}) => ({
+const useStyles = createStylesHook(({colors, isLargeText}) => ({
     baseline: {position: 'absolute', left: SCREEN_MARGIN, right: SCREEN_MARGIN, bottom: 0, height: 1, backgroundColor: colors.border},
-    tabs: {flexGrow: 1, paddingHorizontal: SCREEN_MARGIN - TAB_PADDING, justifyContent: 'space-between'},
+    tabs: {flexGrow: 1, paddingHorizontal: SCREEN_MARGIN - TAB_PADDING, justifyContent: 'space-between', gap: isLargeText ? 8 : 0},
     tab: {minHeight: TOUCH_TARGET_SIZE, minWidth: TOUCH_TARGET_SIZE, paddingHorizontal: TAB_PADDING, paddingVertical: 8, justifyContent: 'center'},
     underline: {position: 'absolute', left: TAB_PADDING, right: TAB_PADDING, bottom: 0, height: 3, backgroundColor: colors.accent},
 }));

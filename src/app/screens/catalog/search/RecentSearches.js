@@ -1,15 +1,10 @@
-import Clock from 'lucide-react-native/icons/clock';
-import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
-import {Icon} from 'app/components/Icon';
-import {IconButton} from 'app/components/IconButton';
-import {ListRow} from 'app/components/ListRow';
 import {Panel} from 'app/components/Panel';
 import {Section} from 'app/components/Section';
-import {Text} from 'app/components/Text';
 import {useShowToast} from 'app/providers/ToastProvider';
 import {removeRecentSearch, selectRecentSearches, setRecentSearches} from 'app/store/browseSlice';
+import {RecentSearchRow} from './RecentSearchRow';
 
 export function RecentSearches({onSelect}) {
     const {t} = useTranslation('catalog');
@@ -29,21 +24,7 @@ export function RecentSearches({onSelect}) {
         <Section title={t('search.recent')} action={{label: t('search.clearRecent'), onPress: clearRecentSearches}}>
             <Panel>
                 {recentSearches.map((search) => (
-                    <ListRow
-                        key={search}
-                        title={<Text>{search}</Text>}
-                        leading={<Icon icon={Clock} size={18} color="textSecondary" />}
-                        trailingControl={
-                            <IconButton
-                                icon={X}
-                                iconSize={18}
-                                color="textSecondary"
-                                label={t('search.removeRecent', {search})}
-                                onPress={() => dispatch(removeRecentSearch(search))}
-                            />
-                        }
-                        onPress={() => onSelect(search)}
-                    />
+                    <RecentSearchRow key={search} search={search} onPress={() => onSelect(search)} onRemove={() => dispatch(removeRecentSearch(search))} />
                 ))}
             </Panel>
         </Section>
