@@ -1,4 +1,6 @@
-import {enterEmailedCode, getCodeField, openSignIn, SAMPLE_EMAIL, signIn, submitEmail} from '../support/signIn';
+import {createRoster} from '../support/rosters';
+import {enterEmailedCode, getCodeField, openSignIn, SAMPLE_EMAIL, signIn, submitEmail, waitUntilSynced} from '../support/signIn';
+import {createSavedRoster, renameRoster} from '../support/sync';
 import {expect, test} from './fixtures';
 
 const NEW_EMAIL = 'first.time.player@example.com';
@@ -15,7 +17,8 @@ test('guest and sign-in', async ({device, server, page, captureScreen}) => {
         await device.getButton('Back').click();
     }
 
-    await openSignIn(device);
+    await createRoster(device, 'Sky patrol');
+    await device.getButton('Save', {exact: true}).click();
     await captureScreen('sign-in-email');
     await submitEmail(device, 'player.example.com');
     await captureScreen('sign-in-email-invalid');
@@ -58,15 +61,44 @@ test('signed in', async ({device, server, page, captureScreen}) => {
     await expect(device.getText('Couldn’t sync')).toBeVisible();
     await captureScreen('account-sync-failed');
 
-    await device.goOffline();
-    await captureScreen('account-offline');
-
     server.setFaults({isUnauthorized: true});
-    await device.goOnline();
+    await device.returnToForeground();
     await expect(device.getText('Sign in to keep syncing')).toBeVisible();
     await captureScreen('account-expired-prompt');
     await device.getButton('Later').click();
     await captureScreen('account-expired');
     await openSignIn(device);
     await captureScreen('sign-in-again');
+});
+
+test('sync problems', async ({device, server, page, captureScreen}) => {
+    await device.launch();
+    await signIn(device, server, NEW_EMAIL);
+    await createSavedRoster(device, 'Sky patrol');
+    await waitUntilSynced(device);
+
+    await device.goOffline();
+    await renameRoster(device, 'Sky patrol', 'Night watch');
+    await device.openTab('Account');
+    await expect(device.getText('Roster saved')).toBeHidden();
+    await captureScreen('account-offline');
+    await device.getButton('Sign out').click();
+    await captureScreen('account-sign-out-unsynced');
+    await device.getButton('Cancel').click();
+
+    await server.query('UPDATE rosters SET content_revision = content_revision + 1');
+    await device.goOnline();
+    await expect(device.getText('Both versions were kept')).toBeVisible();
+    await captureScreen('account-conflict');
+    await device.getButton('Got it').click();
+
+    const refusal = {status: 422, json: {error: {code: 'record_limit_reached', message: ''}}};
+    await page.route(`${server.url}/rosters`, (route) => route.fulfill(refusal));
+    await createSavedRoster(device, 'One too many');
+    await device.openTab('Account');
+    await expect(device.getText('Roster saved')).toBeHidden();
+    await device.getText('Needs your attention').scrollIntoViewIfNeeded();
+    await captureScreen('account-rejected');
+    await device.getButton('One too many').click();
+    await captureScreen('account-rejected-details');
 });
