@@ -101,7 +101,7 @@ test('catalog sync states', async ({device, page, server, captureScreen}) => {
     await captureScreen('catalog-offline');
 });
 
-test('catalog of a player with a collection', async ({device, page, server, captureScreen}) => {
+test('catalog of a player with a collection', async ({device, server, captureScreen}) => {
     await device.launch();
     await signIn(device, server, SAMPLE_EMAIL);
     await device.openTab('Catalog');
