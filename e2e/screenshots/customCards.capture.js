@@ -1,0 +1,62 @@
+import {getCardNameField, openCustomCards} from '../support/collection';
+import {SAMPLE_EMAIL, signIn} from '../support/signIn';
+import {expect, test} from './fixtures';
+
+const scrollToTop = (locator) => locator.evaluate((element) => element.scrollIntoView());
+
+test('a new custom card', async ({device, page, captureScreen}) => {
+    await device.launch();
+    await openCustomCards(device);
+    await captureScreen('custom-empty');
+
+    await device.getButton('Make your first card').click();
+    await device.getButton('Save', {exact: true}).click();
+    await captureScreen('custom-name-required');
+
+    await getCardNameField(device).fill('W'.repeat(40));
+    await device.getButton('Add an affiliation').click();
+    await captureScreen('custom-affiliations');
+    await page.getByRole('radio', {name: 'Wildkin'}).click();
+
+    await device.getButton('Add ability').click();
+    await page.getByRole('textbox', {name: 'Ability name'}).fill('M'.repeat(100));
+    await page.getByRole('textbox', {name: 'Ability text'}).fill(`${'W'.repeat(80)} ${'Gain 1 {power}, then Push the target. '.repeat(25)}`);
+    await scrollToTop(page.getByRole('heading', {name: 'Ability text'}));
+    await captureScreen('custom-text-too-long');
+    await scrollToTop(page.getByRole('group', {name: 'Preview'}));
+    await captureScreen('custom-maximum-lengths');
+
+    await device.getButton('Full preview').click();
+    await captureScreen('custom-maximum-lengths-preview');
+    await device.getButton('Back to editing').click();
+    await device.getButton('Back', {exact: true}).click();
+    await captureScreen('custom-leave');
+    await device.getButton('Keep as draft').click();
+    await captureScreen('custom-draft');
+});
+
+test('saved custom cards', async ({device, page, server, captureScreen}) => {
+    await device.launch();
+    await signIn(device, server, SAMPLE_EMAIL);
+    await openCustomCards(device);
+    await expect(page.getByRole('alert')).toBeHidden();
+    await captureScreen('custom-list');
+
+    await device.getButton('Tin Jackal').click();
+    await captureScreen('custom-editor');
+    await device.getButton('Add ability').scrollIntoViewIfNeeded();
+    await captureScreen('custom-abilities');
+
+    await device.getButton('Edit Scrap Bite').click();
+    await scrollToTop(device.getButton('Edit Scrap Bite'));
+    await captureScreen('custom-attack');
+    await device.getButton('Edit Salvage').click();
+    await device.getButton('Add ability').scrollIntoViewIfNeeded();
+    await captureScreen('custom-ability-text');
+
+    await device.getButton('Full preview').click();
+    await captureScreen('custom-preview');
+    await device.getButton('Back to editing').click();
+    await device.getButton('Delete', {exact: true}).click();
+    await captureScreen('custom-delete');
+});
