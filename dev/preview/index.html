@@ -26,6 +26,10 @@
             textarea {
                 outline: none;
             }
+            /* A browser makes a Text in a row as wide as its longest word. A phone breaks the word. */
+            :where([dir='auto']) {
+                min-width: 0;
+            }
             /* A list without a size mounts every row, so a covered screen keeps its layout, as it does on a phone. */
             #root div[style*='display: none'] {
                 display: flex !important;
