@@ -1,5 +1,6 @@
 import {scrollList} from '../support/catalog';
 import {getBoxSetCheckbox, openItemType} from '../support/collection';
+import {getRosterCard, goBack} from '../support/rosters';
 import {completeSignIn, SAMPLE_EMAIL, signIn} from '../support/signIn';
 import {expect, test} from './fixtures';
 
@@ -35,7 +36,7 @@ test('collection of a player', async ({device, page, server, captureScreen}) => 
 
     await device.getButton('Progress by affiliation').click();
     await captureScreen('collection-affiliations');
-    await device.getButton('Back', {exact: true}).click();
+    await goBack(device);
 
     await openItemType(device, 'Miniatures');
     await scrollList(page, 420);
@@ -46,7 +47,19 @@ test('collection of a player', async ({device, page, server, captureScreen}) => 
     await device.getButton('Decrease quantity of Stormcaller').click();
     await captureScreen('collection-search');
 
-    await page.getByRole('searchbox').fill('zzzz');
+    await device.getButton(/^Stormcaller/).click();
     await expect(page.getByRole('alert')).toBeHidden();
+    await captureScreen('collection-owned-control');
+    await goBack(device);
+
+    await page.getByRole('searchbox').fill('zzzz');
     await captureScreen('collection-no-matches');
+
+    await device.openTab('Rosters');
+    await getRosterCard(device, 'Heavy metal').click();
+    await device.getButton('Tin Jackal Custom').click();
+    await captureScreen('custom-detail');
+    await goBack(device);
+    await page.getByRole('heading', {name: 'Your collection'}).evaluate((heading) => heading.scrollIntoView());
+    await captureScreen('collection-missing-items');
 });

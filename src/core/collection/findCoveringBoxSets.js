@@ -6,13 +6,16 @@ import uniq from 'lodash/uniq';
 import without from 'lodash/without';
 import {getCardBoxSets, getCharacterMiniatures, getMiniatureBoxSets} from 'core/catalog/relatedEntries';
 
+/** A roster is covered again after each edit. A catalog update replaces the entries, which frees their candidates. */
+const candidatesByEntry = new WeakMap();
+
 /**
  * Returns a short list of box sets that hold `entries`, most useful first, and the entries that no box set holds.
  *
  * @returns {{covers: {boxSet: object, entries: object[]}[], uncoveredEntries: object[]}} `boxSet` is an entry too.
  */
 export function findCoveringBoxSets(entries, catalog) {
-    const requirements = entries.map((entry) => ({entry, boxSets: listCandidateBoxSets(entry, catalog)}));
+    const requirements = entries.map((entry) => ({entry, boxSets: getCandidateBoxSets(entry, catalog)}));
     const [coverable, uncoverable] = partition(requirements, ({boxSets}) => boxSets.length > 0);
     const covers = removeRedundantBoxSets(chooseBoxSets(coverable), coverable).map((boxSet) => ({
         boxSet,
@@ -20,6 +23,13 @@ export function findCoveringBoxSets(entries, catalog) {
     }));
 
     return {covers: orderBy(covers, 'entries.length', 'desc'), uncoveredEntries: uncoverable.map(({entry}) => entry)};
+}
+
+function getCandidateBoxSets(entry, catalog) {
+    if (!candidatesByEntry.has(entry)) {
+        candidatesByEntry.set(entry, listCandidateBoxSets(entry, catalog));
+    }
+    return candidatesByEntry.get(entry);
 }
 
 /** A card pack that reprints a stat card puts no miniature on the table, so it is a candidate only when no box set holds one. */

@@ -1,5 +1,6 @@
 import mapValues from 'lodash/mapValues';
 import {array, lazy, number, object, string} from 'yup';
+import {normalizeName} from 'core/sync/normalizeName';
 import {ABILITY_TYPES, DAMAGE_TYPES, SIDE_NAMES, SPEEDS} from 'server/domain/cardStats';
 import {
     ABILITY_COST_RANGE,
@@ -45,8 +46,12 @@ function createTextSchema(maxLength) {
         .test('maxLength', 'too_long', (text = '') => getTextLength(text) <= maxLength);
 }
 
+function createNameSchema(maxLength) {
+    return createTextSchema(maxLength).transform(normalizeName).required('name_required');
+}
+
 const abilitySchema = object({
-    name: createTextSchema(MAX_ABILITY_NAME_LENGTH).required('name_required'),
+    name: createNameSchema(MAX_ABILITY_NAME_LENGTH),
     type: string().required().oneOf(ABILITY_TYPES),
     text: createTextSchema(MAX_ABILITY_TEXT_LENGTH),
     cost: lazy((cost) => (cost === VARIABLE_COST ? string() : createIntegerSchema(ABILITY_COST_RANGE))),
@@ -58,7 +63,7 @@ const abilitySchema = object({
 
 /** The messages of the typed fields are the codes `name_required` and `too_long`. The other fields' controls offer valid values only. */
 export const customCardSchema = object({
-    name: createTextSchema(MAX_CUSTOM_CARD_NAME_LENGTH).required('name_required'),
+    name: createNameSchema(MAX_CUSTOM_CARD_NAME_LENGTH),
     affiliationIds: array(string().required()).required().max(MAX_CUSTOM_CARD_AFFILIATION_COUNT),
     ...mapValues(RANGES_BY_STAT, createIntegerSchema),
     speed: string().required().oneOf(SPEEDS),

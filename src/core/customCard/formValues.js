@@ -1,5 +1,6 @@
 import isNil from 'lodash/isNil';
 import omitBy from 'lodash/omitBy';
+import {normalizeName} from 'core/sync/normalizeName';
 
 /**
  * The editor's values are a custom card's content, except for the abilities. Each of those has a `key` that survives reordering,
@@ -50,13 +51,14 @@ function convertValuesToAbility({name, type, text, cost, side, damageType, range
     return {
         name: normalizeName(name),
         type,
-        text: text.trim(),
+        text: normalizeAbilityText(text),
         ...((cost !== 0 || !PASSIVE_ABILITY_TYPES.includes(type)) && {cost}),
         ...(side !== null && hasTwoSides && {side}),
         ...(type === 'attack' && {damageType, range, strength}),
     };
 }
 
-function normalizeName(name) {
-    return name.replace(/\s+/g, ' ').trim();
+/** The server refuses NUL, which text pasted from a PDF can hold. */
+function normalizeAbilityText(text) {
+    return text.replaceAll('\0', '').trim();
 }

@@ -6,11 +6,14 @@ import {Span} from 'app/components/Span';
 import {Stepper} from 'app/components/Stepper';
 import {useTheme} from 'app/theme/ThemeProvider';
 import {GAP} from 'app/theme/tokens';
+import {findMatchingPassage} from 'core/search/findMatchingPassage';
 
 /** The row of a miniature or a card. Large text needs the whole width, so the stepper then stands below it. */
 export const QuantityRow = memo(function QuantityRowContent({entry, queryText, onOpenEntry}) {
     const {isLargeText} = useTheme();
     const {sourceText, stepperProps} = useOwnedQuantity(entry);
+    // A card that matches by its text shows that text instead.
+    const isSourceShown = sourceText !== null && findMatchingPassage(entry, queryText).field === 'name';
 
     return (
         <>
@@ -18,7 +21,7 @@ export const QuantityRow = memo(function QuantityRowContent({entry, queryText, o
                 entry={entry}
                 queryText={queryText}
                 hasTypeLabel={entry.type !== 'miniature'}
-                {...(sourceText && {subtitle: <Span color="success">{sourceText}</Span>, subtitleLineCount: 3})}
+                {...(isSourceShown && {subtitle: <Span color="success">{sourceText}</Span>, subtitleLineCount: 3})}
                 trailing={null}
                 trailingControl={!isLargeText && <Stepper {...stepperProps} style={styles.trailingStepper} />}
                 onPress={() => onOpenEntry(entry)}
@@ -29,6 +32,6 @@ export const QuantityRow = memo(function QuantityRowContent({entry, queryText, o
 });
 
 const styles = StyleSheet.create({
-    trailingStepper: {marginRight: 6},
+    trailingStepper: {marginLeft: 2, marginRight: 6},
     stackedStepper: {alignSelf: 'flex-end', marginRight: GAP, marginBottom: GAP},
 });

@@ -20,7 +20,7 @@ import {useRefreshControl} from 'app/hooks/useRefreshControl';
 import {selectCustomEntriesWithDrafts} from 'app/store/customCardSelectors';
 import {selectHasSynced, selectIsSyncing} from 'app/store/syncStatusSlice';
 import {syncUserData} from 'app/sync/syncThunks';
-import {GAP, SCREEN_MARGIN} from 'app/theme/tokens';
+import {SCREEN_MARGIN} from 'app/theme/tokens';
 import {searchEntries} from 'core/search/searchEntries';
 import {ART_COLORS} from 'server/domain/artColors';
 import {CustomCardRow} from './CustomCardRow';
@@ -81,7 +81,7 @@ export function CustomCardsScreen({onBack, onCreateCard, onEditCard}) {
                     keyboardDismissMode="on-drag"
                     keyboardShouldPersistTaps="handled"
                     refreshControl={refreshControl}
-                    contentContainerStyle={{paddingHorizontal: SCREEN_MARGIN, paddingBottom: insets.bottom}}
+                    contentContainerStyle={[styles.list, {paddingBottom: insets.bottom}]}
                 />
             )}
         </Screen>
@@ -90,6 +90,7 @@ export function CustomCardsScreen({onBack, onCreateCard, onEditCard}) {
 
 const styles = StyleSheet.create({
     newButton: {marginRight: 8},
-    searchField: {marginHorizontal: SCREEN_MARGIN, marginBottom: GAP},
+    searchField: {marginHorizontal: SCREEN_MARGIN, marginVertical: 6},
+    list: {paddingHorizontal: SCREEN_MARGIN, paddingTop: 6},
     hint: {padding: SCREEN_MARGIN, textAlign: 'center'},
 });

@@ -9,7 +9,7 @@ function validateContent(contentOverrides) {
 }
 
 describe('customCardSchema', () => {
-    it.each(['', '   '])('requires a name instead of %j', async (name) => {
+    it.each(['', '   ', '\u0000'])('requires a name instead of %j', async (name) => {
         await expect(validateContent({name})).rejects.toMatchObject({path: 'name', message: 'name_required'});
     });
 

@@ -19,6 +19,10 @@ describe('convertValuesToContent', () => {
         expect(convertThroughForm({name: ' Tin \t Jackal\n'}).name).toBe('Tin Jackal');
     });
 
+    it('keeps the line breaks of ability text and removes NUL', () => {
+        expect(convertThroughForm({abilities: [buildAbility({text: 'Push.\u0000\nThrow.\n'})]}).abilities[0].text).toBe('Push.\nThrow.');
+    });
+
     it('drops the attack fields of another ability type', () => {
         const [ability] = convertThroughForm({abilities: [{...ATTACK, type: 'reactive'}]}).abilities;
 

@@ -2,7 +2,7 @@ import {FormikProvider} from 'formik';
 import Eye from 'lucide-react-native/icons/eye';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
+import {Keyboard, StyleSheet} from 'react-native';
 import {Button} from 'app/components/Button';
 import {IconButton} from 'app/components/IconButton';
 import {LeaveDialog} from 'app/components/LeaveDialog';
@@ -26,7 +26,7 @@ const SCROLL_ANCHORING = {minIndexForVisible: 0};
 /** Edits the card or draft with `customCardId`, or creates one with that id, from the catalog card `sourceCardId` if that is set. */
 export function CustomCardEditorScreen({customCardId, sourceCardId, leaveGuard, onBack, onOpenPreview}) {
     const {t} = useTranslation('customCards');
-    const {formik, content, hasRestoredChanges, discardChanges} = useCustomCardForm({customCardId, sourceCardId});
+    const {formik, content, isNewCard, hasRestoredChanges, discardChanges} = useCustomCardForm({customCardId, sourceCardId});
     const [expandedAbilityKey, setExpandedAbilityKey] = useState(null);
     const previewCard = {id: customCardId, content: getPreviewContent(content, t)};
 
@@ -62,11 +62,11 @@ export function CustomCardEditorScreen({customCardId, sourceCardId, leaveGuard, 
         <Screen>
             <StackHeader title={t('editor.title')} onBack={onBack}>
                 <IconButton icon={Eye} label={t('preview.open')} onPress={openPreview} />
-                <Button isCompact label={t('editor.save')} isDisabled={formik.isSubmitting} onPress={handleSavePress} />
-                <DeleteCardButton customCardId={customCardId} onDeleted={leaveGuard.leave} />
+                <Button isCompact label={t('editor.save')} isDisabled={formik.isSubmitting} onPress={handleSavePress} style={isNewCard && styles.lastAction} />
+                {!isNewCard && <DeleteCardButton customCardId={customCardId} onDeleted={leaveGuard.leave} />}
             </StackHeader>
             <FormikProvider value={formik}>
-                <ScreenScrollView hasBottomInset maintainVisibleContentPosition={SCROLL_ANCHORING}>
+                <ScreenScrollView hasBottomInset maintainVisibleContentPosition={SCROLL_ANCHORING} contentContainerStyle={styles.form}>
                     <EditorNotices customCardId={customCardId} hasRestoredChanges={hasRestoredChanges} onDraftDiscarded={leaveGuard.leave} />
                     <CardPreview customCard={previewCard} onOpenFullPreview={openPreview} />
                     <NameField name="name" label={t('editor.name')} placeholder={t('editor.namePlaceholder')} maxLength={MAX_CUSTOM_CARD_NAME_LENGTH} />
@@ -79,3 +79,8 @@ export function CustomCardEditorScreen({customCardId, sourceCardId, leaveGuard, 
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({
+    lastAction: {marginRight: 8},
+    form: {paddingTop: 4},
+});

@@ -24,7 +24,7 @@ function describeUsage(rosterNames, t) {
     return t('delete.used', {count: rosterNames.length, names: nameList});
 }
 
-/** Deletes a card with its draft, or a draft that was never saved. Renders nothing while neither exists. */
+/** Deletes a card with its draft, or a draft that was never saved. Renders nothing once neither exists. */
 export function DeleteCardButton({customCardId, onDeleted}) {
     const {t} = useTranslation('customCards');
     const dispatch = useDispatch();

@@ -10,7 +10,7 @@ import {useTheme} from 'app/theme/ThemeProvider';
 import {SCREEN_MARGIN} from 'app/theme/tokens';
 
 const MIN_HEIGHT = 116;
-const IMAGE_SIZE = 170;
+const IMAGE_SIZE = 180;
 const INITIALS_WIDTH = 112;
 const LONG_NAME_LENGTH = 14;
 

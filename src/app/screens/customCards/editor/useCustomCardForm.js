@@ -65,5 +65,5 @@ export function useCustomCardForm({customCardId, sourceCardId}) {
         return record !== null;
     }
 
-    return {formik, content: draft.content, hasRestoredChanges: Boolean(initialDraft?.baseRecord), discardChanges};
+    return {formik, content: draft.content, isNewCard: !initialDraft && !baseRecord, hasRestoredChanges: Boolean(initialDraft?.baseRecord), discardChanges};
 }
