@@ -1,3 +1,4 @@
+import {getDistinguishingAlterEgo} from 'core/catalog/getDistinguishingAlterEgo';
 import {normalizeRosterName} from './rosterContent';
 
 /** The text of an export is read by other programs, so it is not translated. */
@@ -5,11 +6,6 @@ export const CUSTOM_LABEL = '(custom)';
 
 export function getExportCode(entry) {
     return entry.cards[0]?.exportCode ?? null;
-}
-
-/** Returns the alter ego of a character whose name another character shares, else null. */
-export function getDistinguishingAlterEgo({id, name, row}, catalog) {
-    return row.alterEgo && catalog.characters.some((character) => character.name === name && character.id !== id) ? row.alterEgo : null;
 }
 
 function getExportName({entry}, catalog) {

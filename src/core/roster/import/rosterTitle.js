@@ -2,7 +2,8 @@ import {MAX_ROSTER_NAME_LENGTH, truncateCodePoints} from 'server/domain/limits';
 
 const TABLETOP_LINE = /\[\d{8}\]$/;
 const LETTER = /[a-z]/i;
-const TITLE_MARKUP = /^#+ |^(?:roster|list)? ?name: *|^\*\*|\*\*$/gi;
+const TITLE_PREFIX = /^(?:#+ |(?:roster |list )?name: *)/i;
+const BOLD_MARKERS = /^\*\*|\*\*$/g;
 
 function listCandidates(line) {
     return line.items.flatMap(({candidates}) => candidates);
@@ -31,9 +32,9 @@ export function hasTitleLine([firstLine, ...otherLines]) {
         return true;
     }
     // A list starts with its characters.
-    return firstLine.kind === 'names' && (!hasCard || (!hasCharacter(firstLine) && hasCharacter(otherLines[0])));
+    return firstLine.kind === 'names' && (!hasCard || TITLE_PREFIX.test(firstLine.text) || (!hasCharacter(firstLine) && hasCharacter(otherLines[0])));
 }
 
 export function parseTitle(lineText) {
-    return truncateCodePoints(lineText.replace(TITLE_MARKUP, ''), MAX_ROSTER_NAME_LENGTH).trim();
+    return truncateCodePoints(lineText.replace(TITLE_PREFIX, '').replace(BOLD_MARKERS, ''), MAX_ROSTER_NAME_LENGTH).trim();
 }

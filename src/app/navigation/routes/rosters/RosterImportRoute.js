@@ -6,5 +6,13 @@ export function RosterImportRoute() {
     const links = useLinks();
     const leaveGuard = useLeaveGuard();
 
-    return <RosterImportScreen leaveGuard={leaveGuard} onBack={links.goBack} onOpenEntry={links.openEntry} onOpenRoster={links.openRoster} />;
+    return (
+        <RosterImportScreen
+            leaveGuard={leaveGuard}
+            onBack={links.goBack}
+            onOpenEntry={links.openEntry}
+            onOpenRoster={links.openRoster}
+            onOpenSharedRoster={links.openSharedRoster}
+        />
+    );
 }

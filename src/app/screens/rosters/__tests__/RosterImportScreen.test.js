@@ -6,12 +6,16 @@ import {renderWithProviders} from 'test/renderWithProviders';
 import {RosterImportScreen} from '../import/RosterImportScreen';
 
 async function pasteText(clipboardText) {
-    const {store, services, user} = await renderWithProviders(<RosterImportScreen leaveGuard={createFakeLeaveGuard()} onOpenRoster={jest.fn()} />, {
-        tables: buildRosterTables(),
-    });
+    const onOpenSharedRoster = jest.fn();
+    const {store, services, user} = await renderWithProviders(
+        <RosterImportScreen leaveGuard={createFakeLeaveGuard()} onOpenRoster={jest.fn()} onOpenSharedRoster={onOpenSharedRoster} />,
+        {
+            tables: buildRosterTables(),
+        },
+    );
     services.clipboard.getText.mockResolvedValue(clipboardText);
     await user.press(screen.getByRole('button', {name: 'Paste'}));
-    return {user, getImportedContent: () => selectWorkingCopies(store.getState())[0].content};
+    return {user, onOpenSharedRoster, getImportedContent: () => selectWorkingCopies(store.getState())[0].content};
 }
 
 async function reviewText(text) {
@@ -43,6 +47,18 @@ describe('RosterImportScreen', () => {
         await reviewText('00100101-00990101,00100103-00990102');
 
         expect(screen.getByText('00990101 · 00990102')).toBeOnTheScreen();
+    });
+
+    it('summarizes a code that was pasted twice', async () => {
+        await reviewText('00100101,0010010300100101,00100103');
+
+        expect(screen.getByText('Stormcaller and 1 more were repeated, so each is added once.')).toBeOnTheScreen();
+    });
+
+    it('opens a share link in the viewer', async () => {
+        const {onOpenSharedRoster} = await reviewText('Try this: rollcall://r/abcdefgh23');
+
+        expect(onOpenSharedRoster).toHaveBeenCalledWith('abcdefgh23');
     });
 
     it('disables the import while a question is unanswered', async () => {

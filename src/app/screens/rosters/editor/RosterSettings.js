@@ -1,3 +1,4 @@
+import orderBy from 'lodash/orderBy';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -12,19 +13,19 @@ import {OptionSheet} from 'app/components/OptionSheet';
 import {joinDetails} from 'app/i18n/describeEntry';
 import {selectCatalog} from 'app/store/catalogSlice';
 
-function listAffiliationOptions(roster, catalog, t) {
-    return [null, ...sortEntries(catalog.affiliations)].map((affiliation) => {
-        const memberCount = roster.sections.characters.filter(({entry}) => entry.affiliationIds.includes(affiliation?.id)).length;
-        return {
-            value: affiliation?.id ?? null,
-            label: affiliation?.name ?? t('noAffiliation'),
-            description: memberCount > 0 && t('editor.memberCount', {count: memberCount}),
-            leading: <ColorDot color={getAffiliationColor(affiliation)} />,
-        };
-    });
+/** The affiliations with the most characters in the roster come first. */
+function listAffiliationOptions({sections}, catalog, t) {
+    const countMembers = (affiliation) => sections.characters.filter(({entry}) => entry.affiliationIds.includes(affiliation?.id)).length;
+
+    return [null, ...orderBy(sortEntries(catalog.affiliations), countMembers, 'desc')].map((affiliation) => ({
+        value: affiliation?.id ?? null,
+        label: affiliation?.name ?? t('noAffiliation'),
+        description: countMembers(affiliation) > 0 && t('editor.memberCount', {count: countMembers(affiliation)}),
+        leading: <ColorDot color={getAffiliationColor(affiliation)} />,
+    }));
 }
 
-function listFormatOptions(_roster, catalog, t) {
+function listFormatOptions(catalog, t) {
     return [CLASSIC_FORMAT, ...sortEntries(catalog.rosterFormats)].map((format) => {
         const {maxCharacterCount, maxTacticCount, secureCrisisCount, extractCrisisCount, bannedCardIds, restrictedCardIds} = format;
         const counts = t('editor.formatCounts', {maxCharacterCount, maxTacticCount, secureCrisisCount, extractCrisisCount});
@@ -36,8 +37,6 @@ function listFormatOptions(_roster, catalog, t) {
         return {value: format.id, label: format.name, description: `${counts}\n${rules}`};
     });
 }
-
-const OPTION_LISTERS = {affiliationId: listAffiliationOptions, formatId: listFormatOptions};
 
 /** The affiliation and format pickers. `openField` is the form field whose sheet is open, or null. */
 export function RosterSettings({form, roster, openField, onOpenField}) {
@@ -56,19 +55,24 @@ export function RosterSettings({form, roster, openField, onOpenField}) {
         />
     );
 
+    const renderSheet = (field, listOptions) => (
+        <OptionSheet
+            isOpen={openField === field}
+            title={t(`editor.${field}`)}
+            options={openField === field ? listOptions() : []}
+            value={form.values[field]}
+            onChange={(value) => form.setField(field, value)}
+            onClose={() => onOpenField(null)}
+        />
+    );
+
     return (
         <ChipGroup style={styles.chips}>
             {renderChip('affiliationId', affiliation?.name ?? t('noAffiliation'), affiliation && getAffiliationColor(affiliation))}
             {(catalog.rosterFormats.length > 0 || isFormatRetired) &&
                 renderChip('formatId', isFormatRetired ? t('editor.retiredFormat') : t('formatName', {name: format.name}))}
-            <OptionSheet
-                isOpen={openField !== null}
-                title={openField && t(`editor.${openField}`)}
-                options={openField ? OPTION_LISTERS[openField](roster, catalog, t) : []}
-                value={form.values[openField]}
-                onChange={(value) => form.setField(openField, value)}
-                onClose={() => onOpenField(null)}
-            />
+            {renderSheet('affiliationId', () => listAffiliationOptions(roster, catalog, t))}
+            {renderSheet('formatId', () => listFormatOptions(catalog, t))}
         </ChipGroup>
     );
 }

@@ -8,6 +8,7 @@ import {IconTile} from 'app/components/IconTile';
 import {ListRow} from 'app/components/ListRow';
 import {Panel} from 'app/components/Panel';
 import {Text} from 'app/components/Text';
+import {ThreatBadge} from 'app/components/ThreatBadge';
 import {describeEntry, joinDetails} from 'app/i18n/describeEntry';
 import {selectCatalog} from 'app/store/catalogSlice';
 import {GAP} from 'app/theme/tokens';
@@ -15,11 +16,7 @@ import {ROSTER_ARTWORK_SIZE} from '../parts/RosterItemRow';
 
 function describeCandidate(entry, catalog, t) {
     const typeLabel = entry.type === 'crisis' ? describeEntry(entry, catalog, t) : t(`common:entry.types.${entry.type}`);
-    return joinDetails([
-        typeLabel,
-        entry.row.alterEgo !== entry.name && entry.row.alterEgo,
-        entry.threat !== null && t('common:threat', {threat: entry.threat}),
-    ]);
+    return joinDetails([typeLabel, entry.row.alterEgo !== entry.name && entry.row.alterEgo]);
 }
 
 /** Asks which of an item's candidates a line means. `choice` is an entry key, null for none, or undefined while unanswered. */
@@ -28,10 +25,15 @@ export function ImportQuestion({item, choice, onChoose}) {
     const catalog = useSelector(selectCatalog);
     const question = t('import.question', {text: item.sourceText});
 
-    const getRadioProps = (value) => ({
+    const getRadioProps = (value, threat = null) => ({
         role: 'radio',
         'aria-checked': choice === value,
-        trailing: <CheckMark isRound isChecked={choice === value} />,
+        trailing: (
+            <>
+                {threat !== null && <ThreatBadge threat={threat} />}
+                <CheckMark isRound isChecked={choice === value} />
+            </>
+        ),
         onPress: () => onChoose(value),
     });
 
@@ -47,7 +49,7 @@ export function ImportQuestion({item, choice, onChoose}) {
                     artworkSize={ROSTER_ARTWORK_SIZE}
                     subtitle={describeCandidate(entry, catalog, t)}
                     subtitleLineCount={4}
-                    {...getRadioProps(entry.key)}
+                    {...getRadioProps(entry.key, entry.threat)}
                 />
             ))}
             <ListRow leading={<IconTile icon={Ban} color="textSecondary" />} title={t('import.leaveOut')} {...getRadioProps(null)} />

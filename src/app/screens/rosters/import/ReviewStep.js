@@ -26,7 +26,10 @@ export function ReviewStep({text, onEditText, onImport, onOpenEntry}) {
     const catalog = useSelector(selectCatalog);
     const customEntries = useSelector(selectCustomEntries);
     // The text is read once, because `choices` refers to its items by index.
-    const [parsedText] = useState(() => readRosterText(text, catalog, customEntries));
+    const [parsedText] = useState(() => {
+        const {name, items} = readRosterText(text, catalog, customEntries);
+        return {name: name || t('import.defaultName'), items};
+    });
     const [choices, setChoices] = useState({});
     const {content, skippedItems, unansweredCount} = useMemo(() => buildImportedRoster(parsedText, choices, catalog), [parsedText, choices, catalog]);
     const roster = useSelector((state) => selectResolvedRoster(state, content));

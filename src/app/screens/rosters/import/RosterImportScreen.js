@@ -1,17 +1,20 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
+import {findShareSlug} from 'core/sharing/shareLinks';
 import {ConfirmDialog} from 'app/components/ConfirmDialog';
 import {Screen} from 'app/components/Screen';
 import {StackHeader} from 'app/components/StackHeader';
+import {useServices} from 'app/providers/ServicesContext';
 import {useShowToast} from 'app/providers/ToastProvider';
 import {createRosterDraft} from 'app/store/rosterThunks';
 import {PasteStep} from './PasteStep';
 import {ReviewStep} from './ReviewStep';
 
-export function RosterImportScreen({leaveGuard, onBack, onOpenEntry, onOpenRoster}) {
+export function RosterImportScreen({leaveGuard, onBack, onOpenEntry, onOpenRoster, onOpenSharedRoster}) {
     const {t} = useTranslation('rosters');
     const dispatch = useDispatch();
+    const {api} = useServices();
     const showToast = useShowToast();
     const [text, setText] = useState('');
     const [isReviewing, setIsReviewing] = useState(false);
@@ -28,6 +31,17 @@ export function RosterImportScreen({leaveGuard, onBack, onOpenEntry, onOpenRoste
         }
     }, [isLeavePending, isReviewing, cancelLeave]);
 
+    /** A share link holds no cards, so it opens the viewer, which can copy the roster. */
+    function reviewText() {
+        const slug = findShareSlug(text, api.baseUrl);
+        if (slug) {
+            leave();
+            onOpenSharedRoster(slug);
+        } else {
+            setIsReviewing(true);
+        }
+    }
+
     function importRoster(content, cardCount) {
         leave();
         onOpenRoster(dispatch(createRosterDraft(content)));
@@ -40,7 +54,7 @@ export function RosterImportScreen({leaveGuard, onBack, onOpenEntry, onOpenRoste
             {isReviewing ? (
                 <ReviewStep text={text} onEditText={() => setIsReviewing(false)} onImport={importRoster} onOpenEntry={onOpenEntry} />
             ) : (
-                <PasteStep text={text} onChangeText={setText} onReview={() => setIsReviewing(true)} />
+                <PasteStep text={text} onChangeText={setText} onReview={reviewText} />
             )}
             <ConfirmDialog
                 isOpen={isLeavePending && !isReviewing}

@@ -1,16 +1,22 @@
 import groupBy from 'lodash/groupBy';
+import partition from 'lodash/partition';
+import uniq from 'lodash/uniq';
+import CopyCheck from 'lucide-react-native/icons/copy-check';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {MAX_ROSTER_LIST_LENGTH} from 'server/domain/limits';
+import {Banner} from 'app/components/Banner';
 import {Panel} from 'app/components/Panel';
 import {Section} from 'app/components/Section';
 import {Text} from 'app/components/Text';
 import {joinDetails} from 'app/i18n/describeEntry';
 import {GAP} from 'app/theme/tokens';
 
-/** Every line or code that was not imported, grouped by the reason. */
+/** A notice of repeats, and every other line or code that was not imported, grouped by the reason. */
 export function SkippedItems({skippedItems}) {
     const {t} = useTranslation('rosters');
+    const [repeatedItems, omittedItems] = partition(skippedItems, {skipReason: 'repeated'});
+    const repeatedNames = uniq(repeatedItems.map(({sourceText}) => sourceText));
 
     function renderGroup([skipReason, items]) {
         const sourceTexts = items.map(({sourceText}) => sourceText);
@@ -24,13 +30,20 @@ export function SkippedItems({skippedItems}) {
         );
     }
 
-    if (skippedItems.length === 0) {
-        return null;
-    }
     return (
-        <Section title={t('import.skipped')} detail={String(skippedItems.length)}>
-            <Panel>{Object.entries(groupBy(skippedItems, 'skipReason')).map(renderGroup)}</Panel>
-        </Section>
+        <>
+            {repeatedNames.length > 0 && (
+                <Banner
+                    icon={CopyCheck}
+                    message={t('import.repeated', {count: repeatedNames.length, name: repeatedNames[0], otherCount: repeatedNames.length - 1})}
+                />
+            )}
+            {omittedItems.length > 0 && (
+                <Section title={t('import.skipped')} detail={String(omittedItems.length)}>
+                    <Panel>{Object.entries(groupBy(omittedItems, 'skipReason')).map(renderGroup)}</Panel>
+                </Section>
+            )}
+        </>
     );
 }
 

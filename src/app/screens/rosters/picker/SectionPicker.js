@@ -1,5 +1,5 @@
 import Layers from 'lucide-react-native/icons/layers';
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
@@ -26,9 +26,8 @@ export function SectionPicker({section, ...listProps}) {
     const {t} = useTranslation('rosters');
     const catalog = useSelector(selectCatalog);
     const customEntries = useSelector(selectCustomEntries);
-    const [inputText, setInputText] = useState('');
+    const [queryText, setQueryText] = useState('');
     const [filters, setFilters] = useState([]);
-    const queryText = useDeferredValue(inputText);
     const entryType = ENTRY_TYPE_BY_SECTION[section];
 
     const entries = useMemo(
@@ -49,8 +48,8 @@ export function SectionPicker({section, ...listProps}) {
         <>
             <View style={styles.controls}>
                 <SearchField
-                    value={inputText}
-                    onChangeText={setInputText}
+                    value={queryText}
+                    onChangeText={setQueryText}
                     placeholder={t(`picker.search.${section}`)}
 
                     style={styles.searchField}
@@ -72,7 +71,7 @@ export function SectionPicker({section, ...listProps}) {
                         queryText={queryText}
                         suggestion={suggestion}
                         onRemoveFilters={(removedFilters) => setFilters(removeFilters(filters, removedFilters))}
-                        onClearSearch={() => setInputText('')}
+                        onClearSearch={() => setQueryText('')}
                     />
                 </ScreenScrollView>
             )}

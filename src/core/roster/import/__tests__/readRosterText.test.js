@@ -139,7 +139,7 @@ describe('readRosterText with names', () => {
 describe('readRosterText title', () => {
     it.each([
         ['League night\nStormcaller', 'League night'],
-        ['# League night\nStormcaller', 'League night'],
+        ['# Old Fang rides again\nStormcaller', 'Old Fang rides again'],
         ['Roster name: League night\nStormcaller', 'League night'],
         ['Open 20260314\nStormcaller', 'Open 20260314'],
         ['Air Cover\nStormcaller', 'Air Cover'],
