@@ -42,16 +42,25 @@ export function SquadSummary({squad, onClear}) {
                 <Text variant={isLegal ? 'caption' : 'captionStrong'} color={isLegal ? 'textSecondary' : 'error'} maxScale={MAX_TEXT_SCALE} style={styles.hint}>
                     {describeSquad(squad, t)}
                 </Text>
-                {hasMembers && <TextButton variant="captionStrong" label={t('squad.clear')} aria-label={t('squad.clearLabel')} onPress={onClear} />}
+                {hasMembers && (
+                    <TextButton
+                        variant="captionStrong"
+                        label={t('squad.clear')}
+                        aria-label={t('squad.clearLabel')}
+                        onPress={onClear}
+                        style={styles.clearButton}
+                    />
+                )}
             </View>
         </Panel>
     );
 }
 
 const styles = StyleSheet.create({
-    panel: {paddingTop: 8, paddingBottom: 0},
+    panel: {paddingTop: 8, paddingBottom: 2},
     titleLine: {minHeight: 36, marginBottom: 6, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: GAP},
     badge: {flexShrink: 1},
-    hintLine: {flexDirection: 'row', alignItems: 'center', gap: 4},
+    hintLine: {flexDirection: 'row', alignItems: 'center'},
+    clearButton: {marginRight: -6, paddingHorizontal: 6},
     hint: {flex: 1, paddingVertical: HINT_PADDING},
 });

@@ -10,7 +10,7 @@ import {getAffiliationColor} from 'server/domain/artColors';
 import {QrCode} from './QrCode';
 
 /** Shows the link of a resolved roster as a QR code and as text, above its children. Without a `slug` it shows the children only. */
-export function LinkSheet({roster, slug, isOpen, onClose, children}) {
+export function LinkSheet({roster, slug, isOpen, onClose, headerAction, children}) {
     const {t} = useTranslation('sharing');
     const {api} = useServices();
     const name = getRosterTitle(roster, t);
@@ -18,7 +18,7 @@ export function LinkSheet({roster, slug, isOpen, onClose, children}) {
     const actions = url && <ExportActions title={name} text={url} copiedMessage={t('link.copied')} />;
 
     return (
-        <Sheet isOpen={isOpen} onClose={onClose} title={t('link.title', {name})} footer={actions}>
+        <Sheet isOpen={isOpen} onClose={onClose} title={t('menu.share')} headerAction={headerAction} footer={actions}>
             {url && <QrCode url={url} color={getAffiliationColor(roster.affiliation)} />}
             {url && (
                 <View style={styles.texts}>
@@ -26,7 +26,7 @@ export function LinkSheet({roster, slug, isOpen, onClose, children}) {
                         {url}
                     </Text>
                     <Text variant="caption" color="textSecondary" maxScale={1.4} style={styles.text}>
-                        {t('link.scanHint')}
+                        {t('link.scanHint', {name})}
                     </Text>
                 </View>
             )}

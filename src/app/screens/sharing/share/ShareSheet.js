@@ -34,17 +34,18 @@ export function ShareSheet({workingCopy: {id, draft, record}, roster, isOpen, on
         }
     }
 
+    function renderNotice() {
+        if (draft) {
+            return <Banner tone="warning" icon={PencilLine} message={t('link.unsaved')} actionLabel={t('link.save')} onPress={handleSavePress} />;
+        }
+        return record.syncState !== 'synced' && <Banner icon={CloudOff} message={t('link.unsynced')} />;
+    }
+
+    const stopButton = record.shareSlug && <TextButton color="error" label={t('stopSharing.confirm')} onPress={onStopSharing} />;
+
     return (
-        <LinkSheet roster={roster} slug={record.shareSlug} isOpen={isOpen} onClose={onClose}>
-            {record.shareSlug ? (
-                <>
-                    {draft && <Banner tone="warning" icon={PencilLine} message={t('link.unsaved')} actionLabel={t('link.save')} onPress={handleSavePress} />}
-                    {!draft && record.syncState !== 'synced' && <Banner icon={CloudOff} message={t('link.unsynced')} />}
-                    <TextButton color="error" label={t('stopSharing.confirm')} onPress={onStopSharing} />
-                </>
-            ) : (
-                <LinkRequest isPending={isPending} error={error} onCreateLink={createLink} />
-            )}
+        <LinkSheet roster={roster} slug={record.shareSlug} isOpen={isOpen} onClose={onClose} headerAction={stopButton}>
+            {record.shareSlug ? renderNotice() : <LinkRequest isPending={isPending} error={error} onCreateLink={createLink} />}
         </LinkSheet>
     );
 }

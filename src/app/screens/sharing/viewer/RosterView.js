@@ -20,7 +20,7 @@ export function RosterView({roster, rosterKey, initialViewName, cardsHeader, onO
     const chips = (
         <>
             {affiliation && <Chip isOnArt label={affiliation.name} onPress={() => onOpenAffiliation(affiliation.id)} />}
-            {format.id !== null && <Chip isOnArt label={t('rosters:formatName', {name: format.name})} />}
+            {(format.id !== null || !affiliation) && <Chip isOnArt label={t('rosters:formatName', {name: format.name})} />}
         </>
     );
 

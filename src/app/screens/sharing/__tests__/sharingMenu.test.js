@@ -1,0 +1,117 @@
+import {act, screen} from '@testing-library/react-native';
+import QRCodeSvg from 'react-native-qrcode-svg';
+import {MyRosters} from 'app/screens/rosters/list/MyRosters';
+import {selectRoster} from 'app/store/recordSelectors';
+import {editRosterDraft} from 'app/store/rosterThunks';
+import {setIsOnline} from 'app/store/statusSlice';
+import {ApiError} from 'core/api/ApiError';
+import {buildRosterContent, buildRosterTables} from 'test/builders/roster';
+import {SHARE_SLUG} from 'test/builders/sharing';
+import {buildServerRecord} from 'test/builders/userData';
+import {createFakeApi} from 'test/fakes/createFakeApi';
+import {createFakeServices} from 'test/fakes/createFakeServices';
+import {renderWithProviders} from 'test/renderWithProviders';
+
+const SHARE_URL = `https://rollcall.test/r/${SHARE_SLUG}`;
+const PRIVATE_ROSTER = {id: 'roster-1', content: buildRosterContent()};
+const SHARED_ROSTER = {...PRIVATE_ROSTER, revision: 2, visibility: 'link', shareSlug: SHARE_SLUG};
+const INCOMPLETE_CONTENT = buildRosterContent({characterRefs: []});
+
+async function renderMenu(roster, {handlers, action} = {}) {
+    const services = createFakeServices({api: createFakeApi(handlers)});
+    const {store, user} = await renderWithProviders(<MyRosters />, {tables: buildRosterTables(), account: {rosters: [roster]}, services});
+    const pressButton = async (name) => user.press(await screen.findByRole('button', {name}));
+    if (action) {
+        await act(async () => store.dispatch(action));
+    }
+    await pressButton(/^Actions for/);
+    return {store, pressButton};
+}
+
+describe('Share link', () => {
+    it('encodes the new link in the QR code', async () => {
+        const {pressButton} = await renderMenu(PRIVATE_ROSTER, {handlers: {'POST /rosters/{id}/share': () => buildServerRecord(SHARED_ROSTER)}});
+
+        await pressButton(/^Share link/);
+        await screen.findByText(SHARE_URL);
+
+        expect(screen.UNSAFE_getByType(QRCodeSvg).props.value).toBe(SHARE_URL);
+    });
+
+    it('says that a new link needs a connection', async () => {
+        const {pressButton} = await renderMenu(PRIVATE_ROSTER, {action: setIsOnline(false)});
+
+        await pressButton(/^Share link/);
+
+        expect(await screen.findByText('You’re offline. Connect and try again.')).toBeOnTheScreen();
+    });
+
+    it('shows an existing link offline', async () => {
+        const {pressButton} = await renderMenu(SHARED_ROSTER, {action: setIsOnline(false)});
+
+        await pressButton(/^Share link/);
+
+        expect(await screen.findByText(SHARE_URL)).toBeOnTheScreen();
+    });
+
+    it('does not save the draft of a roster that already has a link', async () => {
+        const action = editRosterDraft('roster-1', (content) => ({...content, name: 'Secret plan'}));
+        const {store, pressButton} = await renderMenu(SHARED_ROSTER, {action});
+
+        await pressButton(/^Share link/);
+
+        expect(await screen.findByText('The link doesn’t show your unsaved changes.')).toBeOnTheScreen();
+        expect(selectRoster(store.getState(), 'roster-1').content.name).toBe('League night');
+    });
+
+    it('warns that Stop sharing also unpublishes', async () => {
+        const {pressButton} = await renderMenu({...SHARED_ROSTER, visibility: 'public'});
+
+        await pressButton(/^Share link/);
+        await pressButton('Stop sharing');
+
+        expect(await screen.findByText(/^It leaves Published/)).toBeOnTheScreen();
+    });
+
+    it('reports a Stop sharing that did not reach the server', async () => {
+        const {pressButton} = await renderMenu(SHARED_ROSTER);
+        await pressButton(/^Share link/);
+        await pressButton('Stop sharing');
+
+        await pressButton('Stop sharing');
+
+        expect(await screen.findByText(/^Couldn’t reach Rollcall/)).toBeOnTheScreen();
+    });
+});
+
+describe('Publish', () => {
+    it('shows the display name before publishing', async () => {
+        const {pressButton} = await renderMenu(PRIVATE_ROSTER);
+
+        await pressButton(/^Publish/);
+
+        expect(await screen.findByText(/your display name, Skybound/)).toBeOnTheScreen();
+    });
+
+    it('is disabled with the reason for an incomplete roster', async () => {
+        await renderMenu({...PRIVATE_ROSTER, content: INCOMPLETE_CONTENT});
+
+        expect(await screen.findByRole('button', {name: /^Publish/, disabled: true})).toHaveTextContent(/Needs at least one character/);
+    });
+
+    it('explains a refusal by the server', async () => {
+        const handlers = {'POST /rosters/{id}/publish': () => Promise.reject(new ApiError({code: 'roster_invalid', status: 422}))};
+        const {pressButton} = await renderMenu(PRIVATE_ROSTER, {handlers});
+        await pressButton(/^Publish/);
+
+        await pressButton('Publish');
+
+        expect(await screen.findByText(/isn’t valid with the latest catalog/)).toBeOnTheScreen();
+    });
+
+    it('offers Unpublish for a published roster that is no longer valid', async () => {
+        await renderMenu({...SHARED_ROSTER, visibility: 'public', content: INCOMPLETE_CONTENT});
+
+        expect(await screen.findByRole('button', {name: /^Unpublish/})).toBeEnabled();
+    });
+});
