@@ -1,0 +1,3 @@
+<resources>
+    <color name="background">#0d1017</color>
+</resources>

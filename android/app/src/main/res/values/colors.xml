@@ -1,0 +1,3 @@
+<resources>
+    <color name="background">#f4f2ed</color>
+</resources>
