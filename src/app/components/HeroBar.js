@@ -38,6 +38,6 @@ const useStyles = createStylesHook(({colors}) => ({
     bar: {position: 'absolute', zIndex: 1, top: 0, left: 0, right: 0, paddingHorizontal: 10, flexDirection: 'row', alignItems: 'center', gap: 2},
     expandedBar: {pointerEvents: 'box-none'},
     background: {position: 'absolute', inset: 0, borderBottomWidth: 1, borderColor: colors.border, backgroundColor: colors.background, pointerEvents: 'none'},
-    title: {flex: 1},
+    title: {flex: 1, marginRight: 6},
     actions: {marginLeft: 'auto', flexDirection: 'row', alignItems: 'center', gap: 4},
 }));

@@ -1,5 +1,3 @@
-import maxBy from 'lodash/maxBy';
-
 /** Digits and the letters of the alphabetic scripts. Hermes runs `\p{L}` over 10 times slower than a range. */
 const WORD_CHARACTER_PATTERN = /[0-9A-Za-z\u00c0-\u1fff]/;
 const WORD_PATTERN = new RegExp(`${WORD_CHARACTER_PATTERN.source}+`, 'g');
@@ -65,7 +63,7 @@ export function findPhrases(text, phraseIndex) {
     return matches;
 }
 
-/** Returns a pattern that every text with one of `phrases` matches. It rejects most texts far faster than `findPhrases` does. */
+/** Returns a pattern that every text with one of `phrases` matches, markup or not. It rejects most texts far faster than `findPhrases` does. */
 export function createPhrasePrefilter(phrases) {
-    return new RegExp(phrases.flatMap((phrase) => maxBy(phrase.match(WORD_PATTERN), 'length') ?? []).join('|'), 'i');
+    return new RegExp(phrases.flatMap((phrase) => phrase.match(WORD_PATTERN)?.join('[\\W_]+') ?? []).join('|'), 'i');
 }

@@ -31,5 +31,5 @@ export function TokenSpan({token, variant}) {
 const useChangeStyles = createStylesHook(({colors, getTintColor}) => ({
     added: {color: colors.success, backgroundColor: getTintColor('success'), fontFamily: FONTS.bold},
     removed: {color: colors.error, backgroundColor: getTintColor('error'), textDecorationLine: 'line-through'},
-    different: {backgroundColor: getTintColor('warning'), fontFamily: FONTS.semiBold},
+    different: {color: colors.warning, backgroundColor: getTintColor('warning'), fontFamily: FONTS.semiBold},
 }));

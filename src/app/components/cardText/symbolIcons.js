@@ -1,10 +1,10 @@
 import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
-import Crosshair from 'lucide-react-native/icons/crosshair';
 import Crown from 'lucide-react-native/icons/crown';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Eye from 'lucide-react-native/icons/eye';
 import InfinityIcon from 'lucide-react-native/icons/infinity';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Skull from 'lucide-react-native/icons/skull';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -56,7 +56,7 @@ const LetterL = createIcon(`${LETTER_FRAME_PATH}M9.5 7v9.5h6`, {isFilled: false}
 export const SYMBOL_ICONS = new Map([
     ['power', {icon: Star, colorName: 'energy'}],
     ['damage', {icon: Slashes, colorName: 'physical'}],
-    ['range', {icon: Crosshair, colorName: 'text'}],
+    ['range', {icon: LocateFixed, colorName: 'text'}],
     ['size', {icon: Ruler, colorName: 'text'}],
     ['speed', {icon: ChevronsRight, colorName: 'text'}],
     ['threat', {icon: Hexagon, colorName: 'text'}],

@@ -53,5 +53,5 @@ const useStyles = createStylesHook(({colors, getTintColor, textScale}) => ({
     changed: {backgroundColor: getTintColor('warning')},
     changeMarker: {position: 'absolute', left: 0, right: 0, bottom: 0, height: 3, backgroundColor: colors.warning},
     valueLine: {flexDirection: 'row', alignItems: 'center', gap: 3},
-    label: {fontSize: 12 * textScale, lineHeight: 16 * textScale},
+    label: {fontSize: 12 * textScale, lineHeight: 16 * textScale, letterSpacing: -0.2},
 }));

@@ -10,7 +10,7 @@ function isCometNamedBy(tacticFields) {
 }
 
 describe('findTacticsNamingCharacter', () => {
-    it.each(['**Comet** may play this card.', 'During Comet’s activation.', "An allied Dara O'Neil."])('finds the character in %p', (text) => {
+    it.each(['**Comet** may play this card.', 'During Comet’s activation.', "An allied **Dara** O'Neil."])('finds the character in %p', (text) => {
         expect(isCometNamedBy({text})).toBe(true);
     });
 
