@@ -1,6 +1,8 @@
 import compression from 'compression';
 import express from 'express';
 import {createAppLinkRouter} from './appLinks/appLinkRoutes.js';
+import {createFirstDownloadHandler} from './catalog/catalogRoutes.js';
+import {createCatalogService} from './catalog/catalogService.js';
 import {createImageRouter} from './catalog/imageRoutes.js';
 import {createApiRouters} from './createApiRouters.js';
 import {createErrorHandler, handleUnknownRoute} from './middleware/errorHandler.js';
@@ -11,6 +13,8 @@ import {createSecurityHeaders} from './middleware/securityHeaders.js';
 import {createAssetRouter} from './sharePage/assetRoutes.js';
 
 export function createApp({repositories, mailer, generateCode, clock, config, logger}) {
+    const catalogService = createCatalogService(repositories.catalog);
+
     const app = express();
     app.set('trust proxy', config.trustedProxyCount);
     // Responses are uncacheable or tiny, except the catalog and static files, which set their own ETag.
@@ -20,13 +24,14 @@ export function createApp({repositories, mailer, generateCode, clock, config, lo
     app.use(createSecurityHeaders(config));
     app.use(compression());
 
+    app.get('/catalog', createFirstDownloadHandler(catalogService));
     app.use('/assets', createAssetRouter());
     app.use(createImageRouter(config));
     app.use('/.well-known', createAppLinkRouter(config));
 
     app.use(createJsonBodyParser());
     app.use(createOpenApiValidator(config));
-    app.use(createApiRouters({repositories, mailer, generateCode, clock, config, logger}));
+    app.use(createApiRouters({repositories, catalogService, mailer, generateCode, clock, config, logger}));
 
     app.use(handleUnknownRoute);
     app.use(createErrorHandler(logger));

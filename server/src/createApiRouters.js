@@ -4,7 +4,6 @@ import {createAuthRouter} from './auth/authRoutes.js';
 import {createCodeService} from './auth/codeService.js';
 import {createSessionService} from './auth/sessionService.js';
 import {createCatalogRouter} from './catalog/catalogRoutes.js';
-import {createCatalogService} from './catalog/catalogService.js';
 import {createHealthRouter} from './health/healthRoutes.js';
 import {createSharedRosterRouter} from './sharing/sharedRosterRoutes.js';
 import {createSharedRosterService} from './sharing/sharedRosterService.js';
@@ -14,8 +13,7 @@ import {createSyncRouter} from './sync/syncRoutes.js';
 import {createSyncService} from './sync/syncService.js';
 
 /** Builds each feature's services, and returns the routers of the operations in openapi.yaml. */
-export function createApiRouters({repositories, mailer, generateCode, clock, config, logger}) {
-    const catalogService = createCatalogService(repositories.catalog);
+export function createApiRouters({repositories, catalogService, mailer, generateCode, clock, config, logger}) {
     const codeService = createCodeService({
         codeRepository: repositories.codes,
         rateLimitRepository: repositories.rateLimits,

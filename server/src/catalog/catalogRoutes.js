@@ -5,10 +5,21 @@ function sendFullCatalog(request, response, {versionToken, bodiesByEncoding}) {
     if (encoding) {
         response.set('Content-Encoding', encoding);
     }
-    // Without an explicit ETag, Express hashes the whole body on every request.
-    response.set('ETag', `W/"${versionToken}"`);
+    response.set({'Cache-Control': 'no-cache', ETag: `W/"${versionToken}"`});
     response.vary('Accept-Encoding').type('json');
     response.send(bodiesByEncoding[encoding ?? 'identity']);
+}
+
+/** Answers `GET /catalog?since=0`. It has nothing to parse, validate or compress, so it is mounted before the middleware that does. */
+export function createFirstDownloadHandler(catalogService) {
+    return async function handleFirstDownload(request, response, next) {
+        const {since = '0', versionToken} = request.query;
+        if (since === '0' && versionToken === undefined) {
+            sendFullCatalog(request, response, await catalogService.getFullResponse());
+        } else {
+            next();
+        }
+    };
 }
 
 export function createCatalogRouter(catalogService) {
@@ -21,9 +32,8 @@ export function createCatalogRouter(catalogService) {
     router.get('/catalog', async (request, response) => {
         const {since = 0, versionToken} = request.query;
         const changes = await catalogService.findChanges(Number(since), versionToken);
-        response.set('Cache-Control', 'no-cache');
         if (changes) {
-            response.json(changes);
+            response.set('Cache-Control', 'no-cache').json(changes);
         } else {
             sendFullCatalog(request, response, await catalogService.getFullResponse());
         }

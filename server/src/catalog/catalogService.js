@@ -44,6 +44,15 @@ function indexCatalog(catalog) {
 
 export function createCatalogService(catalogRepository) {
     let cache = null;
+    let pendingVersion = null;
+
+    /** Concurrent requests share one query. */
+    function getSharedVersion() {
+        pendingVersion ??= catalogRepository.getVersion().finally(() => {
+            pendingVersion = null;
+        });
+        return pendingVersion;
+    }
 
     async function loadSnapshot() {
         const catalog = buildResponseBody(await catalogRepository.findChanges(0), true);
@@ -54,7 +63,7 @@ export function createCatalogService(catalogRepository) {
 
     // The cache holds the promise, so that concurrent requests after an edit share one load.
     async function getSnapshot() {
-        const {versionToken} = await catalogRepository.getVersion();
+        const {versionToken} = await getSharedVersion();
         if (cache?.versionToken !== versionToken) {
             const snapshotPromise = loadSnapshot().catch((error) => {
                 cache = null;
