@@ -1,10 +1,13 @@
 import maxBy from 'lodash/maxBy';
 import {findMatchRanges} from './matchRanges';
+import {MIN_INFIX_LENGTH} from './parseQuery';
 
 const ELLIPSIS = '…';
 /** Short enough that the match is on the first line of a narrow row. */
 const MAX_LEADING_LENGTH = 20;
 const MAX_TRAILING_LENGTH = 120;
+
+const getLength = ({start, end}) => end - start;
 
 function findExcerptStart(text, matchStart) {
     if (matchStart <= MAX_LEADING_LENGTH) {
@@ -30,9 +33,11 @@ function findExcerptEnd(text, matchEnd) {
  */
 export function createSnippet(plainText, queryText) {
     const paragraph = plainText.replace(/\s+/g, ' ').trim();
-    const longestRange = maxBy(findMatchRanges(paragraph, queryText), (range) => range.end - range.start) ?? {start: 0, end: 0};
+    const longestRange = maxBy(findMatchRanges(paragraph, queryText), getLength) ?? {start: 0, end: 0};
     const start = findExcerptStart(paragraph, longestRange.start);
     const end = findExcerptEnd(paragraph, longestRange.end);
     const text = `${start > 0 ? ELLIPSIS : ''}${paragraph.slice(start, end)}${end < paragraph.length ? ELLIPSIS : ''}`;
-    return {text, ranges: findMatchRanges(text, queryText)};
+    // Beside a longer match, every "of" and "a" of the query would only be noise.
+    const minLength = Math.min(getLength(longestRange), MIN_INFIX_LENGTH);
+    return {text, ranges: findMatchRanges(text, queryText).filter((range) => getLength(range) >= minLength)};
 }

@@ -19,6 +19,10 @@ describe('createSnippet', () => {
         expect(createSnippet('The target is pushed away and then suffers a hurricane.', 'hurricane the').text).toBe('…and then suffers a hurricane.');
     });
 
+    it('does not mark a short word beside a longer match', () => {
+        expect(createSnippet('A line at the edge of it.', 'line of sight').ranges).toEqual([{start: 2, end: 6}]);
+    });
+
     it('returns the start of a text that has no match', () => {
         expect(createSnippet('Roll one die.', 'storm')).toEqual({text: 'Roll one die.', ranges: []});
     });

@@ -83,6 +83,25 @@ describe('Catalog search', () => {
     });
 });
 
+describe('many matches in the rules', () => {
+    const rulesDocs = [1, 2, 3, 4, 5, 6].map((order) => buildRulesDoc({title: `Token ${order}`, order, bodyMarkdown: 'Place it.'}));
+    const getRulesRows = () => screen.getAllByRole('button', {name: /^Token \d/});
+
+    it('lists the first few above the card text', async () => {
+        await renderResults('token', {tables: buildBrowseTables({rulesDocs})});
+
+        expect(getRulesRows()).toHaveLength(4);
+    });
+
+    it('lists the others on request', async () => {
+        const {pressControl} = await renderResults('token', {tables: buildBrowseTables({rulesDocs})});
+
+        await pressControl('button', 'Show 2 more');
+
+        expect(getRulesRows()).toHaveLength(6);
+    });
+});
+
 describe('opening a search result', () => {
     it('opens the form of a character that matches', async () => {
         const tables = {

@@ -1,5 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
-import {useEffect, useMemo} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet} from 'react-native';
 import {useDispatch} from 'react-redux';
@@ -7,10 +7,11 @@ import {PanelItem} from 'app/components/PanelItem';
 import {EntryResultRow} from 'app/components/search/EntryResultRow';
 import {RulesResultRow} from 'app/components/search/RulesResultRow';
 import {SectionHeader} from 'app/components/SectionHeader';
+import {TextButton} from 'app/components/TextButton';
 import {addRecentSearch} from 'app/store/browseSlice';
 import {SCREEN_MARGIN} from 'app/theme/tokens';
-import {groupResults} from 'core/search/catalogResults';
 import {AffiliationResultRow} from './AffiliationResultRow';
+import {createResultItems} from './createResultItems';
 import {ErrataResultRow} from './ErrataResultRow';
 
 /** New results start at the top, so the list must not follow a row that was also among the previous ones. */
@@ -19,15 +20,13 @@ const FIXED_SCROLL_POSITION = {disabled: true};
 const getItemKey = ({key}) => key;
 const getItemType = ({type}) => type;
 
-function createListItems(results) {
-    return groupResults(results).flatMap((section) => [{type: 'header', key: section.name}, ...section.results.map(({item}) => item)]);
-}
-
 /** Search results in sections. It returns to the top whenever `searchKey` changes. */
 export function ResultList({listRef, results, queryText, searchKey, footer, onOpenEntry, onOpenAffiliation, onOpenErrata, onOpenRule}) {
     const {t} = useTranslation('catalog');
     const dispatch = useDispatch();
-    const items = useMemo(() => createListItems(results), [results]);
+    const [expandedSearchKey, setExpandedSearchKey] = useState(null);
+    const isExpanded = expandedSearchKey === searchKey;
+    const items = useMemo(() => createResultItems(results, isExpanded), [results, isExpanded]);
 
     useEffect(() => {
         listRef.current.scrollToOffset({offset: 0, animated: false});
@@ -59,6 +58,8 @@ export function ResultList({listRef, results, queryText, searchKey, footer, onOp
 
     function renderRow(item) {
         switch (item.type) {
+            case 'expander':
+                return <TextButton label={t('search.showMore', {count: item.hiddenCount})} onPress={() => setExpandedSearchKey(searchKey)} />;
             case 'affiliation':
                 return <AffiliationResultRow affiliation={item.affiliation} queryText={queryText} onPress={() => openAffiliation(item.affiliation.id)} />;
             case 'errata':
