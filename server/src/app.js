@@ -22,9 +22,10 @@ export function createApp({repositories, mailer, generateCode, clock, config, lo
 
     app.use(createRequestLogger(logger));
     app.use(createSecurityHeaders(config));
-    app.use(compression());
 
     app.get('/catalog', createFirstDownloadHandler(catalogService));
+
+    app.use(compression());
     app.use('/assets', createAssetRouter());
     app.use(createImageRouter(config));
     app.use('/.well-known', createAppLinkRouter(config));
