@@ -13,13 +13,12 @@ function createRecordSelectors(recordType) {
         Object.entries(statesById).map(([id, recordState]) => getRecord(recordState, id)),
     );
     const selectAll = createSelector([selectWithDeleted], (records) => orderBy(records.filter(isLiveRecord), 'updatedAt', 'desc'));
-    const selectById = createSelector([selectWithDeleted], (records) => new Map(records.filter(isLiveRecord).map((record) => [record.id, record])));
     const selectUnsynced = createSelector([selectWithDeleted, selectStatesById], (records, statesById) =>
         records
             .filter((record) => record.syncState !== 'synced')
             .map(({id, content, rejection}) => ({recordType, id, rejection, content: content ?? statesById[id].serverRecord?.content ?? null})),
     );
-    return {selectAll, selectById, selectUnsynced};
+    return {selectAll, selectUnsynced};
 }
 
 function isLiveRecord(record) {
@@ -38,9 +37,11 @@ export function selectRecord(state, recordType, id) {
     return record && isLiveRecord(record) ? record : undefined;
 }
 
-export const {selectAll: selectRosters, selectById: selectRostersById} = selectorsByType[ROSTER];
-export const {selectAll: selectCustomCards, selectById: selectCustomCardsById} = selectorsByType[CUSTOM_CARD];
-export const {selectAll: selectOwnedItems, selectById: selectOwnedItemsById} = selectorsByType[OWNED_ITEM];
+export const selectRosters = (state) => selectRecords(state, ROSTER);
+export const selectCustomCards = (state) => selectRecords(state, CUSTOM_CARD);
+export const selectOwnedItems = (state) => selectRecords(state, OWNED_ITEM);
+
+export const selectRostersById = createSelector([selectRosters], (rosters) => new Map(rosters.map((roster) => [roster.id, roster])));
 
 export const selectRoster = (state, id) => selectRecord(state, ROSTER, id);
 export const selectCustomCard = (state, id) => selectRecord(state, CUSTOM_CARD, id);

@@ -1,5 +1,5 @@
 import {createSlice} from '@reduxjs/toolkit';
-import {sessionExpired} from './sessionSlice';
+import {sessionExpired, signedOut} from './sessionSlice';
 
 /** `isOpen` shows the sign-in screen, whose `notice` tells a guest what happens to the action that opened it. */
 const signInPromptSlice = createSlice({
@@ -15,9 +15,13 @@ const signInPromptSlice = createSlice({
         },
     },
     extraReducers: (builder) =>
-        builder.addCase(sessionExpired, (state) => {
-            state.hasExpiryNotice = !state.isOpen;
-        }),
+        builder
+            .addCase(sessionExpired, (state) => {
+                state.hasExpiryNotice = !state.isOpen;
+            })
+            .addCase(signedOut, (state) => {
+                state.hasExpiryNotice = false;
+            }),
 });
 
 export const signInPromptReducer = signInPromptSlice.reducer;

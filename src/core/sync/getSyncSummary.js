@@ -1,5 +1,5 @@
 /** Returns the one condition that a player most needs to know about. */
-export function getSyncSummary({isSessionExpired, isOnline, isSyncing, hasFailed, unsyncedCount, rejectedCount}) {
+export function getSyncSummary({isSessionExpired, isOnline, isSyncing, hasFailed, hasSynced, unsyncedCount, rejectedCount}) {
     if (isSessionExpired) {
         return 'expired';
     }
@@ -15,5 +15,6 @@ export function getSyncSummary({isSessionExpired, isOnline, isSyncing, hasFailed
     if (rejectedCount > 0) {
         return 'rejected';
     }
-    return unsyncedCount > 0 ? 'syncing' : 'synced';
+    // Otherwise, any remaining work is about to start.
+    return hasSynced && unsyncedCount === 0 ? 'synced' : 'syncing';
 }

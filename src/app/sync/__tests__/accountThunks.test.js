@@ -1,5 +1,6 @@
 import {selectRosters} from 'app/store/recordSelectors';
 import {selectIsSignedIn, sessionExpired} from 'app/store/sessionSlice';
+import {selectSignInPrompt} from 'app/store/signInPromptSlice';
 import {buildUser} from 'test/builders/userData';
 import {createTestStore} from 'test/createTestStore';
 import {createSignedInStore, getRequests, saveRosterName} from 'test/syncHelpers';
@@ -80,6 +81,14 @@ describe('deleteAccount', () => {
         await store.dispatch(deleteAccount());
 
         expect(selectIsSignedIn(store.getState())).toBe(false);
+    });
+
+    it('leaves no sign-in prompt when a concurrent sync was refused meanwhile', async () => {
+        const {store} = await createSignedInStore({handlers: {'DELETE /account': () => store.dispatch(sessionExpired())}});
+
+        await store.dispatch(deleteAccount());
+
+        expect(selectSignInPrompt(store.getState()).hasExpiryNotice).toBe(false);
     });
 
     it('keeps local data when the server is unreachable', async () => {

@@ -4,7 +4,7 @@ import {useTheme} from 'app/theme/ThemeProvider';
 
 export const STEP_ART_SIZE = 72;
 
-/** In a shorter window, the art would push the field under the keyboard. */
+/** In a shorter window or with large text, the art would push the field under the keyboard. */
 const MIN_WINDOW_HEIGHT_FOR_ART = 700;
 
 export function StepIntro({art, title, children}) {
@@ -17,7 +17,9 @@ export function StepIntro({art, title, children}) {
             <Text role="heading" variant="screenTitle">
                 {title}
             </Text>
-            <Text color="textSecondary">{children}</Text>
+            <Text color="textSecondary" maxScale={1.4}>
+                {children}
+            </Text>
         </View>
     );
 }

@@ -23,7 +23,7 @@ export function CatalogStatusRow({onOpenWhatChanged}) {
             <ListRow
                 leading={tile}
                 title={t(`catalog.${isOnline ? syncStatus : 'offline'}`)}
-                subtitle={t('catalog.lastUpdate', {date: format(snapshot.publishedAt, 'd MMM yyyy')})}
+                subtitle={t('catalog.lastUpdate', {date: format(snapshot.publishedAt, 'd\u00a0MMM\u00a0yyyy')})}
                 hasChevron
                 onPress={onOpenWhatChanged}
             />

@@ -8,7 +8,6 @@ import {ConfirmDialog} from 'app/components/ConfirmDialog';
 import {Dialog} from 'app/components/Dialog';
 import {IconTile} from 'app/components/IconTile';
 import {ListRow} from 'app/components/ListRow';
-import {TextButton} from 'app/components/TextButton';
 import {useShowToast} from 'app/providers/ToastProvider';
 import {discardRejectedEdit, retryRejectedEdit} from 'app/store/recordsSlice';
 import {selectUserId} from 'app/store/sessionSlice';
@@ -39,6 +38,7 @@ export function RejectedChangeRow({change: {recordType, id, content, rejection}}
                 leading={<IconTile icon={TriangleAlert} color="error" />}
                 title={name}
                 subtitle={reason}
+                subtitleLineCount={3}
                 hasChevron
                 onPress={() => setOpenDialog('details')}
             />
@@ -48,8 +48,8 @@ export function RejectedChangeRow({change: {recordType, id, content, rejection}}
                 message={`${reason}\n\n${t('rejection.kept')}`}
                 onClose={handleClose}>
                 <Button label={t('rejection.retry')} onPress={() => dispatch(retryRejectedEdit({userId, recordType, id}))} />
+                <Button variant="secondary" label={t('rejection.discard')} onPress={() => setOpenDialog('discard')} />
                 <Button variant="secondary" label={t('common:close')} onPress={handleClose} />
-                <TextButton color="error" label={t('rejection.discard')} onPress={() => setOpenDialog('discard')} />
             </Dialog>
             <ConfirmDialog
                 isOpen={openDialog === 'discard'}

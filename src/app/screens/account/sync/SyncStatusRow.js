@@ -4,12 +4,13 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, View} from 'react-native';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {getSyncSummary} from 'core/sync/getSyncSummary';
 import {IconTile} from 'app/components/IconTile';
 import {ListRow} from 'app/components/ListRow';
 import {TextButton} from 'app/components/TextButton';
+import {useContentWidth} from 'app/hooks/useContentWidth';
 import {useShowToast} from 'app/providers/ToastProvider';
 import {selectIsSessionExpired, selectLastSyncedAt} from 'app/store/sessionSlice';
 import {openSignInPrompt} from 'app/store/signInPromptSlice';
@@ -17,11 +18,11 @@ import {selectIsOnline} from 'app/store/statusSlice';
 import {selectIsSyncing, selectSyncErrorCode} from 'app/store/syncStatusSlice';
 import {syncCatalog} from 'app/sync/syncCatalog';
 import {syncUserData} from 'app/sync/syncThunks';
-import {createStylesHook} from 'app/theme/createStylesHook';
 import {useTheme} from 'app/theme/ThemeProvider';
 import {useCurrentTime} from '../useCurrentTime';
 
 const MINUTE_MS = 60000;
+const MIN_WIDTH_FOR_TRAILING_ACTION = 360;
 
 const TILES = {
     expired: {icon: KeyRound, color: 'warning'},
@@ -34,7 +35,7 @@ const TILES = {
 export function SyncStatusRow({unsyncedCount, rejectedCount}) {
     const {t} = useTranslation('account');
     const {colors, isLargeText} = useTheme();
-    const styles = useStyles();
+    const isStacked = useContentWidth() < MIN_WIDTH_FOR_TRAILING_ACTION || isLargeText;
     const dispatch = useDispatch();
     const showToast = useShowToast();
     const isSessionExpired = useSelector(selectIsSessionExpired);
@@ -43,7 +44,7 @@ export function SyncStatusRow({unsyncedCount, rejectedCount}) {
     const hasFailed = useSelector(selectSyncErrorCode) !== null;
     const lastSyncedAt = useSelector(selectLastSyncedAt);
     const currentTime = useCurrentTime(MINUTE_MS);
-    const summary = getSyncSummary({isSessionExpired, isOnline, isSyncing, hasFailed, unsyncedCount, rejectedCount});
+    const summary = getSyncSummary({isSessionExpired, isOnline, isSyncing, hasFailed, hasSynced: lastSyncedAt !== null, unsyncedCount, rejectedCount});
 
     function describeProgress() {
         if (unsyncedCount > 0) {
@@ -66,10 +67,11 @@ export function SyncStatusRow({unsyncedCount, rejectedCount}) {
         }
     }
 
+    const actionStyle = isStacked ? styles.stackedAction : styles.trailingAction;
     const action = isSessionExpired ? (
-        <TextButton label={t('signIn.open')} onPress={() => dispatch(openSignInPrompt())} style={styles.action} />
+        <TextButton label={t('signIn.open')} onPress={() => dispatch(openSignInPrompt())} style={actionStyle} />
     ) : (
-        <TextButton label={t('sync.syncNow')} isDisabled={isSyncing} onPress={handleSyncPress} style={styles.action} />
+        <TextButton label={t('sync.syncNow')} isDisabled={isSyncing} onPress={handleSyncPress} style={actionStyle} />
     );
     const tile = (
         <IconTile {...TILES[summary]}>
@@ -84,13 +86,14 @@ export function SyncStatusRow({unsyncedCount, rejectedCount}) {
                 title={t(`sync.summary.${summary}`)}
                 subtitle={describeProgress()}
                 subtitleLineCount={0}
-                trailingControl={!isLargeText && action}
+                trailingControl={!isStacked && action}
             />
-            {isLargeText && action}
+            {isStacked && action}
         </View>
     );
 }
 
-const useStyles = createStylesHook(({isLargeText}) => ({
-    action: isLargeText ? {alignSelf: 'flex-start', marginLeft: 68, marginTop: -8, marginBottom: 4} : {paddingLeft: 4, paddingRight: 10},
-}));
+const styles = StyleSheet.create({
+    trailingAction: {paddingLeft: 4, paddingRight: 10},
+    stackedAction: {alignSelf: 'flex-start', marginLeft: 68, marginTop: -12},
+});
