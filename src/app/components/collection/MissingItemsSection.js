@@ -5,25 +5,20 @@ import PackageCheck from 'lucide-react-native/icons/package-check';
 import PackageSearch from 'lucide-react-native/icons/package-search';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {shallowEqual, useSelector} from 'react-redux';
+import {joinDetails} from 'app/i18n/describeEntry';
 import {selectCatalog} from 'app/store/catalogSlice';
 import {selectHasCollection, selectIsEntryOwned} from 'app/store/collectionSelectors';
-import {GAP} from 'app/theme/tokens';
 import {findCoveringBoxSets} from 'core/collection/findCoveringBoxSets';
-import {Chip} from '../Chip';
-import {ChipGroup} from '../ChipGroup';
 import {EntryRow} from '../EntryRow';
 import {Icon} from '../Icon';
 import {IconTile} from '../IconTile';
 import {ListRow} from '../ListRow';
 import {Panel} from '../Panel';
 import {Section} from '../Section';
-import {Text} from '../Text';
-import {formatNames} from './formatNames';
 
 /**
- * Shows which of a resolved roster's `items` the player lacks, and the box sets that hold them.
+ * Shows which of a resolved roster's `items` the player lacks, grouped by the box sets that hold them.
  * Without a collection every item is missing, so the section then starts collapsed.
  */
 export function MissingItemsSection({items, onOpenEntry}) {
@@ -52,9 +47,8 @@ export function MissingItemsSection({items, onOpenEntry}) {
         return t(uncoveredEntries.length > 0 ? 'missing.partialCover' : 'missing.fullCover', {count: covers.length, coveredCount});
     }
 
-    function renderCover({boxSet, entries: coveredEntries}) {
-        const subtitle = t('missing.adds', {names: formatNames(coveredEntries, t)});
-        return <EntryRow key={boxSet.key} entry={boxSet} subtitle={subtitle} subtitleLineCount={3} artworkSize={44} hasChevron onPress={onOpenEntry} />;
+    function renderRow(entry, subtitle) {
+        return <EntryRow key={entry.key} entry={entry} subtitle={subtitle} subtitleLineCount={0} artworkSize={44} hasChevron onPress={onOpenEntry} />;
     }
 
     return (
@@ -73,26 +67,10 @@ export function MissingItemsSection({items, onOpenEntry}) {
                         aria-expanded={isExpanded}
                         onPress={() => setIsExpandedOverride(!isExpanded)}
                     />
-                    {isExpanded && (
-                        <ChipGroup style={styles.chips}>
-                            {missingEntries.map((entry) => (
-                                <Chip key={entry.key} label={entry.name} dotColor={entry.color} onPress={() => onOpenEntry(entry)} />
-                            ))}
-                        </ChipGroup>
-                    )}
-                    {isExpanded && covers.map(renderCover)}
-                    {isExpanded && uncoveredEntries.length > 0 && (
-                        <Text variant="caption" color="textSecondary" style={styles.uncovered}>
-                            {t('missing.uncovered', {names: formatNames(uncoveredEntries, t)})}
-                        </Text>
-                    )}
+                    {isExpanded && covers.map((cover) => renderRow(cover.boxSet, t('missing.adds', {names: joinDetails(cover.entries.map(({name}) => name))})))}
+                    {isExpanded && uncoveredEntries.map((entry) => renderRow(entry, t('missing.uncovered')))}
                 </Panel>
             )}
         </Section>
     );
 }
-
-const styles = StyleSheet.create({
-    chips: {paddingHorizontal: GAP, paddingVertical: 8},
-    uncovered: {padding: GAP},
-});

@@ -1,19 +1,35 @@
 import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
+import {formatNames} from 'app/components/collection/formatNames';
 import {useOwnedQuantity} from 'app/components/collection/useOwnedQuantity';
 import {EntryResultRow} from 'app/components/search/EntryResultRow';
 import {Span} from 'app/components/Span';
 import {Stepper} from 'app/components/Stepper';
+import {selectCatalog} from 'app/store/catalogSlice';
 import {useTheme} from 'app/theme/ThemeProvider';
 import {GAP} from 'app/theme/tokens';
+import {getMiniatureBoxSets} from 'core/catalog/relatedEntries';
 import {findMatchingPassage} from 'core/search/findMatchingPassage';
 
 /** The row of a miniature or a card. Large text needs the whole width, so the stepper then stands below it. */
 export const QuantityRow = memo(function QuantityRowContent({entry, queryText, onOpenEntry}) {
+    const {t} = useTranslation('collection');
     const {isLargeText} = useTheme();
+    const catalog = useSelector(selectCatalog);
     const {sourceText, stepperProps} = useOwnedQuantity(entry);
-    // A card that matches by its text shows that text instead.
-    const isSourceShown = sourceText !== null && findMatchingPassage(entry, queryText).field === 'name';
+
+    /** Returns null where the default subtitle says more, as it does for a card that matches by its text. */
+    function renderBoxSetNames() {
+        if (sourceText !== null) {
+            return findMatchingPassage(entry, queryText).field === 'name' ? <Span color="success">{sourceText}</Span> : null;
+        }
+        // Several miniatures can share a name, and their box sets tell them apart.
+        const boxSets = entry.type === 'miniature' ? getMiniatureBoxSets(catalog, entry.row) : [];
+        return boxSets.length > 0 ? t('source.soldIn', {boxSets: formatNames(boxSets, t)}) : null;
+    }
+    const subtitle = renderBoxSetNames();
 
     return (
         <>
@@ -21,7 +37,7 @@ export const QuantityRow = memo(function QuantityRowContent({entry, queryText, o
                 entry={entry}
                 queryText={queryText}
                 hasTypeLabel={entry.type !== 'miniature'}
-                {...(isSourceShown && {subtitle: <Span color="success">{sourceText}</Span>, subtitleLineCount: 3})}
+                {...(subtitle && {subtitle, subtitleLineCount: 3})}
                 trailing={null}
                 trailingControl={!isLargeText && <Stepper {...stepperProps} style={styles.trailingStepper} />}
                 onPress={() => onOpenEntry(entry)}

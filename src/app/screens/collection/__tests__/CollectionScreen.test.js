@@ -47,6 +47,14 @@ describe('CollectionScreen', () => {
         expect(within(screen.getByLabelText('quantity of Air Cover')).getByText('2')).toBeOnTheScreen();
     });
 
+    it('says where a missing miniature is sold', async () => {
+        const {user} = await renderScreen();
+
+        await user.press(screen.getByRole('tab', {name: 'Miniatures'}));
+
+        expect(screen.getByText('Sold in Fang Pack')).toBeOnTheScreen();
+    });
+
     it.each([
         ['Owned 1', ['Own Core Set']],
         ['Missing 2', ['Own Skywatch Pack', 'Own Fang Pack']],

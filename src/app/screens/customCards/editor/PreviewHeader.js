@@ -12,7 +12,7 @@ import {SCREEN_MARGIN} from 'app/theme/tokens';
 const MIN_HEIGHT = 116;
 const IMAGE_SIZE = 180;
 const INITIALS_WIDTH = 112;
-const LONG_NAME_LENGTH = 14;
+const LONG_NAME_LENGTH = 20;
 
 /** The art and the name at the top of the preview. Its children stand beside the badges. */
 export function PreviewHeader({entry, children}) {
