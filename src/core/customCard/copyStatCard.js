@@ -3,6 +3,7 @@ import mapValues from 'lodash/mapValues';
 import pick from 'lodash/pick';
 import uniq from 'lodash/uniq';
 import {getCardEntry} from 'core/catalog/cardEntries';
+import {CONTENT_FIELD_BY_DEFENSE} from 'server/domain/customCardDefenses';
 import {
     ABILITY_COST_RANGE,
     ATTACK_STRENGTH_RANGE,
@@ -13,7 +14,6 @@ import {
 } from 'server/domain/limits';
 import {RANGES_BY_STAT} from './formSchema';
 import {DEFAULT_CONTENT} from './formValues';
-import {CONTENT_FIELD_BY_DEFENSE} from './statCard';
 
 /**
  * Returns the content of a custom card that starts from a catalog stat card. Numbers are clamped to the editor's ranges.

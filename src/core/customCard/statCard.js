@@ -1,12 +1,9 @@
-import mapValues from 'lodash/mapValues';
-
-/** Maps each defense of a stat card to its field in a custom card. The model's `attackDefense` fills the third column. */
-export const CONTENT_FIELD_BY_DEFENSE = {physicalDefense: 'physicalDefense', energyDefense: 'energyDefense', mysticDefense: 'attackDefense'};
+import {getCustomCardDefenses} from 'server/domain/customCardDefenses';
 
 /** Returns a custom card in the shape of a catalog stat card. An `injuredStamina` of 0 gives a card with one side. */
 export function convertToStatCard({id, content}) {
     const {name, threat, healthyStamina, injuredStamina, speed, size, abilities} = content;
-    const defenses = mapValues(CONTENT_FIELD_BY_DEFENSE, (field) => content[field]);
+    const defenses = getCustomCardDefenses(content);
     const sides = [
         {side: 'healthy', stamina: healthyStamina},
         {side: 'injured', stamina: injuredStamina},

@@ -4,8 +4,8 @@ import {StyleSheet} from 'react-native';
 import {Panel} from 'app/components/Panel';
 import {Section} from 'app/components/Section';
 import {RANGES_BY_STAT} from 'core/customCard/formSchema';
-import {CONTENT_FIELD_BY_DEFENSE} from 'core/customCard/statCard';
 import {DAMAGE_TYPES, SPEEDS} from 'server/domain/cardStats';
+import {CONTENT_FIELD_BY_DEFENSE} from 'server/domain/customCardDefenses';
 import {SegmentedField} from './SegmentedField';
 import {StepperRow} from './StepperRow';
 
