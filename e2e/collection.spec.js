@@ -125,3 +125,15 @@ test('owning the suggested box set completes a roster', async ({device, page, se
 
     await expect(device.getText('You own everything here')).toBeVisible();
 });
+
+test('Owned only narrows an affiliation opened from its progress', async ({device, server}) => {
+    await launchSignedIn(device, server);
+    await markBoxSet(device, 'Big Foundry');
+    await device.getButton('Progress by affiliation').click();
+    await device.getButton(/^Iron Syndicate.*1 of \d+ characters/).click();
+    await expect(device.getButton('Lodestone Lil')).toBeVisible();
+
+    await device.getText('Owned only').click();
+
+    await expect(device.getButton(/Threat \d/)).toHaveText([/Big Foundry/]);
+});

@@ -9,7 +9,7 @@ test('a new custom card', async ({device, page, captureScreen}) => {
     await openCustomCards(device);
     await captureScreen('custom-empty');
 
-    await device.getButton('Make your first card').click();
+    await device.getButton('Make a card').click();
     await device.getButton('Save', {exact: true}).click();
     await captureScreen('custom-name-required');
 

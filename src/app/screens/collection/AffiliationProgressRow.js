@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
@@ -9,17 +10,20 @@ import {Touchable} from 'app/components/Touchable';
 import {joinDetails} from 'app/i18n/describeEntry';
 import {selectCatalog} from 'app/store/catalogSlice';
 import {createStylesHook} from 'app/theme/createStylesHook';
+import {useTheme} from 'app/theme/ThemeProvider';
 import {GAP} from 'app/theme/tokens';
 import {getEntry} from 'core/catalog/entries';
 import {getAffiliationColor} from 'server/domain/artColors';
 
 export function AffiliationProgressRow({affiliation, characters, tactics, percentage, onPress}) {
     const {t} = useTranslation('collection');
+    const {isLargeText} = useTheme();
     const styles = useStyles();
     const leader = useSelector((state) => getEntry(selectCatalog(state), 'character', affiliation.leaderIds[0]));
     const isComplete = percentage === 100;
 
     const describeProgress = (key, {ownedCount, totalCount}) => totalCount > 0 && t(key, {ownedCount, count: totalCount});
+    const details = [describeProgress('affiliations.characters', characters), describeProgress('affiliations.tactics', tactics)];
 
     return (
         <Touchable onPress={onPress} style={styles.row} pressedStyle={styles.pressed}>
@@ -38,7 +42,7 @@ export function AffiliationProgressRow({affiliation, characters, tactics, percen
                     )}
                 </View>
                 <Text variant="caption" color="textSecondary">
-                    {joinDetails([describeProgress('affiliations.characters', characters), describeProgress('affiliations.tactics', tactics)])}
+                    {isLargeText ? compact(details).join('\n') : joinDetails(details)}
                 </Text>
                 <Meter value={percentage} maxValue={100} color={isComplete ? 'success' : 'accent'} style={styles.meter} />
             </View>

@@ -7,13 +7,25 @@ import {Skeleton} from 'app/components/Skeleton';
 import {SkeletonBlock} from 'app/components/SkeletonBlock';
 import {Span} from 'app/components/Span';
 import {Text} from 'app/components/Text';
+import {useContentWidth} from 'app/hooks/useContentWidth';
 import {selectCollectionSummary} from 'app/store/collectionSelectors';
 import {createStylesHook} from 'app/theme/createStylesHook';
+import {useTheme} from 'app/theme/ThemeProvider';
+
+/** At this ratio, three columns that each hold two three-digit counts still fit. */
+const FONT_SIZE_PER_CONTENT_WIDTH = 0.077;
+
+function useCountFontSize() {
+    const {isLargeText} = useTheme();
+    const contentWidth = useContentWidth();
+    return isLargeText ? 40 : Math.min(Math.round(contentWidth * FONT_SIZE_PER_CONTENT_WIDTH), 32);
+}
 
 export function CollectionSummary({isLoading}) {
     const {t} = useTranslation('collection');
     const styles = useStyles();
     const summary = useSelector(selectCollectionSummary);
+    const fontSize = useCountFontSize();
 
     function renderProgress({itemType, ownedCount, totalCount}) {
         const label = t(`itemTypes.${itemType}`);
@@ -25,9 +37,9 @@ export function CollectionSummary({isLoading}) {
                             <SkeletonBlock width={64} height={28} style={styles.skeleton} />
                         </Skeleton>
                     ) : (
-                        <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit style={styles.ownedCount}>
+                        <Text variant="heading" style={{fontSize, lineHeight: fontSize + 8}}>
                             {ownedCount}
-                            <Span color="textSecondary" style={styles.totalCount}>{` / ${totalCount}`}</Span>
+                            <Span color="textSecondary" style={{fontSize: fontSize * 0.58}}>{` / ${totalCount}`}</Span>
                         </Text>
                     )}
                     <Text variant="caption" color="textSecondary">
@@ -50,7 +62,5 @@ const useStyles = createStylesHook(({isLargeText}) => ({
     panel: {flexDirection: isLargeText ? 'column' : 'row', gap: 12},
     progress: {flex: isLargeText ? undefined : 1, gap: 6},
     texts: isLargeText ? {flexDirection: 'row-reverse', alignItems: 'baseline', justifyContent: 'space-between'} : {},
-    ownedCount: isLargeText ? {fontSize: 40, lineHeight: 46} : {fontSize: 30, lineHeight: 38},
-    totalCount: {fontSize: isLargeText ? 26 : 17},
     skeleton: {marginVertical: 5},
 }));

@@ -1,15 +1,12 @@
-import FileX from 'lucide-react-native/icons/file-x';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Button} from 'app/components/Button';
-import {EmptyState} from 'app/components/EmptyState';
 import {Screen} from 'app/components/Screen';
 import {ScreenFooter} from 'app/components/ScreenFooter';
-import {ScreenScrollView} from 'app/components/ScreenScrollView';
-import {StackHeader} from 'app/components/StackHeader';
+import {UnavailableScreen} from 'app/components/UnavailableScreen';
 import {AddToRosterButton} from 'app/screens/rosters/cardDetail/AddToRosterButton';
 import {RostersWithCardSection} from 'app/screens/rosters/cardDetail/RostersWithCardSection';
 import {selectCatalog} from 'app/store/catalogSlice';
@@ -25,19 +22,7 @@ export function CustomCardDetailScreen({customCard, onBack, onEditCard, onOpenAf
     const [isOwnCard] = useState(Boolean(ownEntry));
 
     if (isOwnCard && !ownEntry) {
-        return (
-            <Screen>
-                <StackHeader onBack={onBack} />
-                <ScreenScrollView hasBottomInset>
-                    <EmptyState
-                        icon={FileX}
-                        title={t('detail.deletedTitle')}
-                        message={t('detail.deletedMessage')}
-                        action={{label: t('cards:goBack'), onPress: onBack}}
-                    />
-                </ScreenScrollView>
-            </Screen>
-        );
+        return <UnavailableScreen title={t('detail.deletedTitle')} message={t('detail.deletedMessage')} onBack={onBack} />;
     }
     return (
         <Screen hasTopInset={false}>

@@ -18,7 +18,7 @@ describe('CustomCardsScreen', () => {
     it('starts a card from the empty state', async () => {
         const {user, onCreateCard} = await renderScreen([]);
 
-        await user.press(screen.getByRole('button', {name: 'Make your first card'}));
+        await user.press(screen.getByRole('button', {name: 'Make a card'}));
 
         expect(onCreateCard).toHaveBeenCalled();
     });

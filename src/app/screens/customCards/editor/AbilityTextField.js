@@ -1,7 +1,7 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {TextField} from 'app/components/TextField';
+import {createStylesHook} from 'app/theme/createStylesHook';
 import {insertSymbol, toggleBold} from 'core/customCard/editCardText';
 import {MAX_ABILITY_TEXT_LENGTH} from 'server/domain/limits';
 import {SymbolToolbar} from './SymbolToolbar';
@@ -10,6 +10,7 @@ import {useFormTextField} from './useFormTextField';
 /** The toolbar stands above the input, where the keyboard cannot cover it. */
 export function AbilityTextField({name}) {
     const {t} = useTranslation('customCards');
+    const styles = useStyles();
     const {ref: inputRef, value, onChangeText, ...textFieldProps} = useFormTextField(name, MAX_ABILITY_TEXT_LENGTH);
     const selectionRef = useRef({start: value.length, end: value.length});
     // The selection is controlled only from a toolbar edit to the next change: a controlled one makes the caret jump during fast typing.
@@ -54,6 +55,7 @@ export function AbilityTextField({name}) {
     );
 }
 
-const styles = StyleSheet.create({
-    input: {minHeight: 112, maxHeight: 180},
-});
+const useStyles = createStylesHook(({isLargeText}) => ({
+    // Longer text scrolls inside the input, which keeps the toolbar on the screen.
+    input: {minHeight: isLargeText ? 198 : 112, maxHeight: 198},
+}));

@@ -9,6 +9,7 @@ import {LeaveDialog} from 'app/components/LeaveDialog';
 import {Screen} from 'app/components/Screen';
 import {ScreenScrollView} from 'app/components/ScreenScrollView';
 import {StackHeader} from 'app/components/StackHeader';
+import {useContentWidth} from 'app/hooks/useContentWidth';
 import {MAX_CUSTOM_CARD_NAME_LENGTH} from 'server/domain/limits';
 import {getPreviewContent} from '../previewContent';
 import {AbilityList} from './AbilityList';
@@ -20,6 +21,9 @@ import {NameField} from './NameField';
 import {StatFields} from './StatFields';
 import {useCustomCardForm} from './useCustomCardForm';
 
+/** Below this width the title does not fit beside three actions. */
+const MIN_WIDTH_FOR_FULL_TITLE = 375;
+
 /** Keeps the form still while the preview above it changes height. */
 const SCROLL_ANCHORING = {minIndexForVisible: 0};
 
@@ -27,6 +31,7 @@ const SCROLL_ANCHORING = {minIndexForVisible: 0};
 export function CustomCardEditorScreen({customCardId, sourceCardId, leaveGuard, onBack, onOpenPreview}) {
     const {t} = useTranslation('customCards');
     const {formik, content, isNewCard, hasRestoredChanges, discardChanges} = useCustomCardForm({customCardId, sourceCardId});
+    const width = useContentWidth();
     const [expandedAbilityKey, setExpandedAbilityKey] = useState(null);
     const previewCard = {id: customCardId, content: getPreviewContent(content, t)};
 
@@ -60,7 +65,7 @@ export function CustomCardEditorScreen({customCardId, sourceCardId, leaveGuard, 
 
     return (
         <Screen>
-            <StackHeader title={t('editor.title')} onBack={onBack}>
+            <StackHeader title={t(isNewCard || width >= MIN_WIDTH_FOR_FULL_TITLE ? 'editor.title' : 'editor.shortTitle')} onBack={onBack}>
                 <IconButton icon={Eye} label={t('preview.open')} onPress={openPreview} />
                 <Button isCompact label={t('editor.save')} isDisabled={formik.isSubmitting} onPress={handleSavePress} style={isNewCard && styles.lastAction} />
                 {!isNewCard && <DeleteCardButton customCardId={customCardId} onDeleted={leaveGuard.leave} />}
