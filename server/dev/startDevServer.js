@@ -16,6 +16,9 @@ import {loadSampleCatalog} from './sampleGame/loadSampleCatalog.js';
 import {renderSampleImages} from './sampleGame/renderSampleImages.js';
 import {generateDevCode} from './testLogins.js';
 
+// One stream serves every server in the process, because each stream adds listeners to stdout.
+const logStream = createPrettyStream({ignore: 'pid,hostname', singleLine: true, destination: process.stdout});
+
 /**
  * Starts the API with the development stand-ins. Without `databaseUrl`, it keeps its data in memory.
  * Storage without a catalog gets `catalogFile`, or else the sample game and its accounts. `config` overrides fields of DEV_CONFIG.
@@ -29,7 +32,7 @@ export async function startDevServer({
     hasSampleAccounts = !catalogFile,
     config,
 } = {}) {
-    const logger = createLogger(logLevel, createPrettyStream({ignore: 'pid,hostname', singleLine: true, destination: process.stdout}));
+    const logger = createLogger(logLevel, logStream);
     const mailer = createConsoleMailer(logger.child({}, {level: logLevel === 'silent' ? 'silent' : 'info'}));
     const faultSwitches = createFaultSwitches();
 
