@@ -1,4 +1,5 @@
 import upperFirst from 'lodash/upperFirst.js';
+import {getCustomCardDefenses} from '../../domain/customCardDefenses.js';
 
 function describeAbility({type, damageType, range, strength, cost, side}) {
     const parts = [
@@ -21,14 +22,16 @@ function removeMarkup(text) {
 
 /** A custom card exists nowhere else, so the page shows all of it. */
 export function buildCustomCardView(card) {
+    const {physicalDefense, energyDefense, mysticDefense} = getCustomCardDefenses(card);
+
     return {
         stats: {
             Stamina: card.injuredStamina > 0 ? `${card.healthyStamina}/${card.injuredStamina}` : card.healthyStamina,
             Speed: upperFirst(card.speed),
             Size: card.size,
-            Physical: card.physicalDefense,
-            Energy: card.energyDefense,
-            Mystic: card.attackDefense,
+            Physical: physicalDefense,
+            Energy: energyDefense,
+            Mystic: mysticDefense,
         },
         abilities: card.abilities.map((ability) => ({name: ability.name, caption: describeAbility(ability), text: removeMarkup(ability.text)})),
     };
