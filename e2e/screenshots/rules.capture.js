@@ -32,6 +32,7 @@ test('reader', async ({device, page, captureScreen}) => {
     await captureScreen('rules-reader-text-size');
     await device.getButton('Done').click();
     await device.getButton('Back').click();
+    await device.getButton('Continue reading').scrollIntoViewIfNeeded();
     await captureScreen('rules-home');
     await device.getButton('Bookmarks').click();
     await captureScreen('rules-bookmarks');
@@ -69,4 +70,28 @@ test('catalog without rules', async ({device, server, captureScreen}) => {
     await openRulesTab(device);
     await device.getText('No rules yet').waitFor();
     await captureScreen('rules-home-empty');
+});
+
+test('pasted, blank and removed chapters', async ({device, server, captureScreen}) => {
+    const pastedMarkdown = [
+        '##Ranges',
+        '• Immunity <condition> is <span style="color: red">*always*</span> on. ~~Once a round.~~ See [a missing chapter](missing).',
+        '<table><tr><th>Tool<th>Reach<th>Used for<th>Note<tr><td>Medium<td>5 inches<td>Most advances and throws<td>Bends once, at its hinge</table>',
+        '---',
+        '![A diagram that failed to load](missing.jpg)',
+    ].join('\n\n');
+    await server.query("UPDATE rules_docs SET body_markdown = $1 WHERE id = 'attacks'", [pastedMarkdown]);
+    await openRulesTab(device);
+    await device.getButton(/^5 Attacks/).click();
+    await captureScreen('rules-reader-pasted');
+
+    await server.query("UPDATE rules_docs SET body_markdown = '' WHERE id = 'attacks'");
+    await device.returnToForeground();
+    await device.getText('Nothing here yet').waitFor();
+    await captureScreen('rules-reader-blank');
+
+    await server.query("DELETE FROM rules_docs WHERE id = 'attacks'");
+    await device.returnToForeground();
+    await device.getButton('Go back').waitFor();
+    await captureScreen('rules-reader-removed');
 });

@@ -7,7 +7,7 @@ const SCHEME_PATTERN = /^[a-z][a-z0-9+.-]*:/i;
 const HTTPS_URL_PATTERN = /^https:\/\/[^\s/]\S*$/i;
 
 /** Returns the slug of a heading's plain text: "Élan’s {power} Cost" becomes "elans-power-cost". */
-export function createHeadingSlug(headingText) {
+function createHeadingSlug(headingText) {
     const slug = headingText
         .normalize('NFD')
         .replace(/[\u0300-\u036f'‘’]/g, '')

@@ -12,7 +12,8 @@ const SCROLLING_LINE_LENGTH = 22;
  */
 export function getColumnWidths(columns, {availableWidth, characterWidth, paddingWidth}) {
     function getWidth({maxWordLength, maxTextLength}, lineLength) {
-        const characterCount = Math.max(maxWordLength, Math.min(maxTextLength, lineLength));
+        // The extra character keeps a word of wide letters from breaking.
+        const characterCount = Math.max(maxWordLength + 1, Math.min(maxTextLength, lineLength));
         return Math.min(Math.ceil(characterCount * characterWidth) + paddingWidth, availableWidth);
     }
 
@@ -22,7 +23,8 @@ export function getColumnWidths(columns, {availableWidth, characterWidth, paddin
         return columns.map((column) => getWidth(column, SCROLLING_LINE_LENGTH));
     }
 
-    const totalTextLength = sum(columns.map(({maxTextLength}) => maxTextLength));
-    const leadingWidths = minWidths.slice(0, -1).map((minWidth, index) => minWidth + Math.floor((spareWidth * columns[index].maxTextLength) / totalTextLength));
+    // The spare width goes to the columns that would wrap, or to all alike when none would.
+    const weights = columns.map((column, index) => getWidth(column, Infinity) - minWidths[index] + 1);
+    const leadingWidths = minWidths.slice(0, -1).map((minWidth, index) => minWidth + Math.floor((spareWidth * weights[index]) / sum(weights)));
     return [...leadingWidths, availableWidth - sum(leadingWidths)];
 }

@@ -26,7 +26,7 @@ async function renderScreen(tables = TABLES) {
 }
 
 const getButton = (name) => screen.getByRole('button', {name});
-const getSearchField = () => screen.getByPlaceholderText('Search rules and glossary');
+const getSearchField = () => screen.getByPlaceholderText(/^Search rules/);
 
 it('lists a chapter with its number and main headings', async () => {
     await renderScreen();

@@ -1,6 +1,6 @@
 import BookA from 'lucide-react-native/icons/book-a';
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import {useDeferredValue, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {CatalogGate} from 'app/components/CatalogGate';
@@ -9,6 +9,7 @@ import {Screen} from 'app/components/Screen';
 import {SearchField} from 'app/components/SearchField';
 import {StatusBanner} from 'app/components/StatusBanner';
 import {TabHeader} from 'app/components/TabHeader';
+import {useTheme} from 'app/theme/ThemeProvider';
 import {GAP, SCREEN_MARGIN} from 'app/theme/tokens';
 import {RulesOverview} from './RulesOverview';
 import {RulesSearchResults} from './RulesSearchResults';
@@ -17,7 +18,7 @@ import {RulesSkeleton} from './RulesSkeleton';
 export function RulesScreen({scrollRef, onOpenRule, onOpenBookmarks, onOpenCheatsheets, onOpenGlossary}) {
     const {t} = useTranslation('rules');
     const [queryText, setQueryText] = useState('');
-    const deferredQueryText = useDeferredValue(queryText);
+    const {isLargeText} = useTheme();
 
     return (
         <Screen>
@@ -27,8 +28,13 @@ export function RulesScreen({scrollRef, onOpenRule, onOpenBookmarks, onOpenCheat
             </TabHeader>
             <StatusBanner />
             <CatalogGate skeleton={<RulesSkeleton />}>
-                <SearchField value={queryText} onChangeText={setQueryText} placeholder={t('home.search')} style={styles.searchField} />
-                {deferredQueryText.trim() === '' ? (
+                <SearchField
+                    value={queryText}
+                    onChangeText={setQueryText}
+                    placeholder={t(isLargeText ? 'home.searchShort' : 'home.search')}
+                    style={styles.searchField}
+                />
+                {queryText.trim() === '' ? (
                     <RulesOverview
                         scrollRef={scrollRef}
                         onOpenRule={onOpenRule}
@@ -37,7 +43,7 @@ export function RulesScreen({scrollRef, onOpenRule, onOpenBookmarks, onOpenCheat
                         onOpenGlossary={onOpenGlossary}
                     />
                 ) : (
-                    <RulesSearchResults listRef={scrollRef} queryText={deferredQueryText} onOpenRule={onOpenRule} onClearSearch={() => setQueryText('')} />
+                    <RulesSearchResults listRef={scrollRef} queryText={queryText} onOpenRule={onOpenRule} onClearSearch={() => setQueryText('')} />
                 )}
             </CatalogGate>
         </Screen>

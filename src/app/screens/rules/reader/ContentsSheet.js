@@ -10,6 +10,8 @@ import {ContentsRow} from './ContentsRow';
 
 /** Where a long list puts the current heading, as a share of the window's height. */
 const CURRENT_ROW_FRACTION = 0.3;
+/** A row above this share of the window's height is in view without scrolling. */
+const MAX_VISIBLE_FRACTION = 0.6;
 
 export function ContentsSheet({isOpen, rulesDocument, currentSection, onSelect, onClose}) {
     const {t} = useTranslation('rules');
@@ -24,7 +26,9 @@ export function ContentsSheet({isOpen, rulesDocument, currentSection, onSelect, 
     }
 
     function scrollToCurrentRow() {
-        scrollRef.current?.scrollTo({y: Math.max(0, currentRowTopRef.current - windowHeight * CURRENT_ROW_FRACTION), animated: false});
+        if (currentRowTopRef.current > windowHeight * MAX_VISIBLE_FRACTION) {
+            scrollRef.current?.scrollTo({y: currentRowTopRef.current - windowHeight * CURRENT_ROW_FRACTION, animated: false});
+        }
     }
 
     const renderRow = (section) => (

@@ -16,7 +16,11 @@ export function FindBar({findInPage: {queryText, matches, matchIndex, setQueryTe
 
     const matchControls = queryText.trim() !== '' && (
         <View style={styles.controls}>
-            <Text aria-live="polite" variant="caption" color={hasMatches ? 'textSecondary' : 'warning'} style={!hasMatches && styles.noMatches}>
+            <Text
+                aria-live="polite"
+                variant="caption"
+                color={hasMatches ? 'textSecondary' : 'warning'}
+                style={[isCompact && styles.compactCount, !hasMatches && styles.noMatches]}>
                 {hasMatches ? t('reader.matchPosition', {position: matchIndex + 1, count: matches.length}) : t('reader.noMatches')}
             </Text>
             {hasMatches && <IconButton icon={ChevronUp} label={t('reader.previousMatch')} onPress={selectPreviousMatch} />}
@@ -46,6 +50,7 @@ const styles = StyleSheet.create({
     row: {flexDirection: 'row', alignItems: 'center', gap: 4},
     field: {flex: 1},
     secondRow: {marginBottom: -8},
-    controls: {minHeight: TOUCH_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end'},
+    controls: {minHeight: TOUCH_TARGET_SIZE, flexDirection: 'row', alignItems: 'center'},
+    compactCount: {flex: 1, paddingLeft: GAP},
     noMatches: {paddingRight: GAP},
 });

@@ -63,7 +63,11 @@ export function createScrollController({listRef, currentMatchRef, setMinFooterHe
         releaseTarget,
 
         /** @param {import('core/rules/readingPosition').BlockPosition} position */
-        scrollToPosition: ({blockIndex, offsetInBlock}) => scrollToTarget({blockIndex, canExtendFooter: true, measureOffsetInBlock: () => offsetInBlock}),
+        scrollToPosition({blockIndex, offsetInBlock}) {
+            // An offset that was saved at a larger text size can exceed the block's height.
+            const measureOffsetInBlock = () => Math.min(offsetInBlock, listRef.current?.getLayout(blockIndex)?.height ?? 0);
+            return scrollToTarget({blockIndex, canExtendFooter: true, measureOffsetInBlock});
+        },
 
         async scrollToMatch(match) {
             const topMargin = listRef.current.getWindowSize().height * MATCH_VIEWPORT_FRACTION;
