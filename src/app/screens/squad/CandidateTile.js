@@ -13,7 +13,7 @@ import {joinDetails} from 'app/i18n/describeEntry';
 import {selectCatalog} from 'app/store/catalogSlice';
 import {createStylesHook} from 'app/theme/createStylesHook';
 import {FONTS, RADIUS} from 'app/theme/tokens';
-import {getDistinguishingAlterEgo} from 'core/roster/exportRoster';
+import {getDistinguishingAlterEgo} from 'core/catalog/getDistinguishingAlterEgo';
 
 const BORDER_WIDTH = 2;
 
