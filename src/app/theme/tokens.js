@@ -59,9 +59,18 @@ export const FONTS = {
     monospace: Platform.select({ios: 'Menlo', default: 'monospace'}),
 };
 
+/**
+ * Returns the text style of a key of FONTS. Unless `fontStyle` is `italic`, iOS replaces an italic font with an upright one of its family.
+ * With that style, Android falls back to the system font.
+ */
+export function getFontStyle(font) {
+    const fontFamily = FONTS[font];
+    return Platform.OS === 'ios' ? {fontFamily, fontStyle: fontFamily.endsWith('Italic') ? 'italic' : 'normal'} : {fontFamily};
+}
+
 /** `maxScale` limits how far a variant that is already large grows with the text size. */
 export const TEXT_VARIANTS = {
-    screenTitle: {fontFamily: FONTS.display, fontSize: 34, lineHeight: 40, textTransform: 'uppercase', maxScale: 1.3},
+    screenTitle: {...getFontStyle('display'), fontSize: 34, lineHeight: 40, textTransform: 'uppercase', maxScale: 1.3},
     heading: {fontFamily: FONTS.condensed, fontSize: 24, lineHeight: 28, maxScale: 1.7},
     rowTitle: {fontFamily: FONTS.condensed, fontSize: 20, lineHeight: 24, maxScale: 1.8},
     sectionLabel: {fontFamily: FONTS.condensed, fontSize: 14, lineHeight: 18, letterSpacing: 1, textTransform: 'uppercase'},
