@@ -1,6 +1,10 @@
 import mapValues from 'lodash/mapValues';
 import memoize from 'lodash/memoize';
-import {Dimensions, TextInput} from 'react-native';
+import noop from 'lodash/noop';
+import {Appearance, Dimensions, TextInput} from 'react-native';
+
+// react-native-web lacks this method, and the preview has no system controls for it to recolor.
+Appearance.setColorScheme = noop;
 
 // BottomSheetTextInput calls this method, which react-native-web has under its older name.
 TextInput.State.currentlyFocusedInput = () => TextInput.State.currentlyFocusedField();

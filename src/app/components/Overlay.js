@@ -29,6 +29,7 @@ export function Overlay({label, isActive = true, onClose, children}) {
                 role="dialog"
                 aria-label={label}
                 aria-modal={isActive}
+                accessibilityViewIsModal={isActive}
                 aria-hidden={!isActive}
                 onAccessibilityEscape={onClose}
                 style={[styles.layer, !isActive && styles.inactive]}>

@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStylesHook} from 'app/theme/createStylesHook';
 import {GAP, SCREEN_MARGIN} from 'app/theme/tokens';
@@ -7,7 +7,10 @@ import {GAP, SCREEN_MARGIN} from 'app/theme/tokens';
 export function ScreenFooter({style, ...viewProps}) {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
-    return <View style={[styles.footer, {paddingBottom: Math.max(insets.bottom, GAP)}, style]} {...viewProps} />;
+    // The iOS inset includes a margin above the home indicator. Android's ends at the edge of the navigation bar.
+    const paddingBottom = Platform.OS === 'android' ? insets.bottom + GAP : Math.max(insets.bottom, GAP);
+
+    return <View style={[styles.footer, {paddingBottom}, style]} {...viewProps} />;
 }
 
 const useStyles = createStylesHook(({colors}) => ({

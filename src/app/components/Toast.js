@@ -2,12 +2,12 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import {useEffect} from 'react';
-import {KeyboardAvoidingView, View} from 'react-native';
+import {View} from 'react-native';
 import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStylesHook} from 'app/theme/createStylesHook';
 import {applyOpacity} from 'app/theme/createTheme';
-import {ANIMATION_DURATION_MS, RADIUS, SCREEN_MARGIN} from 'app/theme/tokens';
+import {ANIMATION_DURATION_MS, RADIUS} from 'app/theme/tokens';
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {TextButton} from './TextButton';
@@ -34,22 +34,19 @@ export function Toast({message, tone = 'success', action, onDismiss}) {
     }
 
     return (
-        <KeyboardAvoidingView behavior="padding" style={styles.layer}>
-            <Animated.View style={[styles.toast, {marginBottom: insets.bottom + BOTTOM_OFFSET}, entranceStyle]}>
-                <View role="alert" style={styles.content}>
-                    <Icon icon={TONE_ICONS[tone]} color={tone} />
-                    <Text variant="bodyStrong" maxScale={1.5} style={styles.message}>
-                        {message}
-                    </Text>
-                </View>
-                {action && <TextButton label={action.label} onPress={handleActionPress} />}
-            </Animated.View>
-        </KeyboardAvoidingView>
+        <Animated.View style={[styles.toast, {marginBottom: insets.bottom + BOTTOM_OFFSET}, entranceStyle]}>
+            <View role="alert" style={styles.content}>
+                <Icon icon={TONE_ICONS[tone]} color={tone} />
+                <Text variant="bodyStrong" maxScale={1.5} style={styles.message}>
+                    {message}
+                </Text>
+            </View>
+            {action && <TextButton label={action.label} onPress={handleActionPress} />}
+        </Animated.View>
     );
 }
 
 const useStyles = createStylesHook(({colors, isDark}) => ({
-    layer: {position: 'absolute', inset: 0, paddingHorizontal: SCREEN_MARGIN, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none'},
     toast: {
         width: '100%',
         maxWidth: 480,

@@ -4,7 +4,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import Package from 'lucide-react-native/icons/package';
 import Swords from 'lucide-react-native/icons/swords';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 import {Icon} from 'app/components/Icon';
 import {Text} from 'app/components/Text';
 import {Touchable} from 'app/components/Touchable';
@@ -12,6 +12,9 @@ import {createStylesHook} from 'app/theme/createStylesHook';
 import {MAX_CONTENT_WIDTH, RADIUS} from 'app/theme/tokens';
 
 const TAB_ICONS = {Catalog: Layers, Rosters: Swords, Collection: Package, Rules: BookOpen, Account: CircleUser};
+
+/** The iOS inset includes a margin above the home indicator, which the bar may use. Android's navigation bar fills its inset. */
+const INSET_OVERLAP = Platform.OS === 'android' ? 0 : 8;
 
 export function TabBar({state, navigation, insets}) {
     const {t} = useTranslation();
@@ -40,7 +43,7 @@ export function TabBar({state, navigation, insets}) {
     }
 
     return (
-        <View role="tablist" aria-label={t('appName')} style={[styles.bar, {paddingBottom: Math.max(insets.bottom - 8, 4)}]}>
+        <View role="tablist" aria-label={t('appName')} style={[styles.bar, {paddingBottom: Math.max(insets.bottom - INSET_OVERLAP, 4)}]}>
             {state.routes.map(renderTab)}
         </View>
     );

@@ -1,3 +1,5 @@
+import {useEffect} from 'react';
+import {Appearance} from 'react-native';
 import {Provider as StoreProvider, useSelector} from 'react-redux';
 import {selectTextScale, selectThemePreference} from 'app/store/settingsSlice';
 import {ThemeProvider} from 'app/theme/ThemeProvider';
@@ -23,6 +25,11 @@ export function AppProviders({services, store, children}) {
 function SettingsThemeProvider({children}) {
     const themePreference = useSelector(selectThemePreference);
     const textScale = useSelector(selectTextScale);
+
+    // The system draws scroll indicators, text menus and the share sheet in this scheme.
+    useEffect(() => {
+        Appearance.setColorScheme(themePreference === 'system' ? 'unspecified' : themePreference);
+    }, [themePreference]);
 
     return (
         <ThemeProvider themePreference={themePreference} textScale={textScale}>

@@ -1,7 +1,8 @@
 import uniqueId from 'lodash/uniqueId';
 import {createContext, useCallback, useContext, useEffect, useState} from 'react';
-import {AccessibilityInfo} from 'react-native';
+import {AccessibilityInfo, KeyboardAvoidingView, StyleSheet} from 'react-native';
 import {Toast} from 'app/components/Toast';
+import {SCREEN_MARGIN} from 'app/theme/tokens';
 
 const TOAST_DURATION_MS = 3000;
 const ACTION_TOAST_DURATION_MS = 7000;
@@ -24,10 +25,13 @@ export function ToastProvider({children}) {
         return () => clearTimeout(timeoutId);
     }, [toast]);
 
+    // The layer stays mounted, because a KeyboardAvoidingView ignores a keyboard that opened before it mounted.
     return (
         <ToastContext value={showToast}>
             {children}
-            {toast && <Toast key={toast.id} {...toast.content} onDismiss={() => setToast(null)} />}
+            <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+                {toast && <Toast key={toast.id} {...toast.content} onDismiss={() => setToast(null)} />}
+            </KeyboardAvoidingView>
         </ToastContext>
     );
 }
@@ -36,3 +40,7 @@ export function ToastProvider({children}) {
 export function useShowToast() {
     return useContext(ToastContext);
 }
+
+const styles = StyleSheet.create({
+    layer: {position: 'absolute', inset: 0, paddingHorizontal: SCREEN_MARGIN, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none'},
+});

@@ -2,6 +2,7 @@
     <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
         <item name="android:windowBackground">@color/background</item>
+        <item name="android:windowLightStatusBar">@bool/is_light_theme</item>
         <item name="colorAccent">#ffd23f</item>
     </style>
 
