@@ -4,6 +4,7 @@ import Equal from 'lucide-react-native/icons/equal';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
+import {EntryBadge} from 'app/components/EntryBadge';
 import {Icon} from 'app/components/Icon';
 import {Text} from 'app/components/Text';
 import {ThreatBadge} from 'app/components/ThreatBadge';
@@ -39,7 +40,7 @@ export function CandidateTile({entry, status, size, maxTextScale, onToggle, onOp
         <Touchable
             role="checkbox"
             aria-checked={status === 'selected'}
-            aria-label={joinDetails([title, t('common:threat', {threat}), labelKey && t(labelKey)])}
+            aria-label={joinDetails([title, entry.isCustom && t('common:entry.custom'), t('common:threat', {threat}), labelKey && t(labelKey)])}
             accessibilityActions={[{name: 'openCard', label: t('squad.openCard')}]}
             onAccessibilityAction={onOpen}
             onPress={onToggle}
@@ -59,6 +60,11 @@ export function CandidateTile({entry, status, size, maxTextScale, onToggle, onOp
             <Text variant="caption" color={isDimmed ? 'textSecondary' : 'text'} maxScale={maxTextScale} numberOfLines={2} style={styles.name}>
                 {title}
             </Text>
+            {entry.isCustom && (
+                <View style={styles.badge}>
+                    <EntryBadge entry={entry} />
+                </View>
+            )}
         </Touchable>
     );
 }
@@ -72,5 +78,6 @@ const useStyles = createStylesHook(({colors}) => ({
     selected: {backgroundColor: colors.accent},
     fillsExactly: {backgroundColor: colors.success},
     sameAlterEgo: {backgroundColor: colors.textSecondary},
+    badge: {marginTop: 2, alignItems: 'center'},
     name: {marginTop: 2, fontFamily: FONTS.condensed, textAlign: 'center'},
 }));

@@ -5,13 +5,13 @@ import {getRosterArt} from '../getRosterArt';
 
 const CATALOG = buildCatalog(
     buildRosterTables({
-        affiliations: [buildAffiliation({leaderIds: ['stormcaller'], color: '#123456'})],
+        affiliations: [buildAffiliation({leaderIds: ['stormcaller'], color: '#123456'}), buildAffiliation({name: 'Wildkin', color: '#654321'})],
         cards: [buildStatCard({imagePath: 'stormcaller.jpg'}), buildStatCard({name: 'Kestrel', imagePath: 'kestrel.jpg'}), buildStatCard({name: 'Drone'})],
     }),
 );
 
-function getArt(characterIds) {
-    return getRosterArt(resolveRoster(buildRosterContent({characterRefs: buildCharacterRefs(characterIds)}), CATALOG, new Map()));
+function getArt(characterIds, affiliationId = 'skywatch') {
+    return getRosterArt(resolveRoster(buildRosterContent({affiliationId, characterRefs: buildCharacterRefs(characterIds)}), CATALOG, new Map()));
 }
 
 describe('getRosterArt', () => {
@@ -25,5 +25,9 @@ describe('getRosterArt', () => {
 
     it('uses the affiliation’s color when no character has an image', () => {
         expect(getArt(['drone'])).toEqual({color: '#123456', imagePath: null});
+    });
+
+    it('uses the first character’s color without an image or an affiliation', () => {
+        expect(getArt(['old-fang'], null)).toEqual({color: '#654321', imagePath: null});
     });
 });

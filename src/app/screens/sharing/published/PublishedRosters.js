@@ -13,7 +13,7 @@ import {usePublishedRosters} from './usePublishedRosters';
 /** The Published tab. `onOpenRoster` receives a share slug. */
 export function PublishedRosters({listRef, isFocused, onOpenRoster, onShowMyRosters}) {
     const {t} = useTranslation('sharing');
-    const {colors} = useTheme();
+    const {colors, isLargeText} = useTheme();
     const [queryText, setQueryText] = useState('');
     const search = usePublishedRosters(queryText, isFocused);
     const refreshControl = useRefreshControl(() => search.refetch({refetchCachedPages: false}));
@@ -24,7 +24,7 @@ export function PublishedRosters({listRef, isFocused, onOpenRoster, onShowMyRost
             <View style={styles.searchField}>
                 <SearchField
                     aria-label={t('published.search')}
-                    placeholder={t('published.searchPlaceholder')}
+                    placeholder={t(isLargeText ? 'published.shortSearchPlaceholder' : 'published.searchPlaceholder')}
                     value={queryText}
                     onChangeText={setQueryText}
                     trailing={

@@ -2,7 +2,7 @@ import uniqBy from 'lodash/uniqBy';
 import {useEffect, useEffectEvent, useMemo} from 'react';
 import {useDebouncedValue} from 'app/hooks/useDebouncedValue';
 import {useSearchPublishedRostersInfiniteQuery} from 'app/store/sharedRostersApi';
-import {normalizeRosterName} from 'core/roster/rosterContent';
+import {normalizeName} from 'core/sync/normalizeName';
 import {MAX_SEARCH_QUERY_LENGTH, truncateCodePoints} from 'server/domain/limits';
 
 const SEARCH_DEBOUNCE_MS = 250;
@@ -12,7 +12,7 @@ const SEARCH_DEBOUNCE_MS = 250;
  * While a new search loads, `rosters` are those of the previous one, so typing does not flash the skeleton.
  */
 export function usePublishedRosters(queryText, isFocused) {
-    const query = useDebouncedValue(truncateCodePoints(normalizeRosterName(queryText), MAX_SEARCH_QUERY_LENGTH), SEARCH_DEBOUNCE_MS);
+    const query = useDebouncedValue(truncateCodePoints(normalizeName(queryText), MAX_SEARCH_QUERY_LENGTH), SEARCH_DEBOUNCE_MS);
     const result = useSearchPublishedRostersInfiniteQuery(query);
     const {data, currentData, isFetching, refetch} = result;
     const pages = (isFetching ? data : currentData)?.pages;
