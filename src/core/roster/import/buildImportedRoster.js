@@ -6,7 +6,7 @@ import {inferAffiliationId, inferFormatId} from './inferRosterSettings';
  * Returns the entry that an item imports: null if the player left it out, and undefined while its question is unanswered.
  * @param {?string|undefined} choice The player's answer: an entry key, or null.
  */
-export function getChosenEntry({candidates}, choice) {
+function getChosenEntry({candidates}, choice) {
     if (choice === undefined) {
         return candidates.length === 1 ? candidates[0] : undefined;
     }

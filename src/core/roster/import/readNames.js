@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import {CUSTOM_LABEL} from '../exportRoster';
 import {getCompactName} from './importIndex';
 import {createMatchedItem, createSkippedItem} from './importItems';
@@ -29,22 +30,18 @@ function readName(text, {sections, nameIndex, customEntries}) {
     return approximateEntries.length > 0 ? createMatchedItem(text, approximateEntries, false) : createSkippedItem(text, 'unknown_name');
 }
 
-/** Splits a line of several names. A name may contain a comma too, so the line stays whole unless two of its segments are names. */
-function splitNames(line, {sections, nameIndex}) {
-    const isName = (text) => findExactEntries(text, sections, nameIndex).length > 0;
-    if (!NAME_SEPARATORS.test(line) || isName(line)) {
-        return [line];
-    }
+/** Splits `line` at its separators, except inside a name that contains a comma. */
+function splitSegments(line, isName) {
     const segments = [];
-    for (const segment of line.split(NAME_SEPARATORS).map((text) => text.trim())) {
+    for (const segment of compact(line.split(NAME_SEPARATORS).map((text) => text.trim()))) {
         const joinedSegments = `${segments[segments.length - 1]}, ${segment}`;
-        if (segment !== '' && segments.length > 0 && isName(joinedSegments)) {
+        if (segments.length > 0 && isName(joinedSegments)) {
             segments[segments.length - 1] = joinedSegments;
-        } else if (segment !== '') {
+        } else {
             segments.push(segment);
         }
     }
-    return segments.filter(isName).length >= 2 ? segments : [line];
+    return segments;
 }
 
 /**
@@ -52,5 +49,13 @@ function splitNames(line, {sections, nameIndex}) {
  * @param context `{sections, nameIndex, customEntries}`, where `sections` is that of the preceding heading, or null.
  */
 export function readNames(line, context) {
-    return splitNames(line, context).map((text) => readName(text, context));
+    const isName = (text) => findExactEntries(text, context.sections, context.nameIndex).length > 0;
+    const lineItem = readName(line, context);
+    if (!NAME_SEPARATORS.test(line) || isName(line)) {
+        return [lineItem];
+    }
+    const segmentItems = splitSegments(line, isName).map((segment) => readName(segment, context));
+    // Commas also separate a character's attached items, so only whole names can split a line that matches a card.
+    const matchedItems = segmentItems.filter(({sourceText, skipReason}) => (lineItem.skipReason ? skipReason === null : isName(sourceText)));
+    return matchedItems.length >= 2 ? segmentItems : [lineItem];
 }

@@ -105,6 +105,14 @@ describe('readRosterText with names', () => {
         expect(describeItems(text)).toEqual([expectedItem]);
     });
 
+    it('splits a line of abbreviations', () => {
+        expect(describeItems('Extracts: vault / serum')).toEqual(['crisis-vault-breach-downtown?', 'crisis-serum-crates-adrift?']);
+    });
+
+    it('does not split the attached items of a character', () => {
+        expect(describeItems('Old Fang Charm, Serum 5')).toEqual(['old-fang?']);
+    });
+
     it('offers both characters of one name', () => {
         expect(describeItems('Vigil')).toEqual(['vigil-elder|vigil-heir?']);
     });
