@@ -13,10 +13,10 @@ export const CHARACTER_NAMES = [
     'Apogee',
     'Thornhart',
 ];
-export const TACTIC_NAMES = ['Air Cover', 'Duct Tape'];
+const TACTIC_NAMES = ['Air Cover', 'Duct Tape'];
 export const SECURE_NAMES = ['Ion Storm Hits the Grid', 'The Levee Gives Way', 'Standoff on Tollgate Bridge'];
 export const EXTRACT_NAMES = ['Vault Breach Downtown', 'Penguins Loose on the Metro', 'Meteorite in the Reservoir'];
-export const VALID_CARD_NAMES = [...CHARACTER_NAMES, ...TACTIC_NAMES, ...SECURE_NAMES, ...EXTRACT_NAMES];
+const VALID_CARD_NAMES = [...CHARACTER_NAMES, ...TACTIC_NAMES, ...SECURE_NAMES, ...EXTRACT_NAMES];
 
 export function getRosterNameField({page}) {
     return page.getByRole('textbox', {name: 'Roster name'});

@@ -22,7 +22,7 @@ export function insertReference(content, {section, id, isCustom}, index = Infini
 }
 
 /** Returns why `reference` cannot be added, `duplicate_card` or `section_full`, or null if it can. */
-export function findAddRefusal(content, reference, catalog) {
+function findAddRefusal(content, reference, catalog) {
     if (hasReference(content, reference)) {
         return {code: 'duplicate_card'};
     }

@@ -1,5 +1,5 @@
 import {getDistinguishingAlterEgo} from 'core/catalog/getDistinguishingAlterEgo';
-import {normalizeRosterName} from './rosterContent';
+import {normalizeName} from 'core/sync/normalizeName';
 
 /** The text of an export is read by other programs, so it is not translated. */
 export const CUSTOM_LABEL = '(custom)';
@@ -41,7 +41,7 @@ function formatTournamentLine(item, catalog) {
  * @returns {RosterExport}
  */
 export function exportForTabletop(roster, catalog) {
-    const lines = [normalizeRosterName(roster.name), ...roster.items.map((item) => formatTabletopLine(item, catalog))];
+    const lines = [normalizeName(roster.name), ...roster.items.map((item) => formatTabletopLine(item, catalog))];
     return {text: lines.join('\n'), rosterCode: null, omittedNames: []};
 }
 
@@ -57,7 +57,7 @@ export function exportForTournament(roster, catalog) {
     const formatBlock = (heading, items) => [heading, ...items.map((item) => formatTournamentLine(item, catalog))].join('\n');
 
     const blocks = [
-        normalizeRosterName(roster.name),
+        normalizeName(roster.name),
         formatBlock(`Characters (${characters.length})`, characters),
         formatBlock(`Team Tactics (${tactics.length})`, tactics),
         formatBlock('Secure Crisis', secure),

@@ -1,7 +1,6 @@
 import isEqual from 'lodash/isEqual';
 import {countCodePoints, MAX_ROSTER_NAME_LENGTH, truncateCodePoints} from 'server/domain/limits';
-
-const WHITESPACE_AND_CONTROL_CHARACTERS = /[\s\p{Cc}]+/gu;
+import {normalizeName} from 'core/sync/normalizeName';
 
 /**
  * @typedef {object} RosterContent
@@ -24,14 +23,9 @@ export function isSameRosterContent(firstContent, secondContent) {
     return isEqual({...firstContent, catalogVersion: 0}, {...secondContent, catalogVersion: 0});
 }
 
-/** A pasted name may hold line breaks, and an export's header must be one line. */
-export function normalizeRosterName(name) {
-    return name.replace(WHITESPACE_AND_CONTROL_CHARACTERS, ' ').trim();
-}
-
 /** Returns `content` as it is saved. Recording the catalog version clears "Updated card". */
 export function prepareRosterContent(content, catalog) {
-    return {...content, name: normalizeRosterName(content.name), catalogVersion: catalog.version};
+    return {...content, name: normalizeName(content.name), catalogVersion: catalog.version};
 }
 
 /** Shortens `name` as far as needed for `suffix` to fit. */

@@ -1,11 +1,11 @@
 import {object, string} from 'yup';
 import {countCodePoints, MAX_ROSTER_NAME_LENGTH} from 'server/domain/limits';
-import {normalizeRosterName} from './rosterContent';
+import {normalizeName} from 'core/sync/normalizeName';
 
 /** What a roster needs in order to be saved. Each message is an error code. The rules for its cards are in `validateRoster`. */
 export const rosterSchema = object({
     name: string()
-        .transform(normalizeRosterName)
+        .transform(normalizeName)
         .required('name_required')
         .test('length', 'name_too_long', (name = '') => countCodePoints(name) <= MAX_ROSTER_NAME_LENGTH),
     affiliationId: string().nullable(),

@@ -5,10 +5,12 @@ import {Meter} from 'app/components/Meter';
 import {Span} from 'app/components/Span';
 import {Text} from 'app/components/Text';
 import {Touchable} from 'app/components/Touchable';
+import {useContentWidth} from 'app/hooks/useContentWidth';
 import {createStylesHook} from 'app/theme/createStylesHook';
 import {RADIUS} from 'app/theme/tokens';
 
-const MAX_TEXT_SCALE = 1.25;
+/** The screen width that fits the four labels at the default text size. */
+const MIN_CONTENT_WIDTH = 320;
 
 function getMeterColor(count, limit) {
     if (count > limit) {
@@ -21,6 +23,7 @@ function getMeterColor(count, limit) {
 export function RosterCounters({roster, selectedSection, onSectionPress}) {
     const {t} = useTranslation('rosters');
     const styles = useStyles();
+    const maxScale = Math.min(useContentWidth() / MIN_CONTENT_WIDTH, 1.5);
 
     function renderCounter(section) {
         const count = roster.sections[section].length;
@@ -33,12 +36,12 @@ export function RosterCounters({roster, selectedSection, onSectionPress}) {
                 aria-label={t('sectionCount', {section: t(`sections.${section}`), count, limit})}
                 {...(selectedSection && {role: 'tab', 'aria-selected': isSelected})}
                 onPress={() => onSectionPress(section)}
-                style={[styles.counter, section === 'characters' && styles.wideCounter, isSelected && styles.selected]}>
-                <Text variant="rowTitle" color={count > limit ? 'error' : 'text'} maxScale={MAX_TEXT_SCALE}>
+                style={[styles.counter, isSelected && styles.selected]}>
+                <Text variant="rowTitle" color={count > limit ? 'error' : 'text'} maxScale={maxScale}>
                     {count}
                     <Span color="textSecondary">/{limit}</Span>
                 </Text>
-                <Text variant="caption" color={isSelected ? 'text' : 'textSecondary'} maxScale={MAX_TEXT_SCALE} numberOfLines={1}>
+                <Text variant="caption" color={isSelected ? 'text' : 'textSecondary'} maxScale={maxScale}>
                     {t(`shortSections.${section}`)}
                 </Text>
                 <Meter value={count} maxValue={limit} color={getMeterColor(count, limit)} style={styles.meter} />
@@ -55,8 +58,7 @@ export function RosterCounters({roster, selectedSection, onSectionPress}) {
 
 const useStyles = createStylesHook(({colors}) => ({
     counters: {padding: 4, flexDirection: 'row'},
-    counter: {flex: 1, paddingHorizontal: 6, paddingTop: 4, paddingBottom: 8, borderRadius: RADIUS.control, borderWidth: 2, borderColor: colors.surface},
-    wideCounter: {flex: 1.35},
+    counter: {flexGrow: 1, paddingHorizontal: 6, paddingTop: 4, paddingBottom: 8, borderRadius: RADIUS.control, borderWidth: 2, borderColor: colors.surface},
     selected: {borderColor: colors.link},
     meter: {marginTop: 5},
 }));
