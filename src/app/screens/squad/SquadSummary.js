@@ -15,7 +15,8 @@ const HINT_PADDING = 6;
 /** The threat that a squad uses. The hint always reserves two lines, so that the grid below does not move between taps. */
 export function SquadSummary({squad, onClear}) {
     const {t} = useTranslation('sharing');
-    const {lineHeight} = useTheme().getTextStyle('caption', MAX_TEXT_SCALE);
+    const {isLargeText, getTextStyle} = useTheme();
+    const {lineHeight} = getTextStyle('caption', MAX_TEXT_SCALE);
     const {members, affiliations, usedThreat, threatLimit, remainingThreat, alterEgoConflict} = squad;
     const hasMembers = members.length > 0;
     const isLegal = remainingThreat >= 0 && !alterEgoConflict;
@@ -31,11 +32,11 @@ export function SquadSummary({squad, onClear}) {
 
     return (
         <Panel isPadded style={styles.panel}>
-            <View style={styles.titleLine}>
-                <Text aria-live="polite" variant="heading" maxScale={MAX_TEXT_SCALE}>
+            <View style={isLargeText ? styles.titleStack : styles.titleLine}>
+                <Text aria-live="polite" variant="heading" maxScale={MAX_TEXT_SCALE} style={styles.title}>
                     {t('squad.usedThreat', {usedThreat, threatLimit})}
                 </Text>
-                {hasMembers && <View style={styles.badge}>{renderBadge()}</View>}
+                <View style={styles.badge}>{renderBadge()}</View>
             </View>
             <Meter value={usedThreat} maxValue={threatLimit} color={isLegal ? legalColor : 'error'} />
             <View style={[styles.hintLine, {minHeight: 2 * (lineHeight + HINT_PADDING)}]}>
@@ -59,6 +60,8 @@ export function SquadSummary({squad, onClear}) {
 const styles = StyleSheet.create({
     panel: {paddingTop: 8, paddingBottom: 2},
     titleLine: {minHeight: 36, marginBottom: 6, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: GAP},
+    titleStack: {marginBottom: 10, alignItems: 'flex-start', gap: 2},
+    title: {flexShrink: 0},
     badge: {flexShrink: 1},
     hintLine: {flexDirection: 'row', alignItems: 'center'},
     clearButton: {marginRight: -6, paddingHorizontal: 6},
