@@ -30,7 +30,7 @@ export function ProfilePanel({user: {displayName, email}}) {
             <Avatar displayName={displayName} size={56} />
             <View style={styles.texts}>
                 <Text variant="heading">{displayName}</Text>
-                <Text variant="caption" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
+                <Text variant="caption" color="textSecondary" maxScale={1.5} numberOfLines={1} ellipsizeMode="middle">
                     {email}
                 </Text>
             </View>

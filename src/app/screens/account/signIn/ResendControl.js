@@ -15,7 +15,7 @@ export function ResendControl({resendAt, onResend}) {
         return <TextButton label={t('signIn.resend')} onPress={onResend} />;
     }
     return (
-        <Text variant="caption" color="textSecondary" style={styles.countdown}>
+        <Text variant="caption" color="textSecondary" maxScale={1.5} style={styles.countdown}>
             {t('signIn.resendCountdown', {minutes: Math.floor(remainingSeconds / 60), seconds: String(remainingSeconds % 60).padStart(2, '0')})}
         </Text>
     );
