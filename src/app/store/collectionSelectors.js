@@ -16,7 +16,7 @@ export const selectIsEntryOwned = (state, entry) => isEntryOwned(selectOwnership
 /** Every change of ownership creates a new object, so subscribe with a deep comparison. */
 export const selectEntryOwnership = (state, entry) => getItemOwnership(selectOwnership(state), getEntryItem(entry));
 
-export const selectHasCollection = (state) => ITEM_TYPES.some((itemType) => selectOwnership(state)[itemType].size > 0);
+export const selectHasCollection = (state) => ITEM_TYPES.some((itemType) => selectOwnership(state).markedQuantities[itemType].size > 0);
 
 /** Returns a new object on every call, so subscribe with `shallowEqual`. */
 export const selectBoxSetProgress = (state, boxSet) => getBoxSetProgress(selectOwnership(state), selectCatalog(state), boxSet);

@@ -1,6 +1,17 @@
-import {getRowsByIds} from 'core/catalog/getRowsByIds';
+import sumBy from 'lodash/sumBy';
+import uniq from 'lodash/uniq';
 import {MAX_QUANTITY} from 'server/domain/limits';
-import {getEntryItem, getItemRowsById} from './items';
+import {getItemIndex} from './itemIndex';
+import {getEntryItem} from './items';
+
+/**
+ * A player's explicit marks, which are all that is stored, joined with the catalog. The functions below work out an item's
+ * ownership when it is read, so a toggle does not visit the contents of every owned box set.
+ *
+ * @typedef {object} Ownership
+ * @property {Object<string, Map<string, number>>} markedQuantities By item type and item id.
+ * @property {import('./itemIndex').ItemIndex} itemIndex
+ */
 
 /**
  * @typedef {object} ItemOwnership
@@ -10,71 +21,55 @@ import {getEntryItem, getItemRowsById} from './items';
  */
 
 /**
- * Each Map holds the owned items of one item type, by id.
- *
- * @typedef {object} Ownership
- * @property {Map<string, ItemOwnership>} box
- * @property {Map<string, ItemOwnership>} miniature
- * @property {Map<string, ItemOwnership>} card
- * @property {Set<string>} miniatureCharacterIds The characters of the owned miniatures.
- */
-
-const NOT_OWNED = createItemOwnership(0);
-
-/**
- * Derives what a player owns from the explicit marks, which are all that is stored. A mark on an item that left the catalog is ignored.
+ * A mark on an item that left the catalog is ignored.
  *
  * @param {{content: {itemType: string, itemId: string, quantity: number}}[]} ownedItems
  * @returns {Ownership}
  */
 export function deriveOwnership(ownedItems, catalog) {
-    const ownership = {box: new Map(), miniature: new Map(), card: new Map(), miniatureCharacterIds: new Set()};
+    const itemIndex = getItemIndex(catalog);
+    const markedQuantities = {box: new Map(), miniature: new Map(), card: new Map()};
 
-    for (const {content} of ownedItems) {
-        if (content.quantity > 0 && getItemRowsById(catalog, content.itemType).has(content.itemId)) {
-            ownership[content.itemType].set(content.itemId, createItemOwnership(content.quantity));
+    ownedItems.forEach(({content: {itemType, itemId, quantity}}) => {
+        if (quantity > 0 && itemIndex.boxSetIds[itemType].has(itemId)) {
+            markedQuantities[itemType].set(itemId, quantity);
         }
-    }
-    ownership.box.forEach(({quantity}, boxSetId) => {
-        const {miniatureIds, cardIds} = catalog.boxSetsById.get(boxSetId);
-        addBoxedCopies(ownership.miniature, getRowsByIds(catalog.miniaturesById, miniatureIds), boxSetId, quantity);
-        addBoxedCopies(ownership.card, getRowsByIds(catalog.cardsById, cardIds), boxSetId, quantity);
     });
-    for (const miniatureId of ownership.miniature.keys()) {
-        catalog.miniaturesById.get(miniatureId).characterIds.forEach((characterId) => ownership.miniatureCharacterIds.add(characterId));
-    }
-    return ownership;
-}
-
-function createItemOwnership(quantity) {
-    return {quantity, boxedQuantity: 0, boxSetIds: []};
-}
-
-/** Updates `itemOwnershipsById` in place. */
-function addBoxedCopies(itemOwnershipsById, rows, boxSetId, copyCount) {
-    rows.forEach(({id}) => {
-        const itemOwnership = itemOwnershipsById.get(id) ?? createItemOwnership(0);
-        itemOwnership.quantity = Math.min(itemOwnership.quantity + copyCount, MAX_QUANTITY);
-        itemOwnership.boxedQuantity = Math.min(itemOwnership.boxedQuantity + copyCount, MAX_QUANTITY);
-        if (!itemOwnership.boxSetIds.includes(boxSetId)) {
-            itemOwnership.boxSetIds.push(boxSetId);
-        }
-        itemOwnershipsById.set(id, itemOwnership);
-    });
+    return {markedQuantities, itemIndex};
 }
 
 /** @returns {ItemOwnership} */
-export function getItemOwnership(ownership, {itemType, itemId}) {
-    return ownership[itemType].get(itemId) ?? NOT_OWNED;
+export function getItemOwnership({markedQuantities, itemIndex}, {itemType, itemId}) {
+    const boxSetIds = (itemIndex.boxSetIds[itemType].get(itemId) ?? []).filter((boxSetId) => markedQuantities.box.has(boxSetId));
+    const boxedQuantity = sumBy(boxSetIds, (boxSetId) => markedQuantities.box.get(boxSetId));
+    const quantity = boxedQuantity + (markedQuantities[itemType].get(itemId) ?? 0);
+
+    return {quantity: Math.min(quantity, MAX_QUANTITY), boxedQuantity: Math.min(boxedQuantity, MAX_QUANTITY), boxSetIds: uniq(boxSetIds)};
 }
 
-export function isItemOwned(ownership, {itemType, itemId}) {
-    return ownership[itemType].has(itemId);
+function isBoxedOrMarked(markedQuantities, itemType, itemId, boxSetIds) {
+    return boxSetIds.some((boxSetId) => markedQuantities.box.has(boxSetId)) || markedQuantities[itemType].has(itemId);
+}
+
+export function isItemOwned({markedQuantities, itemIndex}, {itemType, itemId}) {
+    return isBoxedOrMarked(markedQuantities, itemType, itemId, itemIndex.boxSetIds[itemType].get(itemId) ?? []);
+}
+
+export function countOwnedItems({markedQuantities, itemIndex}, itemType) {
+    let ownedCount = 0;
+    itemIndex.boxSetIds[itemType].forEach((boxSetIds, itemId) => {
+        if (isBoxedOrMarked(markedQuantities, itemType, itemId, boxSetIds)) {
+            ownedCount += 1;
+        }
+    });
+    return ownedCount;
 }
 
 /** A character is owned through its card or any miniature of it. A custom card cannot be bought, so it always counts as owned. */
 export function isEntryOwned(ownership, entry) {
-    return (
-        Boolean(entry.isCustom) || isItemOwned(ownership, getEntryItem(entry)) || (entry.type === 'character' && ownership.miniatureCharacterIds.has(entry.id))
-    );
+    if (entry.isCustom || isItemOwned(ownership, getEntryItem(entry))) {
+        return true;
+    }
+    const miniatureIds = entry.type === 'character' ? (ownership.itemIndex.miniatureIdsByCharacterId.get(entry.id) ?? []) : [];
+    return miniatureIds.some((itemId) => isItemOwned(ownership, {itemType: 'miniature', itemId}));
 }

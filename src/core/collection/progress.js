@@ -2,7 +2,7 @@ import orderBy from 'lodash/orderBy';
 import sumBy from 'lodash/sumBy';
 import {sortEntries} from 'core/browse/sortEntries';
 import {getItemRowsById, ITEM_TYPES, listBoxSetItems} from './items';
-import {isEntryOwned, isItemOwned} from './ownership';
+import {countOwnedItems, isEntryOwned, isItemOwned} from './ownership';
 
 /** @typedef {{ownedCount: number, totalCount: number}} Progress */
 
@@ -12,7 +12,7 @@ function measureProgress(candidates, isOwned) {
 
 /** Returns the Progress of each item type. Further copies of an item do not count. */
 export function summarizeCollection(ownership, catalog) {
-    return ITEM_TYPES.map((itemType) => ({itemType, ownedCount: ownership[itemType].size, totalCount: getItemRowsById(catalog, itemType).size}));
+    return ITEM_TYPES.map((itemType) => ({itemType, ownedCount: countOwnedItems(ownership, itemType), totalCount: getItemRowsById(catalog, itemType).size}));
 }
 
 /** Returns how much of a box set's contents the player owns, from any source. */

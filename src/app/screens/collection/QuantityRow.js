@@ -48,6 +48,6 @@ export const QuantityRow = memo(function QuantityRowContent({entry, queryText, o
 });
 
 const styles = StyleSheet.create({
-    trailingStepper: {marginLeft: 2, marginRight: 6},
+    trailingStepper: {marginRight: 6},
     stackedStepper: {alignSelf: 'flex-end', marginRight: GAP, marginBottom: GAP},
 });

@@ -1,0 +1,39 @@
+import {getItemRowsById, ITEM_TYPES, listBoxSetItems} from './items';
+
+/**
+ * The catalog's id arrays, inverted.
+ *
+ * @typedef {object} ItemIndex
+ * @property {Object<string, Map<string, string[]>>} boxSetIds By item type and item id: the box set of each boxed copy. Every catalog item has a key.
+ * @property {Map<string, string[]>} miniatureIdsByCharacterId
+ */
+
+const indexesByCatalog = new WeakMap();
+
+/** @returns {ItemIndex} */
+export function getItemIndex(catalog) {
+    if (!indexesByCatalog.has(catalog)) {
+        indexesByCatalog.set(catalog, {boxSetIds: indexBoxSetIds(catalog), miniatureIdsByCharacterId: indexMiniatureIds(catalog)});
+    }
+    return indexesByCatalog.get(catalog);
+}
+
+function createEmptyLists(rowsById) {
+    return new Map([...rowsById.keys()].map((id) => [id, []]));
+}
+
+function indexBoxSetIds(catalog) {
+    const boxSetIds = Object.fromEntries(ITEM_TYPES.map((itemType) => [itemType, createEmptyLists(getItemRowsById(catalog, itemType))]));
+    for (const boxSet of catalog.boxSets) {
+        listBoxSetItems(boxSet, catalog).forEach(({itemType, itemId}) => boxSetIds[itemType].get(itemId).push(boxSet.id));
+    }
+    return boxSetIds;
+}
+
+function indexMiniatureIds(catalog) {
+    const miniatureIdsByCharacterId = createEmptyLists(catalog.charactersById);
+    for (const {id, characterIds} of catalog.miniatures) {
+        characterIds.forEach((characterId) => miniatureIdsByCharacterId.get(characterId)?.push(id));
+    }
+    return miniatureIdsByCharacterId;
+}
