@@ -1,5 +1,7 @@
 import {insert, move, useFormikContext} from 'formik';
+import union from 'lodash/union';
 import without from 'lodash/without';
+import xor from 'lodash/xor';
 import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -12,8 +14,11 @@ import {MAX_ABILITY_COUNT} from 'server/domain/limits';
 import {AbilityFields} from './AbilityFields';
 import {AbilityHeader} from './AbilityHeader';
 
-/** The form's abilities, of which the one with `expandedKey` shows its fields. `previewAbilities` holds each as the card shows it. */
-export function AbilityList({previewAbilities, expandedKey, onExpand}) {
+/**
+ * The form's abilities. `previewAbilities` holds each as the card shows it, and those in `expandedKeys` show their fields.
+ * Expanding one leaves the others as they are: collapsing one above it would move it off the screen.
+ */
+export function AbilityList({previewAbilities, expandedKeys, onExpandedKeysChange}) {
     const {t} = useTranslation('customCards');
     const showToast = useShowToast();
     const {values, setFieldValue, setFieldTouched, setStatus} = useFormikContext();
@@ -44,7 +49,7 @@ export function AbilityList({previewAbilities, expandedKey, onExpand}) {
     function addAbility() {
         const newAbility = insertWithinLimit(abilities.length);
         if (newAbility) {
-            onExpand(newAbility.key);
+            onExpandedKeysChange(union(expandedKeys, [newAbility.key]));
             setStatus({fieldToFocus: `abilities.${abilities.length}.name`});
         }
     }
@@ -58,7 +63,8 @@ export function AbilityList({previewAbilities, expandedKey, onExpand}) {
     }
 
     function renderAbility({key}, index) {
-        const isExpanded = key === expandedKey;
+        const isExpanded = expandedKeys.includes(key);
+        const toggleFields = () => onExpandedKeysChange(xor(expandedKeys, [key]));
         return (
             <Panel key={key}>
                 <AbilityHeader
@@ -66,11 +72,11 @@ export function AbilityList({previewAbilities, expandedKey, onExpand}) {
                     index={index}
                     abilityCount={abilities.length}
                     isExpanded={isExpanded}
-                    onPress={() => onExpand(isExpanded ? null : key)}
+                    onPress={toggleFields}
                     onMove={(newIndex) => setAbilities(move(abilities, index, newIndex))}
                 />
                 {isExpanded && (
-                    <AbilityFields index={index} previewAbility={previewAbilities[index]} onRemove={() => removeAbility(index)} onDone={() => onExpand(null)} />
+                    <AbilityFields index={index} previewAbility={previewAbilities[index]} onRemove={() => removeAbility(index)} onDone={toggleFields} />
                 )}
             </Panel>
         );

@@ -1,4 +1,5 @@
 import {FormikProvider} from 'formik';
+import union from 'lodash/union';
 import Eye from 'lucide-react-native/icons/eye';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -32,7 +33,7 @@ export function CustomCardEditorScreen({customCardId, sourceCardId, leaveGuard, 
     const {t} = useTranslation('customCards');
     const {formik, content, isNewCard, hasRestoredChanges, discardChanges} = useCustomCardForm({customCardId, sourceCardId});
     const width = useContentWidth();
-    const [expandedAbilityKey, setExpandedAbilityKey] = useState(null);
+    const [expandedAbilityKeys, setExpandedAbilityKeys] = useState([]);
     const previewCard = {id: customCardId, content: getPreviewContent(content, t)};
 
     function revealFirstError(errors) {
@@ -40,7 +41,7 @@ export function CustomCardEditorScreen({customCardId, sourceCardId, leaveGuard, 
         if (errors.name) {
             formik.setStatus({fieldToFocus: 'name'});
         } else if (abilityIndex >= 0) {
-            setExpandedAbilityKey(formik.values.abilities[abilityIndex].key);
+            setExpandedAbilityKeys((keys) => union(keys, [formik.values.abilities[abilityIndex].key]));
             formik.setStatus({fieldToFocus: `abilities.${abilityIndex}.${errors.abilities[abilityIndex].name ? 'name' : 'text'}`});
         } else {
             Keyboard.dismiss();
@@ -64,20 +65,28 @@ export function CustomCardEditorScreen({customCardId, sourceCardId, leaveGuard, 
     }
 
     return (
-        <Screen>
+        <Screen hasKeyboardInsets>
             <StackHeader title={t(isNewCard || width >= MIN_WIDTH_FOR_FULL_TITLE ? 'editor.title' : 'editor.shortTitle')} onBack={onBack}>
                 <IconButton icon={Eye} label={t('preview.open')} onPress={openPreview} />
                 <Button isCompact label={t('editor.save')} isDisabled={formik.isSubmitting} onPress={handleSavePress} style={isNewCard && styles.lastAction} />
                 {!isNewCard && <DeleteCardButton customCardId={customCardId} onDeleted={leaveGuard.leave} />}
             </StackHeader>
             <FormikProvider value={formik}>
-                <ScreenScrollView hasBottomInset maintainVisibleContentPosition={SCROLL_ANCHORING} contentContainerStyle={styles.form}>
+                <ScreenScrollView
+                    hasBottomInset
+                    automaticallyAdjustKeyboardInsets
+                    maintainVisibleContentPosition={SCROLL_ANCHORING}
+                    contentContainerStyle={styles.form}>
                     <EditorNotices customCardId={customCardId} hasRestoredChanges={hasRestoredChanges} onDraftDiscarded={leaveGuard.leave} />
                     <CardPreview customCard={previewCard} onOpenFullPreview={openPreview} />
                     <NameField name="name" label={t('editor.name')} placeholder={t('editor.namePlaceholder')} maxLength={MAX_CUSTOM_CARD_NAME_LENGTH} />
                     <AffiliationsField />
                     <StatFields />
-                    <AbilityList previewAbilities={previewCard.content.abilities} expandedKey={expandedAbilityKey} onExpand={setExpandedAbilityKey} />
+                    <AbilityList
+                        previewAbilities={previewCard.content.abilities}
+                        expandedKeys={expandedAbilityKeys}
+                        onExpandedKeysChange={setExpandedAbilityKeys}
+                    />
                 </ScreenScrollView>
             </FormikProvider>
             <LeaveDialog hasChanges={formik.dirty} leaveGuard={leaveGuard} onSave={saveCard} onDiscard={discardChanges} />
