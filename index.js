@@ -16,9 +16,12 @@ import {share} from 'infra/share';
 import {createDeviceStorage} from 'infra/storage/createDeviceStorage';
 import {name as appName} from './app.json';
 
+// Babel inlines ROLLCALL_API_HOST from the build's environment.
+const baseUrl = getApiUrl({isDebugBuild: __DEV__, releaseHost: process.env.ROLLCALL_API_HOST});
+
 /** @type {import('app/providers/ServicesContext').Services} */
 const services = {
-    api: createApiClient({baseUrl: getApiUrl(), fetch}),
+    api: createApiClient({baseUrl, fetch}),
     appLifecycle,
     appVersion,
     clipboard,

@@ -4,6 +4,6 @@ import NetInfo from '@react-native-community/netinfo';
 NetInfo.configure({reachabilityShouldRun: () => false});
 
 export const network = {
-    /** An unknown state counts as online, so that requests are attempted. */
-    subscribe: (listener) => NetInfo.addEventListener(({isConnected}) => listener(isConnected !== false)),
+    /** An unknown state counts as online, so that requests are attempted. The native modules report it with `isConnected: false`. */
+    subscribe: (listener) => NetInfo.addEventListener(({type}) => listener(type !== 'none')),
 };

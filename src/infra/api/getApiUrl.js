@@ -2,14 +2,11 @@ import {TurboModuleRegistry} from 'react-native';
 
 const DEVELOPMENT_API_PORT = 3000;
 
-/**
- * A debug build calls the machine that served its JavaScript, whose address differs between an emulator, a simulator and a phone.
- * A release build calls the host that Babel inlined from the build's environment.
- */
-export function getApiUrl() {
-    if (!__DEV__) {
-        return `https://${process.env.ROLLCALL_API_HOST}`;
+/** A debug build calls the machine that served its JavaScript, whose address differs between an emulator, a simulator and a phone. */
+export function getApiUrl({isDebugBuild, releaseHost}) {
+    if (!isDebugBuild) {
+        return `https://${releaseHost}`;
     }
     const {scriptURL} = TurboModuleRegistry.getEnforcing('SourceCode').getConstants();
-    return `http://${new URL(scriptURL).hostname}:${DEVELOPMENT_API_PORT}`;
+    return `http://${new URL(scriptURL).hostname || 'localhost'}:${DEVELOPMENT_API_PORT}`;
 }
