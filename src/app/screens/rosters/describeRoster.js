@@ -10,9 +10,15 @@ export function getItemName({entry, reference}, t) {
     return entry.name || t(reference.isCustom ? 'rosters:deletedCustomCard' : 'rosters:unknownCard');
 }
 
-/** Returns a line such as "Skywatch · 10 characters". */
-export function describeRoster({affiliation, sections}, t) {
-    return joinDetails([affiliation?.name ?? t('rosters:noAffiliation'), t('rosters:cardCount.characters', {count: sections.characters.length})]);
+/** Returns a line such as "Skywatch · 10 characters". A roster without an affiliation is known by its first character. */
+export function describeRoster({affiliation, sections: {characters}}, t) {
+    const customCount = characters.filter(({reference}) => reference.isCustom).length;
+
+    return joinDetails([
+        affiliation?.name ?? (characters.length > 0 && getItemName(characters[0], t)),
+        t('rosters:cardCount.characters', {count: characters.length}),
+        customCount > 0 && t('rosters:customCount', {count: customCount}),
+    ]);
 }
 
 /** Describes a problem that has a `reference`, without the card's name. */

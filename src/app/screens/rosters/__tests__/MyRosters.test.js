@@ -62,6 +62,8 @@ describe('MyRosters', () => {
         ['Card retired', {tacticCardIds: [RETIRED_CARD.id]}],
         ['Updated card', {characterRefs: buildCharacterRefs(['elan'])}],
         ['Skywatch · 1 character', {}],
+        ['Stormcaller · 1 character', {affiliationId: null}],
+        ['Skywatch · 1 character · 1 custom', {characterRefs: [{id: 'custom-1', custom: true}]}],
     ])('shows %j', async (expectedText, content) => {
         await renderList({content});
 
