@@ -1,0 +1,134 @@
+import {chooseRosterAction, createRoster, importRoster} from '../support/rosters';
+import {
+    chooseListAction,
+    closeSheet,
+    fetchPublishedUrl,
+    getCandidate,
+    openPublished,
+    pickSquad,
+    readShareUrl,
+    receiveLink,
+    searchPublished,
+} from '../support/sharing';
+import {SAMPLE_EMAIL, signIn} from '../support/signIn';
+import {expect, test} from './fixtures';
+
+function scrollToText(device, text) {
+    return device.getText(text, {exact: true}).evaluate((element) => element.scrollIntoView({block: 'center'}));
+}
+
+/** Keeps requests that match `urlPattern` pending until the returned function is called. */
+async function pauseRequests({page}, urlPattern) {
+    let resumeRequests;
+    const resumption = new Promise((resolve) => {
+        resumeRequests = resolve;
+    });
+    await page.route(urlPattern, (route) => resumption.then(() => route.fallback()));
+    return resumeRequests;
+}
+
+test('share and publish', async ({device, server, captureScreen}) => {
+    await device.launch();
+    await signIn(device, server, SAMPLE_EMAIL);
+    await device.openTab('Rosters');
+    await device.getButton('Actions for Heavy metal').click();
+    await captureScreen('sharing-menu');
+    await closeSheet(device);
+
+    await device.goOffline();
+    await chooseListAction(device, 'Heavy metal', 'Share link');
+    await expect(device.getText('Couldn’t create the link')).toBeVisible();
+    await captureScreen('sharing-link-offline');
+    await device.goOnline();
+    const resumeRequests = await pauseRequests(device, '**/share');
+    await device.page.getByRole('dialog').getByRole('button', {name: 'Retry'}).click();
+    await captureScreen('sharing-link-loading');
+    resumeRequests();
+    const url = await readShareUrl(device);
+    await captureScreen('sharing-link');
+    await device.getButton('Stop sharing', {exact: true}).click();
+    await captureScreen('sharing-stop');
+    await device.getButton('Cancel').click();
+
+    await importRoster(device, 'Sky patrol');
+    await chooseRosterAction(device, 'Publish');
+    await captureScreen('sharing-publish');
+    await device.goOffline();
+    await device.getButton('Publish', {exact: true}).click();
+    await captureScreen('sharing-publish-offline');
+    await device.goOnline();
+
+    await receiveLink(device, url);
+    await expect(device.getText('by Skybound', {exact: true})).toBeVisible();
+    await captureScreen('viewer-incomplete');
+    await device.getButton('Copy to my rosters').click();
+    await device.page.mouse.move(160, 300);
+    await device.page.mouse.wheel(0, 9000);
+    await captureScreen('viewer-copied');
+    await device.page.getByRole('tab', {name: 'Plan a squad'}).click();
+    await getCandidate(device, 'Tin Jackal · Custom').click();
+    await captureScreen('squad-custom-card');
+});
+
+test('published', async ({device, server, captureScreen}) => {
+    await device.launch();
+    const resumeRequests = await pauseRequests(device, '**/rosters/public*');
+    await openPublished(device);
+    await captureScreen('published-loading');
+    resumeRequests();
+    await expect(device.getText(/^by /).first()).toBeVisible();
+    await captureScreen('published-list');
+
+    await searchPublished(device, 'zeppelin');
+    await expect(device.getText('No rosters match')).toBeVisible();
+    await captureScreen('published-no-matches');
+
+    server.setFaults({isFailing: true});
+    await device.getButton('Show all rosters').click();
+    await expect(device.getText('Couldn’t load published rosters')).toBeVisible();
+    await captureScreen('published-error');
+    await device.goOffline();
+    await captureScreen('published-offline');
+
+    server.setFaults({});
+    await server.query('DELETE FROM users');
+    await device.goOnline();
+    await expect(device.getText('Nothing published yet')).toBeVisible();
+    await captureScreen('published-empty');
+});
+
+test('viewer and squad planner', async ({device, page, server, captureScreen}) => {
+    const resumeRequests = await pauseRequests(device, '**/catalog?*');
+    await device.openLink(await fetchPublishedUrl(server, 'League night'));
+    await expect(device.getText('Downloading the catalog…')).toBeVisible();
+    await captureScreen('viewer-first-sync');
+    resumeRequests();
+    await expect(device.getText('by Skybound')).toBeVisible();
+    await captureScreen('viewer-cards');
+
+    await page.getByRole('tab', {name: 'Plan a squad'}).click();
+    await captureScreen('squad-start');
+    await pickSquad(device, 17, ['Stormcaller', 'Captain Zenith', 'Kestrel', 'Élan']);
+    await scrollToText(device, '14 of 17 threat');
+    await captureScreen('squad-planned');
+    await getCandidate(device, 'Old Fang').click();
+    await captureScreen('squad-over-limit');
+    await scrollToText(device, 'Squad');
+    await captureScreen('squad-details');
+    await getCandidate(device, 'Kestrel').click();
+    await scrollToText(device, 'Not with this squad');
+    await captureScreen('squad-tactics');
+
+    await receiveLink(device, 'rollcall://r/0000000000');
+    await expect(device.getText('Roster no longer available')).toBeVisible();
+    await captureScreen('viewer-unavailable');
+    await device.goOffline();
+    await receiveLink(device, 'rollcall://r/1111111111');
+    await expect(device.getText('You’re offline')).toBeVisible();
+    await captureScreen('viewer-offline');
+
+    await device.launch();
+    await createRoster(device, 'Sky patrol');
+    await chooseRosterAction(device, 'Plan a squad');
+    await captureScreen('squad-no-characters');
+});
