@@ -1,7 +1,7 @@
 import {validateRoster} from '../../domain/rosterValidation.js';
 import {getCustomCardIds, indexCustomCards} from './customCardReferences.js';
 import {getQueryTermGroups} from './searchTerms.js';
-import {isShareSlug} from './shareSlug.js';
+import {parseShareSlug} from './shareSlug.js';
 
 const PAGE_SIZE = 20;
 
@@ -31,9 +31,10 @@ export function createSharedRosterService({sharedRosterRepository, catalogServic
     }
 
     return {
-        /** Resolves with null if `slug` is unknown or revoked. */
-        async findSharedRoster(slug) {
-            const roster = isShareSlug(slug) && (await sharedRosterRepository.findRosterBySlug(slug));
+        /** Resolves with null if the slug in `pathSegment` is unknown or revoked. */
+        async findSharedRoster(pathSegment) {
+            const slug = parseShareSlug(pathSegment);
+            const roster = slug && (await sharedRosterRepository.findRosterBySlug(slug));
             if (!roster) {
                 return null;
             }

@@ -73,10 +73,16 @@ describe.each(STORAGE_KINDS)('share links on %s', (storageKind) => {
         expect((await openLink(await createSharedRoster(client))).headers['cache-control']).toBe('no-store');
     });
 
-    it.each(['?fbclid=abc', '/'])('opens a link with %s appended', async (suffix) => {
+    it.each(['?fbclid=abc', '/', '.', '),', '%20', '%E2%80%9D'])('opens a link with %s appended', async (suffix) => {
         const {shareSlug} = await createSharedRoster(client);
 
         expect((await openLink({shareSlug: shareSlug + suffix})).status).toBe(200);
+    });
+
+    it('answers 404 for a slug with a letter appended', async () => {
+        const {shareSlug} = await createSharedRoster(client);
+
+        expect((await openLink({shareSlug: `${shareSlug}x`})).status).toBe(404);
     });
 
     it.each([
