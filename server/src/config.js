@@ -7,7 +7,7 @@ const MIN_SECRET_LENGTH = 32;
 function createUrlValidator(...schemes) {
     return makeValidator((value) => {
         if (!URL.canParse(value) || !schemes.some((scheme) => value.startsWith(scheme))) {
-            throw new Error(`must be a URL that starts with ${schemes.join(' or ')}`);
+            throw new Error(`must be a URL that starts with ${schemes.join(' or ')} and has its special characters percent-encoded`);
         }
         return value;
     });
@@ -37,7 +37,7 @@ const sender = makeValidator((value) => {
 });
 
 const commaSeparatedList = makeValidator((value) => value.split(/[\s,]+/).filter(Boolean));
-const postgresUrl = createUrlValidator('postgres://', 'postgresql://');
+export const postgresUrl = createUrlValidator('postgres://', 'postgresql://');
 const smtpUrl = createUrlValidator('smtps://', 'smtp://');
 const httpUrl = createUrlValidator('https://', 'http://');
 const nonNegativeInteger = createIntegerValidator(0);

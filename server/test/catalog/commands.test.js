@@ -50,6 +50,13 @@ describe('catalog:import', () => {
 
         expect(stderr).toMatch(/^Error: cannot use the database at .*rollcall_missing.*\n$/);
     });
+
+    it('reports a malformed DATABASE_URL without its password', async () => {
+        const {stderr} = await runImport({environment: {DATABASE_URL: 'postgres://rollcall:secret#password@localhost/rollcall'}});
+
+        expect(stderr).toMatch(/DATABASE_URL.*percent-encoded/);
+        expect(stderr).not.toContain('secret');
+    });
 });
 
 describe('catalog:export', () => {
