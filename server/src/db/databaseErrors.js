@@ -11,7 +11,10 @@ export function isDatabaseUnavailableError(error) {
     if (!error) {
         return false;
     }
+    // A stopped server removes its Unix socket file.
+    const isSocketMissing = error.code === 'ENOENT' && error.syscall === 'connect';
     return (
+        isSocketMissing ||
         NETWORK_ERROR_CODE.test(error.code) ||
         UNAVAILABLE_SQLSTATE.test(error.code) ||
         DRIVER_ERROR_MESSAGE.test(error.message) ||
