@@ -11,12 +11,12 @@ import {createBufferedDestination, createLogger} from './logger.js';
 import {createSmtpMailer} from './mail/smtpMailer.js';
 import {purgeExpiredRows} from './maintenance/purgeExpiredRows.js';
 
-const STATEMENT_TIMEOUT_MS = 10_000;
+const DATABASE_TIMEOUT_MS = 10_000;
 const PURGE_INTERVAL_MS = 10 * 60 * 1000;
 
 const config = loadConfig(loadEnvironment());
 const logger = createLogger(config.logLevel, createBufferedDestination());
-const connection = connectDatabase(config.databaseUrl, {logger, poolSize: config.databasePoolSize, statementTimeoutMs: STATEMENT_TIMEOUT_MS});
+const connection = connectDatabase(config.databaseUrl, {logger, poolSize: config.databasePoolSize, timeoutMs: DATABASE_TIMEOUT_MS});
 const app = createApp({
     repositories: createRepositories(connection.database),
     mailer: createSmtpMailer(config),

@@ -3,13 +3,18 @@ import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
-/** Opens a connection pool. A broken connection is replaced by the next query that needs one. */
-export function connectDatabase(databaseUrl, {logger, poolSize, statementTimeoutMs} = {}) {
+/**
+ * Opens a connection pool. A broken connection is replaced by the next query that needs one.
+ * Both ends enforce the optional `timeoutMs`, because a host that fails does not close its connections.
+ */
+export function connectDatabase(databaseUrl, {logger, poolSize, timeoutMs} = {}) {
     const pool = new pg.Pool({
         connectionString: databaseUrl,
         connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
         max: poolSize,
-        statement_timeout: statementTimeoutMs,
+        query_timeout: timeoutMs,
+        statement_timeout: timeoutMs,
+        idle_in_transaction_session_timeout: timeoutMs,
     });
 
     // An `error` event without a listener ends the process. The pool emits an idle client's error a second time.

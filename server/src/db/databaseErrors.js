@@ -4,7 +4,7 @@ const NETWORK_ERROR_CODE = /^E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|NOTFOUND|AI_A
 const UNAVAILABLE_SQLSTATE = /^(08|53|57)\w{3}$/;
 
 /** The errors that `pg` creates itself have no code. */
-const DRIVER_ERROR_MESSAGE = /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
+const DRIVER_ERROR_MESSAGE = /^(Connection terminated|Query read timeout|timeout exceeded when trying to connect|Client has encountered a connection error)/;
 
 /** Returns whether `error`, or its cause, means that the same query can succeed later. */
 export function isDatabaseUnavailableError(error) {

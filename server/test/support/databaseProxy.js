@@ -21,10 +21,15 @@ export async function startDatabaseProxy(databaseUrl) {
         return new Promise((resolve) => server.close(resolve));
     }
 
+    /** The open connections stop answering without being closed, as when the database's host loses power. */
+    function suspendConnections() {
+        sockets.forEach((socket) => socket.unpipe());
+    }
+
     await startListening(0);
     onTestFinished(stopProxy);
     const proxyUrl = new URL(databaseUrl);
     proxyUrl.host = `127.0.0.1:${server.address().port}`;
 
-    return {databaseUrl: proxyUrl.href, stopProxy, restartProxy: () => startListening(proxyUrl.port)};
+    return {databaseUrl: proxyUrl.href, stopProxy, suspendConnections, restartProxy: () => startListening(proxyUrl.port)};
 }
