@@ -86,11 +86,14 @@ paths:
               schema: {type: string}
         '404':
           description: The link is unknown or revoked (`roster_not_found`).
-          content:
+          content: &errorOrPage
             application/json:
               schema: {$ref: './common.yaml#/components/schemas/Error'}
             text/html:
               schema: {type: string}
+        '503':
+          description: The database is unavailable (`service_unavailable`).
+          content: *errorOrPage
         default:
           $ref: './common.yaml#/components/responses/Error'
     head:

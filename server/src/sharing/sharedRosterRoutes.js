@@ -1,6 +1,7 @@
 import {Router} from 'express';
 import {ApiError} from '../ApiError.js';
-import {renderRosterPage, renderUnavailablePage} from '../sharePage/renderSharePage.js';
+import {isDatabaseUnavailableError} from '../db/databaseErrors.js';
+import {renderNotFoundPage, renderOutagePage, renderRosterPage} from '../sharePage/renderSharePage.js';
 
 const LINK_PREVIEW_USER_AGENT = /bot|facebookexternalhit|whatsapp|preview/i;
 
@@ -16,6 +17,14 @@ function preventCaching(_request, response, next) {
     next();
 }
 
+function handlePageError(error, request, response, next) {
+    if (isDatabaseUnavailableError(error) && isHtmlPreferred(request)) {
+        response.status(503).send(renderOutagePage());
+    } else {
+        next(error);
+    }
+}
+
 export function createSharedRosterRouter({sharedRosterService, catalogService}) {
     const router = Router();
 
@@ -27,7 +36,7 @@ export function createSharedRosterRouter({sharedRosterService, catalogService}) 
         if (roster) {
             response.send(renderRosterPage(roster, await catalogService.getCatalogIndex(), `${request.protocol}://${request.host}`));
         } else {
-            response.status(404).send(renderUnavailablePage());
+            response.status(404).send(renderNotFoundPage());
         }
     }
 
@@ -41,6 +50,8 @@ export function createSharedRosterRouter({sharedRosterService, catalogService}) 
             throw new ApiError(404, 'roster_not_found', 'slug is unknown or revoked');
         }
     });
+
+    router.use('/r', handlePageError);
 
     return router;
 }

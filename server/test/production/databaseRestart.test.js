@@ -34,6 +34,14 @@ it('answers 503 on every kind of route while the database is down', async () => 
     expect(new Set(responses.map(({status, body}) => `${status} ${body.error.code}`))).toEqual(new Set(['503 service_unavailable']));
 });
 
+it('shows a browser a page for a share link while the database is down', async () => {
+    await proxy.stopProxy();
+
+    const response = await server.guest.get('/r/0123456789').accept('html').expect(503);
+
+    expect(response.text).toContain('<h1>Couldn’t load this roster</h1>');
+});
+
 it('saves the retry of a write whose transaction the restart interrupted', async () => {
     const mutation = buildMutation();
     const lock = await lockTable(testDatabase, 'rosters');
