@@ -3,7 +3,7 @@ paths:
     get:
       operationId: getHealth
       summary: Checks that the server can reach its database
-      responses: &healthResponses
+      responses:
         '200':
           description: The server is ready.
           content:
@@ -15,7 +15,3 @@ paths:
                   status: {type: string, enum: [ok]}
         default:
           $ref: './common.yaml#/components/responses/Error'
-    head:
-      operationId: checkHealth
-      summary: The status of GET, for uptime monitors
-      responses: *healthResponses

@@ -76,7 +76,7 @@ paths:
     get:
       operationId: getSharedRoster
       summary: Returns a shared roster as JSON, or as a web page when `Accept` prefers HTML
-      responses: &sharedRosterResponses
+      responses:
         '200':
           description: The roster.
           content:
@@ -96,10 +96,6 @@ paths:
           content: *errorOrPage
         default:
           $ref: './common.yaml#/components/responses/Error'
-    head:
-      operationId: checkSharedRoster
-      summary: The status of GET, for link checkers
-      responses: *sharedRosterResponses
 components:
   responses:
     Roster:
