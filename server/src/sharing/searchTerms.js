@@ -3,7 +3,7 @@ import deburr from 'lodash/deburr.js';
 // A listing stores the prefixes of its name's words, and the ids of its affiliation and characters. Query words are resolved to
 // ids through the current catalog, so a renamed character is found by its new name without rewriting any listing.
 
-const WORD_PATTERN = /[\p{L}\p{N}]+|\p{Extended_Pictographic}/gu;
+const WORD_PATTERN = /[\p{L}\p{N}]+|\p{Extended_Pictographic}|\p{Regional_Indicator}{2}/gu;
 const MARK_PATTERN = /\p{M}/gu;
 
 /** An apostrophe, or a dot after a single letter: "K’Tharr" and "R.O.O.K." are one word each. */

@@ -30,6 +30,7 @@ describe.each(STORAGE_KINDS)('published search on %s', (storageKind) => {
         ['(4-1)', {name: 'Regionals (4-1)'}],
         ['ОТРЯ', {name: 'Мой отряд'}],
         ['🎲', {name: 'Lucky🎲'}],
+        ['🇫🇷', {name: 'Nationals 🇫🇷'}],
     ])('matches %j to %j', async (query, contentOverrides) => {
         expect(await countMatches(query, contentOverrides)).toBe(1);
     });
