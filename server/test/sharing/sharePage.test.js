@@ -42,6 +42,12 @@ it('has link preview tags', async () => {
     expect(html).toMatch(/<meta property="og:image" content="http:\/\/127\.0\.0\.1:\d+\/images\/stormcaller\.jpg">/);
 });
 
+it('percent-encodes the URL of the preview image', async () => {
+    await server.testDatabase.query("update cards set image_path = 'cards/new rook.jpg' where character_id = 'rook'");
+
+    expect(await renderPage({characterIds: ['rook']})).toMatch(/property="og:image" content="[^"]+\/images\/cards\/new%20rook\.jpg"/);
+});
+
 it('is sent to a link preview crawler that accepts any type', async () => {
     const {shareSlug} = await createSharedRoster(client);
 
