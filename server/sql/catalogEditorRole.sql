@@ -21,3 +21,6 @@ GRANT SELECT, INSERT, UPDATE, DELETE
     TO catalog_editor;
 
 GRANT SELECT ON catalog_versions, catalog_entries TO catalog_editor;
+
+-- These functions write the version tables. A restore with --no-acl makes them executable by every role.
+REVOKE EXECUTE ON FUNCTION allocate_catalog_version, begin_catalog_statement, set_catalog_updated_at, record_catalog_entry FROM PUBLIC;

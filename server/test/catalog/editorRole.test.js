@@ -42,6 +42,14 @@ describe('the catalog_editor role', () => {
         await expect(editor.query(statement)).rejects.toMatchObject({code: INSUFFICIENT_PRIVILEGE_SQLSTATE});
     });
 
+    it('cannot execute the trigger functions once its SQL file has run on a restored database', async () => {
+        await catalog.query('GRANT EXECUTE ON ALL FUNCTIONS IN SCHEMA public TO PUBLIC');
+
+        await catalog.query(editor.roleSql);
+
+        expect((await editor.query("SELECT proname FROM pg_proc WHERE prosecdef AND has_function_privilege(oid, 'EXECUTE')")).rows).toEqual([]);
+    });
+
     it('still works after its SQL file runs again', async () => {
         await catalog.query(editor.roleSql);
 
