@@ -10,8 +10,12 @@ export async function startDatabaseProxy(databaseUrl) {
     const targetUrl = new URL(databaseUrl);
     const sockets = new Set();
     const server = net.createServer((socket) => {
-        sockets.add(socket);
-        pipeline(socket, net.connect(targetUrl.port || DEFAULT_POSTGRES_PORT, targetUrl.hostname), socket, () => sockets.delete(socket));
+        const databaseSocket = net.connect(targetUrl.port || DEFAULT_POSTGRES_PORT, targetUrl.hostname);
+        sockets.add(socket).add(databaseSocket);
+        pipeline(socket, databaseSocket, socket, () => {
+            sockets.delete(socket);
+            sockets.delete(databaseSocket);
+        });
     });
 
     const startListening = (port) => once(server.listen(port, '127.0.0.1'), 'listening');
