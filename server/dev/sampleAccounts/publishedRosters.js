@@ -1,7 +1,7 @@
 /** Other players' published rosters, oldest first. */
 export const PUBLISHED_ROSTERS = [
     {ownerName: 'Jade Heron', ageDays: 41, name: 'Feral hours', affiliationId: 'wildkin', allyId: 'street-saints'},
-    {ownerName: 'SixOfCrits', ageDays: 33, name: 'Hostile takeover', affiliationId: 'iron-syndicate', allyId: 'ember-pact', formatId: 'event'},
+    {ownerName: 'SixOfCrits', ageDays: 33, name: 'Overtime pay', affiliationId: 'iron-syndicate', allyId: 'ember-pact', formatId: 'event'},
     {ownerName: 'Brûlée', ageDays: 27, name: 'Équipe flambée', affiliationId: 'ember-pact', allyId: 'hollow-court'},
     {ownerName: 'Nimble Otter', ageDays: 22, name: 'Last stop', affiliationId: 'night-circuit', allyId: 'street-saints'},
     {ownerName: 'Jade Heron', ageDays: 18, name: 'Escape velocity', affiliationId: 'far-orbit', allyId: 'skywatch', formatId: 'event'},

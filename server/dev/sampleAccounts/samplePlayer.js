@@ -32,7 +32,7 @@ export const SAMPLE_CUSTOM_CARDS = [
             size: 2,
             abilities: [
                 {name: 'Scrap Bite', type: 'attack', cost: 0, damageType: 'physical', range: '2', strength: 5, text: 'The target gains Bleed.'},
-                {name: 'Salvage', type: 'active', cost: 2, text: 'Remove 2 {damage} from this character, then it may advance {short}.'},
+                {name: 'Salvage', type: 'active', cost: 2, text: 'Repair 2 {damage}, then advance {short} toward the nearest terrain.'},
             ],
         },
     },

@@ -20,7 +20,7 @@ describe('the catalog tables', () => {
         ["UPDATE characters SET alter_ego = ''", 'characters_alter_ego_is_not_blank'],
         ['UPDATE characters SET threat = -1', 'characters_threat_is_0_to_99'],
         ["UPDATE cards SET export_code = '10101' WHERE kind = 'stat'", 'cards_export_code_is_eight_digits'],
-        ["UPDATE cards SET export_code = '00010101'", 'cards_export_code_is_unique'],
+        ["UPDATE cards SET export_code = '90010101'", 'cards_export_code_is_unique'],
         ['UPDATE cards SET character_id = NULL', 'cards_character_id_is_set_on_stat_card'],
         ["UPDATE cards SET character_id = 'missing'", 'cards_character_id_characters_id_fk'],
         ['UPDATE cards SET threat = NULL', 'cards_threat_is_set_on_crisis'],

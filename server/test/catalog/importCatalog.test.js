@@ -80,7 +80,7 @@ describe('importCatalog', () => {
     });
 
     it('rejects an export code that a stored card has', async () => {
-        await expect(importTables({cards: [buildTacticCard({exportCode: '00010101'})]})).rejects.toMatchObject({
+        await expect(importTables({cards: [buildTacticCard({exportCode: '90010101'})]})).rejects.toMatchObject({
             problems: [{id: 'tactic-air-cover', field: 'exportCode'}],
         });
     });
@@ -121,9 +121,9 @@ describe('importCatalog with shouldReplace', () => {
     });
 
     it('moves an export code from a removed card to a new one', async () => {
-        await importTables({cards: [buildTacticCard({id: 'tactic-new', exportCode: '00010101'})]}, {shouldReplace: true});
+        await importTables({cards: [buildTacticCard({id: 'tactic-new', exportCode: '90010101'})]}, {shouldReplace: true});
 
-        expect((await catalog.findChanges()).cards).toMatchObject([{id: 'tactic-new', exportCode: '00010101'}]);
+        expect((await catalog.findChanges()).cards).toMatchObject([{id: 'tactic-new', exportCode: '90010101'}]);
     });
 
     it('rejects a reference to a row that it would remove', async () => {

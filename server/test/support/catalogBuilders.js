@@ -45,7 +45,7 @@ export function buildMiniature(overrides) {
 }
 
 export function buildBoxSet(overrides) {
-    return {id: 'box-hc-01', name: 'Core Set', sku: 'HC-01', miniatureIds: [], cardIds: [], imagePath: null, ...overrides};
+    return {id: 'box-hc-01', name: 'Skywatch Patrol', sku: 'HC-01', miniatureIds: [], cardIds: [], imagePath: null, ...overrides};
 }
 
 export function buildRulesDoc(overrides) {
@@ -92,7 +92,7 @@ export function buildCompleteCatalogFile(tables) {
         characters: [buildCharacter({alterEgo: 'Zoé Marsh', affiliationIds: ['skywatch']})],
         cards: [
             buildCrisisCard(),
-            buildStatCard({imagePath: 'cards/stormcaller.jpg', exportCode: '00010101'}),
+            buildStatCard({imagePath: 'cards/stormcaller.jpg', exportCode: '90010101'}),
             buildTacticCard({text: 'Spend 1 {power}.\n**Once** a game.', restrictionAffiliationIds: ['skywatch']}),
         ],
         errata: [buildErrata({text: 'Stamina 6', previousText: 'Stamina 5'})],
