@@ -1,4 +1,4 @@
--- Editors change the content tables with plain SQL, and a commit publishes. docs/catalog.md explains the design.
+-- These triggers turn each transaction that changes a content table into a catalog version. docs/catalog.md explains the design.
 
 -- Version 0 is the empty catalog.
 INSERT INTO catalog_versions (version) VALUES (0);

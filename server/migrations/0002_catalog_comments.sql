@@ -17,7 +17,7 @@ COMMENT ON COLUMN cards.kind IS 'stat, tactic, crisis_secure or crisis_extract. 
 COMMENT ON COLUMN cards.name IS 'Display name.';
 COMMENT ON COLUMN cards.character_id IS 'characters.id on a stat card, otherwise NULL. List the card in characters.card_ids too.';
 COMMENT ON COLUMN cards.threat IS 'Main stat card: the threat of the character. Crisis: the threat limit of a squad. Otherwise NULL.';
-COMMENT ON COLUMN cards.text IS 'Rules of a tactic or crisis, in card text: plain text with line breaks, **bold** and symbols such as {power}.';
+COMMENT ON COLUMN cards.text IS 'Rules of a tactic or crisis, in card text, whose only markup is **bold** and symbols such as {power}.';
 COMMENT ON COLUMN cards.image_path IS 'Path relative to the image location of the server, such as cards/air-cover.jpg, or NULL.';
 COMMENT ON COLUMN cards.stats IS 'JSON object. stat: sides, abilities. tactic: timing, abilities. Crisis: setup, scoring. npm run catalog:check verifies it.';
 COMMENT ON COLUMN cards.restriction_affiliation_ids IS 'affiliations.id of each affiliation that may take this tactic. Empty means any.';

@@ -17,7 +17,7 @@ describe.each(STORAGE_KINDS)('sign-in on %s', (storageKind) => {
         return {email, code: await server.requestCode(email)};
     }
 
-    it('creates the user with a generated display name on the first sign-in', async () => {
+    it('gives a first-time user a generated display name', async () => {
         const {user, isNewUser} = await server.signIn('first@example.com');
 
         expect(isNewUser).toBe(true);
