@@ -1,12 +1,9 @@
 import {inArray, sql} from 'drizzle-orm';
+import chunk from 'lodash/chunk.js';
 import {CONTENT_TABLES, getContentColumns, mapContentColumns, TABLE_NAMES} from './contentTables.js';
 
 // A PostgreSQL statement takes at most 65,535 parameters.
 const BATCH_SIZE = 1000;
-
-function splitIntoBatches(items) {
-    return Array.from({length: Math.ceil(items.length / BATCH_SIZE)}, (_value, index) => items.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE));
-}
 
 /** Reads and writes the tables that editors write, inside one Drizzle `transaction`. */
 export function createContentRepository(transaction) {
@@ -33,14 +30,14 @@ export function createContentRepository(transaction) {
         async upsertRows(tableName, rows) {
             const table = CONTENT_TABLES[tableName];
             const set = mapContentColumns(tableName, (_field, column) => sql`excluded.${sql.identifier(column.name)}`);
-            for (const batch of splitIntoBatches(rows)) {
+            for (const batch of chunk(rows, BATCH_SIZE)) {
                 await transaction.insert(table).values(batch).onConflictDoUpdate({target: table.id, set});
             }
         },
 
         async deleteRows(tableName, ids) {
             const table = CONTENT_TABLES[tableName];
-            for (const batch of splitIntoBatches(ids)) {
+            for (const batch of chunk(ids, BATCH_SIZE)) {
                 await transaction.delete(table).where(inArray(table.id, batch));
             }
         },

@@ -1,11 +1,12 @@
 import express from 'express';
+import {isStorableText, UNSTORABLE_TEXT_MESSAGE} from '../db/storableText.js';
 
 const MAX_BODY_SIZE = '256kb';
 
-/** JSON can carry these characters and PostgreSQL cannot store them. The resulting 500 would be retried forever. */
+/** The query would fail with a 500, which the app retries forever. */
 function rejectUnstorableText(key, value) {
-    if (typeof value === 'string' && (value.includes('\0') || !value.isWellFormed())) {
-        throw new SyntaxError(`${key} must not contain a NUL character or an unpaired surrogate`);
+    if (typeof value === 'string' && !isStorableText(value)) {
+        throw new SyntaxError(`${key} ${UNSTORABLE_TEXT_MESSAGE}`);
     }
     return value;
 }

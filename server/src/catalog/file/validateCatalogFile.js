@@ -1,6 +1,7 @@
 import Ajv from 'ajv';
 import addFormats from 'ajv-formats';
 import {quoteValue} from '../../../domain/cardStats.js';
+import {isStorableText, UNSTORABLE_TEXT_MESSAGE} from '../../db/storableText.js';
 import {CatalogError, formatProblem} from '../CatalogError.js';
 import {TABLE_NAMES} from '../contentTables.js';
 import {listStringFields} from '../listStringFields.js';
@@ -46,8 +47,8 @@ function findDuplicateIds(table, rows) {
 function findUnstorableStrings(table, rows) {
     return rows.flatMap((row) =>
         listStringFields(row)
-            .filter(({value}) => value.includes('\0') || !value.isWellFormed())
-            .map(({field}) => ({table, id: row.id, field, message: 'must not contain a NUL character or an unpaired surrogate'})),
+            .filter(({value}) => !isStorableText(value))
+            .map(({field}) => ({table, id: row.id, field, message: UNSTORABLE_TEXT_MESSAGE})),
     );
 }
 
