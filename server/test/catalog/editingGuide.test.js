@@ -23,8 +23,8 @@ const catalog = setUpCatalogDatabase(loadSampleCatalog());
 describe('the SQL in docs/editing.md', () => {
     let editor;
 
-    beforeEach(async (testContext) => {
-        editor = await connectAsEditor(catalog, testContext);
+    beforeEach(async () => {
+        editor = await connectAsEditor(catalog);
     });
 
     it.each(Object.entries(EXPECTED_CHANGES_BY_HEADING))('"%s" publishes one version that has no problems', async (heading, expectedChanges) => {

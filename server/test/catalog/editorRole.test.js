@@ -11,8 +11,8 @@ const catalog = setUpCatalogDatabase(buildCompleteCatalogFile());
 describe('the catalog_editor role', () => {
     let editor;
 
-    beforeEach(async (testContext) => {
-        editor = await connectAsEditor(catalog, testContext);
+    beforeEach(async () => {
+        editor = await connectAsEditor(catalog);
     });
 
     it('can import a catalog', async () => {

@@ -1,16 +1,19 @@
 import {randomBytes} from 'node:crypto';
 import {readFile} from 'node:fs/promises';
+import {onTestFinished} from 'vitest';
 import {connectDatabase} from '../../../src/db/connectDatabase.js';
 
 const ROLE_SQL_URL = new URL('../../../sql/catalogEditorRole.sql', import.meta.url);
 
 /**
- * Runs the role's SQL file and connects with the role's privileges. Skips the test if DATABASE_URL may not create roles.
+ * Runs the role's SQL file and connects with the role's privileges.
  * Roles belong to the whole server, so the role gets a random name and is dropped after the test.
  */
-export async function connectAsEditor({query, databaseUrl}, {skip, onTestFinished}) {
+export async function connectAsEditor({query, databaseUrl}) {
     const {rowCount} = await query('SELECT FROM pg_roles WHERE rolname = current_user AND (rolcreaterole OR rolsuper)');
-    skip(rowCount === 0, 'the role in DATABASE_URL lacks CREATEROLE');
+    if (rowCount === 0) {
+        throw new Error('the role in DATABASE_URL lacks CREATEROLE; as a superuser, run: ALTER ROLE role_name CREATEROLE');
+    }
 
     const roleName = `catalog_editor_${randomBytes(6).toString('hex')}`;
     const roleSql = (await readFile(ROLE_SQL_URL, 'utf8')).replaceAll('catalog_editor', roleName);
