@@ -1,27 +1,29 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import {useTranslation} from 'react-i18next';
-import {StatusBar, View} from 'react-native';
-import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
+import {StatusBar, useWindowDimensions, View} from 'react-native';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useContentWidth} from 'app/hooks/useContentWidth';
 import {useIsScreenFocused} from 'app/providers/ScreenFocusContext';
 import {createStylesHook} from 'app/theme/createStylesHook';
-import {ANIMATION_DURATION_MS} from 'app/theme/tokens';
 import {IconButton} from './IconButton';
 import {STACK_HEADER_HEIGHT} from './StackHeader';
 import {Text} from './Text';
 
-/** The buttons over a HeroHeader. When `isCollapsed`, they sit on an opaque bar with the title. */
-export function HeroBar({title, isCollapsed, onBack, renderActions}) {
+/** The buttons over a HeroHeader. When `isCollapsed`, they sit on a bar with the title. `backgroundOpacity` is a shared value. */
+export function HeroBar({title, isCollapsed, backgroundOpacity, onBack, renderActions}) {
     const {t} = useTranslation();
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     const isScreenFocused = useIsScreenFocused();
-    const fadeStyle = useAnimatedStyle(() => ({opacity: withTiming(isCollapsed ? 1 : 0, {duration: ANIMATION_DURATION_MS})}));
+    // On a tablet the status bar's items lie over the screen's background, on either side of the hero.
+    const isFullWidth = useContentWidth() === useWindowDimensions().width;
+    const fadeStyle = useAnimatedStyle(() => ({opacity: backgroundOpacity.get()}));
     const buttonVariant = isCollapsed ? 'plain' : 'onArt';
 
     return (
         <View style={[styles.bar, !isCollapsed && styles.expandedBar, {height: insets.top + STACK_HEADER_HEIGHT, paddingTop: insets.top}]}>
-            {isScreenFocused && !isCollapsed && <StatusBar barStyle="light-content" />}
+            {isScreenFocused && isFullWidth && !isCollapsed && <StatusBar barStyle="light-content" />}
             <Animated.View style={[styles.background, fadeStyle]} />
             <IconButton icon={ChevronLeft} iconSize={isCollapsed ? 26 : 22} variant={buttonVariant} label={t('back')} onPress={onBack} />
             {isCollapsed && (

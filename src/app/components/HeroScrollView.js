@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {clamp, useSharedValue} from 'react-native-reanimated';
 import {useTheme} from 'app/theme/ThemeProvider';
 import {SCREEN_MARGIN} from 'app/theme/tokens';
 import {HeroBar} from './HeroBar';
@@ -9,6 +10,8 @@ import {ScreenScrollView} from './ScreenScrollView';
 const COLLAPSE_OFFSET = 56;
 const LARGE_TEXT_COLLAPSE_OFFSET = 150;
 
+const FADE_DISTANCE = 32;
+
 /**
  * The scrolling body of a detail screen: `hero`, a HeroHeader of the given `color`, above the children. The hero collapses into a bar with `title`.
  * `renderActions({buttonVariant, isCollapsed})` returns what stands at the right of that bar.
@@ -16,14 +19,17 @@ const LARGE_TEXT_COLLAPSE_OFFSET = 150;
 export function HeroScrollView({hero, title, color, onBack, renderActions, children, ...scrollViewProps}) {
     const collapseOffset = useTheme().isLargeText ? LARGE_TEXT_COLLAPSE_OFFSET : COLLAPSE_OFFSET;
     const [isCollapsed, setIsCollapsed] = useState(false);
+    const barOpacity = useSharedValue(0);
+
+    function handleScroll({nativeEvent: {contentOffset}}) {
+        barOpacity.set(clamp(1 + (contentOffset.y - collapseOffset) / FADE_DISTANCE, 0, 1));
+        setIsCollapsed(contentOffset.y > collapseOffset);
+    }
 
     return (
         <View style={styles.container}>
-            <HeroBar title={title} isCollapsed={isCollapsed} onBack={onBack} renderActions={renderActions} />
-            <ScreenScrollView
-                scrollEventThrottle={16}
-                onScroll={({nativeEvent}) => setIsCollapsed(nativeEvent.contentOffset.y > collapseOffset)}
-                {...scrollViewProps}>
+            <HeroBar title={title} isCollapsed={isCollapsed} backgroundOpacity={barOpacity} onBack={onBack} renderActions={renderActions} />
+            <ScreenScrollView scrollEventThrottle={16} onScroll={handleScroll} {...scrollViewProps}>
                 <View style={styles.hero}>
                     <View style={[styles.overscrollFill, {backgroundColor: color}]} />
                     {hero}

@@ -53,5 +53,5 @@ function getSpokenText(tokens, t) {
 const styles = StyleSheet.create({
     paragraphs: {gap: 5},
     paragraph: {flexDirection: 'row', gap: 8},
-    text: {flex: 1},
+    text: {flex: 1, minWidth: 0},
 });
