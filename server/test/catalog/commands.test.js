@@ -16,11 +16,12 @@ async function runImport({card = buildTacticCard({id: 'tactic-new'}), options = 
 }
 
 describe('catalog:import', () => {
-    it('imports a path relative to the directory of the user, and prints a summary', async () => {
-        const {stdout} = await runImport();
+    it('imports a path relative to the directory of the user', async () => {
+        expect((await runImport()).stdout).toContain('Published 1 change as version 2.');
+    });
 
-        expect(stdout).toMatch(/^cards +1 +0 +0 +0$/m);
-        expect(stdout).toContain('Published 1 change as version 2.');
+    it('prints the row counts of each table', async () => {
+        expect((await runImport()).stdout).toMatch(/^cards +1 +0 +0 +0$/m);
     });
 
     it('lists the rows that --replace removes', async () => {

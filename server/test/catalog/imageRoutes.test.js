@@ -18,10 +18,15 @@ async function createImageDirectory() {
 }
 
 describe('GET /images with a directory', () => {
-    it('serves a file in a subdirectory, with cache headers', async () => {
-        const {headers, body} = await requestImage('cards/air%20cover.jpg', {imageDirectory: await createImageDirectory()});
+    it('serves a file in a subdirectory', async () => {
+        const {body} = await requestImage('cards/air%20cover.jpg', {imageDirectory: await createImageDirectory()});
 
         expect(body.toString()).toBe('image bytes');
+    });
+
+    it('sets the image headers', async () => {
+        const {headers} = await requestImage('cards/air%20cover.jpg', {imageDirectory: await createImageDirectory()});
+
         expect(headers).toMatchObject({'content-type': 'image/jpeg', 'cache-control': 'public, max-age=86400', 'cross-origin-resource-policy': 'cross-origin'});
     });
 
