@@ -137,6 +137,7 @@ test('a full roster', async ({device, page, captureScreen}) => {
     await device.getButton('Reorder Kestrel').hover();
     const {x, y} = await device.getButton('Reorder Kestrel').boundingBox();
     await page.mouse.down();
+    await expect(device.getButton('Reorder Kestrel')).toHaveAttribute('aria-selected', 'true');
     await page.mouse.move(x + 22, y + 80, {steps: 10});
     await captureScreen('rosters-editor-drag');
     await page.mouse.up();

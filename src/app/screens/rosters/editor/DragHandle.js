@@ -7,7 +7,10 @@ import {TOUCH_TARGET_SIZE} from 'app/theme/tokens';
 
 const INDEX_OFFSETS = {moveUp: -1, moveDown: 1};
 
-/** Starts a drag on touch. A screen reader gets the actions "Move up" and "Move down" instead. */
+/** A scroll that starts on a handle cancels the press within this time. The list never ends a drag whose touch it lost. */
+const DRAG_DELAY_MS = 100;
+
+/** Starts a drag on a short hold. A screen reader gets the actions "Move up" and "Move down" instead. */
 export function DragHandle({name, index, itemCount, isDragging, onDragStart, onMove}) {
     const {t} = useTranslation('rosters');
     const actionNames = [index > 0 && 'moveUp', index < itemCount - 1 && 'moveDown'].filter(Boolean);
@@ -25,7 +28,8 @@ export function DragHandle({name, index, itemCount, isDragging, onDragStart, onM
             aria-selected={isDragging}
             accessibilityActions={actionNames.map((actionName) => ({name: actionName, label: t(`editor.${actionName}`)}))}
             onAccessibilityAction={handleAccessibilityAction}
-            onPressIn={onDragStart}
+            onLongPress={onDragStart}
+            delayLongPress={DRAG_DELAY_MS}
             style={styles.handle}>
             <Icon icon={GripVertical} color={isDragging ? 'link' : 'textSecondary'} />
         </Touchable>
