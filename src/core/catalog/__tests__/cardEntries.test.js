@@ -2,7 +2,7 @@ import {buildAffiliation, buildCatalog, buildCharacter, buildStatCard, buildTact
 import {findCard, getCardEntry, getCardForms} from '../cardEntries';
 
 const mainCard = buildStatCard();
-const secondForm = buildStatCard({id: 'stat-tempest', name: 'Tempest', characterId: 'stormcaller', threat: null, imagePath: 'tempest.jpg'});
+const secondForm = buildStatCard({id: 'stat-thunderhead', name: 'Thunderhead', characterId: 'stormcaller', threat: null, imagePath: 'thunderhead.jpg'});
 const character = buildCharacter({cardIds: [mainCard.id, secondForm.id], affiliationIds: ['skywatch']});
 const affiliations = [buildAffiliation()];
 const catalog = buildCatalog({affiliations, characters: [character], cards: [secondForm, mainCard]});
@@ -11,9 +11,9 @@ describe('getCardEntry', () => {
     it('gives a second form its own name and image and the threat of its character', () => {
         expect(getCardEntry(catalog, secondForm)).toMatchObject({
             id: 'stormcaller',
-            cardId: 'stat-tempest',
-            name: 'Tempest',
-            imagePath: 'tempest.jpg',
+            cardId: 'stat-thunderhead',
+            name: 'Thunderhead',
+            imagePath: 'thunderhead.jpg',
             threat: 4,
         });
     });

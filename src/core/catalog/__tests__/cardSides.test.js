@@ -1,7 +1,7 @@
 import {buildAbility, buildSide} from 'test/builders/catalog';
 import {compareCardSides} from '../cardSides';
 
-const sides = [buildSide({keywords: ['Flight', 'Stealth']}), buildSide({side: 'injured', stamina: 5, keywords: ['Flight', 'Frenzy']})];
+const sides = [buildSide({keywords: ['Flight', 'Stealth']}), buildSide({side: 'injured', stamina: 5, keywords: ['Flight', 'Climb']})];
 
 describe('compareCardSides', () => {
     it('gives the other value of only the stats that differ', () => {
@@ -25,7 +25,7 @@ describe('compareCardSides', () => {
     it('marks a keyword that the other side lacks as exclusive', () => {
         expect(compareCardSides({sides, abilities: []}, 'injured').keywords).toEqual([
             {keyword: 'Flight', isExclusive: false},
-            {keyword: 'Frenzy', isExclusive: true},
+            {keyword: 'Climb', isExclusive: true},
         ]);
     });
 

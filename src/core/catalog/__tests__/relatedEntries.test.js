@@ -3,7 +3,7 @@ import {buildAffiliation, buildBoxSet, buildCatalog, buildCharacter, buildMiniat
 import {getAffiliationContents, getBoxSetContents, getCardBoxSets, getMiniatureBoxSets, getMiniatureCharacters} from '../relatedEntries';
 
 const statCard = buildStatCard();
-const secondForm = buildStatCard({id: 'stat-tempest', characterId: 'stormcaller'});
+const secondForm = buildStatCard({id: 'stat-thunderhead', characterId: 'stormcaller'});
 const tacticCard = buildTacticCard({restrictionAffiliationIds: ['skywatch']});
 const miniature = buildMiniature({characterIds: ['stormcaller', 'dangling']});
 const coreSet = buildBoxSet({cardIds: [statCard.id, secondForm.id, tacticCard.id, 'dangling'], miniatureIds: ['dangling']});

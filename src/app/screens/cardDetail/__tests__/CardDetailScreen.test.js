@@ -13,7 +13,7 @@ import {renderWithProviders} from 'test/renderWithProviders';
 import {CardDetailScreen} from '../CardDetailScreen';
 
 const statCard = buildStatCard({imagePath: 'stormcaller.jpg'});
-const secondForm = buildStatCard({id: 'stat-tempest', name: 'Tempest', characterId: 'stormcaller', sides: [buildSide({stamina: 9})]});
+const secondForm = buildStatCard({id: 'stat-thunderhead', name: 'Thunderhead', characterId: 'stormcaller', sides: [buildSide({stamina: 9})]});
 const tacticCard = buildTacticCard({text: 'Stormcaller may play this card.', restrictionAffiliationIds: ['skywatch']});
 const crisisCard = buildCrisisCard({stats: {setup: 'Place four Relays.', scoring: 'Score each Relay.'}});
 
@@ -51,7 +51,7 @@ describe('CardDetailScreen', () => {
     it('switches to another form', async () => {
         const {user} = await renderCardDetail(statCard);
 
-        await user.press(screen.getByRole('tab', {name: 'Tempest'}));
+        await user.press(screen.getByRole('tab', {name: 'Thunderhead'}));
 
         expect(screen.getByLabelText('Stamina 9')).toBeOnTheScreen();
     });

@@ -7,7 +7,7 @@ import {renderWithProviders} from 'test/renderWithProviders';
 import {CardDetailScreen} from '../CardDetailScreen';
 
 const mainCard = buildStatCard();
-const secondForm = buildStatCard({id: 'stat-tempest', name: 'Tempest', characterId: 'stormcaller'});
+const secondForm = buildStatCard({id: 'stat-thunderhead', name: 'Thunderhead', characterId: 'stormcaller'});
 const tables = {characters: [buildCharacter({cardIds: [mainCard.id, secondForm.id]})], cards: [mainCard, secondForm], errata: [buildErrata()]};
 
 async function renderMainCard({isFocused = true} = {}) {
@@ -62,6 +62,6 @@ describe('updates on Card Detail', () => {
     it('points to an update of another form', async () => {
         await publishErrata(await renderMainCard(), secondForm);
 
-        expect(screen.getByRole('tab', {name: 'Tempest · Updated'})).toBeOnTheScreen();
+        expect(screen.getByRole('tab', {name: 'Thunderhead · Updated'})).toBeOnTheScreen();
     });
 });

@@ -4,8 +4,8 @@ import {renderWithProviders} from 'test/renderWithProviders';
 import {TermMentionsScreen} from '../TermMentionsScreen';
 
 const secondForm = buildStatCard({
-    id: 'stat-tempest',
-    name: 'Tempest',
+    id: 'stat-thunderhead',
+    name: 'Thunderhead',
     characterId: 'stormcaller',
     abilities: [buildAbility({name: 'Arc Lash', text: 'It gains Shock.'})],
 });
@@ -26,7 +26,7 @@ describe('TermMentionsScreen', () => {
         const onOpenEntry = jest.fn();
         const {user} = await renderWithProviders(<TermMentionsScreen termId="term-shock" onOpenEntry={onOpenEntry} />, {tables});
 
-        await user.press(screen.getByText('Tempest'));
+        await user.press(screen.getByText('Thunderhead'));
 
         expect(onOpenEntry.mock.lastCall[0].cardId).toBe(secondForm.id);
     });
