@@ -42,6 +42,10 @@ export function applyEdit(recordState, {content, updatedAt, baseRecord}) {
         return EMPTY_RECORD_STATE;
     }
     const isBaseStale = baseRecord && !isEqual(baseRecord.content, currentContent);
+    // An unedited form has the later timestamp, so it would win the conflict and revert the other device's edit.
+    if (isBaseStale && currentContent !== null && isEqual(content, baseRecord.content)) {
+        return recordState;
+    }
     const baseRevision = isBaseStale ? baseRecord.baseRevision : getBaseRevision(recordState);
     return {...recordState, pendingMutation: {content, baseRevision, updatedAt}};
 }

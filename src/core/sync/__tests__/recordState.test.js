@@ -38,6 +38,13 @@ describe('applyEdit', () => {
         expect(applyEdit(recordState, buildEdit({baseRecord})).pendingMutation.baseRevision).toBe(5);
     });
 
+    it("keeps another device's edit when a form is saved without a change", () => {
+        const recordState = buildRecordState({serverRecord: buildServerRecord({revision: 5, content: {name: 'Remote'}})});
+        const baseRecord = {content: {name: 'Original'}, baseRevision: 1};
+
+        expect(applyEdit(recordState, buildEdit({content: {name: 'Original'}, baseRecord}))).toBe(recordState);
+    });
+
     it('leaves the in-flight mutation unchanged', () => {
         const inFlightMutation = buildMutation({mutationId: 'mutation-1'});
 
