@@ -2,6 +2,7 @@ import sortBy from 'lodash/sortBy';
 import {canStartMutation} from 'core/sync/recordState';
 import {CUSTOM_CARD, OWNED_ITEM, ROSTER} from 'core/sync/recordTypes';
 import {applyPulledPage, applyPushResults, selectRecordTable, startMutations} from 'app/store/recordsSlice';
+import {selectUser, setUser} from 'app/store/sessionSlice';
 import {requestWithSession} from './requestWithSession';
 
 /**
@@ -77,4 +78,14 @@ export async function pullRecords({userId, dispatch, getState}, recordType) {
         page = await dispatch(requestWithSession('GET', PATHS[recordType], {params: {query: {since}}}));
         dispatch(applyPulledPage({userId, recordType, records: page.records, cursor: page.cursor}));
     } while (page.hasMore);
+}
+
+/** @param {SyncContext} context */
+export async function pullUser({dispatch, getState}) {
+    const previousUser = selectUser(getState());
+    const user = await dispatch(requestWithSession('GET', '/account'));
+    // A display name that was saved during the request is newer than the response.
+    if (selectUser(getState()) === previousUser) {
+        dispatch(setUser(user));
+    }
 }

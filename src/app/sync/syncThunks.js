@@ -1,10 +1,10 @@
 import {ApiError} from 'core/api/ApiError';
 import {RECORD_TYPES} from 'core/sync/recordTypes';
-import {selectIsSessionExpired, selectSessionId, selectUserId, setLastSyncedAt, setUser} from 'app/store/sessionSlice';
+import {selectIsSessionExpired, selectSessionId, selectUserId, setLastSyncedAt} from 'app/store/sessionSlice';
 import {selectIsOnline} from 'app/store/statusSlice';
 import {selectSyncErrorCode, syncFailed, syncStarted, syncSucceeded} from 'app/store/syncStatusSlice';
-import {pullRecords, pushRecords} from './recordTransfer';
-import {assertSameSession, requestWithSession} from './requestWithSession';
+import {pullRecords, pullUser, pushRecords} from './recordTransfer';
+import {assertSameSession} from './requestWithSession';
 
 /** Pushes local edits, then pulls those of other devices. It never rejects: it resolves with `{error}`, which is null on success. */
 export const syncUserData =
@@ -69,7 +69,7 @@ const transferRecords =
             for (const recordType of RECORD_TYPES) {
                 await pullRecords(context, recordType);
             }
-            dispatchInSession(setUser(await dispatchInSession(requestWithSession('GET', '/account'))));
+            await pullUser(context);
         }
         dispatchInSession(setLastSyncedAt(Date.now()));
         await flushStorage();

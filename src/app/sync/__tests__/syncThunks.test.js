@@ -1,12 +1,13 @@
 import {selectRoster, selectRosters} from 'app/store/recordSelectors';
 import {selectRecordTable} from 'app/store/recordsSlice';
+import {selectUser} from 'app/store/sessionSlice';
 import {setIsOnline} from 'app/store/statusSlice';
 import {selectConflicts} from 'app/store/syncStatusSlice';
 import {CUSTOM_CARD, ROSTER} from 'core/sync/recordTypes';
 import {buildPushResponse, buildServerRecord, buildUser} from 'test/builders/userData';
 import {signInTestUser} from 'test/signInTestUser';
 import {createDeferredHandler, createErrorHandler, createSignedInStore, getRequests, saveRosterName} from 'test/syncHelpers';
-import {signOut} from '../accountThunks';
+import {signOut, updateDisplayName} from '../accountThunks';
 import {saveRecord} from '../recordThunks';
 import {pushUserData, syncUserData} from '../syncThunks';
 
@@ -19,6 +20,19 @@ describe('syncUserData', () => {
         await store.dispatch(pushUserData());
 
         expect(api.request.mock.calls.map(([, path]) => path)).toEqual(['/custom-cards', '/rosters']);
+    });
+
+    it('keeps a display name that was saved while the account was being pulled', async () => {
+        const accountPull = createDeferredHandler(() => buildUser());
+        const {store} = await createSignedInStore({handlers: {'GET /account': accountPull.handleRequest, 'PATCH /account': ({body}) => buildUser(body)}});
+        const sync = store.dispatch(syncUserData());
+        await accountPull.received;
+
+        await store.dispatch(updateDisplayName('Night Owl'));
+        accountPull.release();
+        await sync;
+
+        expect(selectUser(store.getState()).displayName).toBe('Night Owl');
     });
 
     it('sends a mutation once when two syncs overlap', async () => {
