@@ -1,6 +1,6 @@
 import {act, screen, within} from '@testing-library/react-native';
 import {selectRoster} from 'app/store/recordSelectors';
-import {selectIsSignedIn} from 'app/store/sessionSlice';
+import {selectIsSignedIn, sessionExpired} from 'app/store/sessionSlice';
 import {selectTextScale, selectThemePreference} from 'app/store/settingsSlice';
 import {setIsOnline} from 'app/store/statusSlice';
 import {buildPushResponse, buildServerRecord} from 'test/builders/userData';
@@ -120,6 +120,19 @@ describe('settings', () => {
         await pressButton('Save name');
 
         expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+    });
+});
+
+describe('signing in again after the session expired', () => {
+    it('does not offer to change the email, which is fixed', async () => {
+        const {store, pressButton} = await renderAccount({'POST /auth/request-code': () => ({expiresInSeconds: 600, resendAfterSeconds: 30})});
+        await act(async () => store.dispatch(sessionExpired()));
+
+        await pressButton('Sign in');
+        await pressButton('Send code');
+
+        expect(screen.getByLabelText('6-digit code')).toBeOnTheScreen();
+        expect(screen.queryByRole('button', {name: 'Change email'})).not.toBeOnTheScreen();
     });
 });
 

@@ -77,7 +77,7 @@ export function CodeStep({codeRequest: {email, resendAt}, onCodeSent, onChangeEm
             ) : (
                 <View style={styles.actions}>
                     <ResendControl resendAt={resendAt} onResend={handleResend} />
-                    <TextButton label={t('signIn.changeEmail')} onPress={onChangeEmail} />
+                    {onChangeEmail && <TextButton label={t('signIn.changeEmail')} onPress={onChangeEmail} />}
                 </View>
             )}
         </>

@@ -6,7 +6,7 @@ import {Banner} from 'app/components/Banner';
 import {Screen} from 'app/components/Screen';
 import {ScreenScrollView} from 'app/components/ScreenScrollView';
 import {StackHeader} from 'app/components/StackHeader';
-import {selectCodeRequest, setCodeRequest} from 'app/store/sessionSlice';
+import {selectCodeRequest, selectIsSessionExpired, setCodeRequest} from 'app/store/sessionSlice';
 import {CodeStep} from './CodeStep';
 import {EmailStep} from './EmailStep';
 import {WelcomeStep} from './WelcomeStep';
@@ -15,6 +15,7 @@ import {WelcomeStep} from './WelcomeStep';
 export function SignInScreen({notice, onClose}) {
     const dispatch = useDispatch();
     const storedCodeRequest = useSelector(selectCodeRequest);
+    const isSessionExpired = useSelector(selectIsSessionExpired);
     const [{step, codeRequest}, setProgress] = useState(() => ({
         step: storedCodeRequest?.expiresAt > Date.now() ? 'code' : 'email',
         codeRequest: storedCodeRequest,
@@ -41,7 +42,12 @@ export function SignInScreen({notice, onClose}) {
             <ScreenScrollView hasBottomInset contentContainerStyle={styles.content}>
                 {step === 'email' && <EmailStep initialEmail={codeRequest?.email} onCodeSent={handleCodeSent} />}
                 {step === 'code' && (
-                    <CodeStep codeRequest={codeRequest} onCodeSent={handleCodeSent} onChangeEmail={handleChangeEmail} onSignIn={handleSignIn} />
+                    <CodeStep
+                        codeRequest={codeRequest}
+                        onCodeSent={handleCodeSent}
+                        onChangeEmail={isSessionExpired ? undefined : handleChangeEmail}
+                        onSignIn={handleSignIn}
+                    />
                 )}
                 {step === 'welcome' && <WelcomeStep onDone={onClose} />}
                 {step !== 'welcome' && Boolean(notice) && <Banner icon={Save} message={notice} />}
