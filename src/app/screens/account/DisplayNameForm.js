@@ -5,6 +5,7 @@ import {countCodePoints, MAX_DISPLAY_NAME_LENGTH} from 'server/domain/limits';
 import {Button} from 'app/components/Button';
 import {TextField} from 'app/components/TextField';
 import {updateDisplayName} from 'app/sync/accountThunks';
+import {normalizeName} from 'core/sync/normalizeName';
 import {RequestError} from './RequestError';
 import {useRequest} from './useRequest';
 
@@ -14,11 +15,11 @@ export function DisplayNameForm({displayName, onSave}) {
     const form = useFormik({
         initialValues: {name: displayName},
         validate: validateName,
-        onSubmit: ({name}) => sendRequest(updateDisplayName(name.trim()), {onSuccess: onSave}),
+        onSubmit: ({name}) => sendRequest(updateDisplayName(normalizeName(name)), {onSuccess: onSave}),
     });
 
     function validateName({name}) {
-        const length = countCodePoints(name.trim());
+        const length = countCodePoints(normalizeName(name));
         if (length === 0) {
             return {name: t('displayName.required')};
         }
@@ -29,7 +30,7 @@ export function DisplayNameForm({displayName, onSave}) {
         <>
             <TextField
                 label={t('displayName.label')}
-                detail={`${countCodePoints(form.values.name.trim())}/${MAX_DISPLAY_NAME_LENGTH}`}
+                detail={`${countCodePoints(normalizeName(form.values.name))}/${MAX_DISPLAY_NAME_LENGTH}`}
                 value={form.values.name}
                 error={form.submitCount > 0 && form.errors.name}
                 autoFocus

@@ -111,6 +111,7 @@ describe('settings', () => {
 
     it.each([
         ['   ', 'Name required'],
+        ['\u200b', 'Name required'],
         ['x'.repeat(31), 'Use 30 characters or fewer.'],
     ])('refuses the display name "%s"', async (name, expectedMessage) => {
         const {user, pressButton} = await renderAccount();
