@@ -21,7 +21,7 @@ export const {markCardsSeen} = lastSeenSlice.actions;
 /** A card that was never opened counts as seen at the first sync, so a fresh install shows no badge. */
 const selectSeenAtGetter = createSelector(
     [(state) => state.lastSeen.seenAtByCardId, (state) => selectCatalogSnapshot(state)?.firstSyncAt],
-    (seenAtByCardId, firstSyncAt) => (cardId) => seenAtByCardId[cardId] ?? firstSyncAt,
+    (seenAtByCardId, firstSyncAt) => (cardId) => (Object.hasOwn(seenAtByCardId, cardId) ? seenAtByCardId[cardId] : firstSyncAt),
 );
 
 export const selectCardSeenAt = (state, cardId) => selectSeenAtGetter(state)(cardId);
