@@ -1,9 +1,9 @@
-import {matchNames, NameMatch} from './matchNames';
+import {matchNames, matchTerms, NameMatch} from './matchNames';
 import {Rank} from './ranks';
 
 /** Of two matching names, the shorter is the closer to the query. */
-function createNameResult(item, names, rank) {
-    return {item, matchType: 'name', rank, distance: names.compact.indexOf('|', 1)};
+function createNameResult(item, names, rank, matchType = 'name') {
+    return {item, matchType, rank, distance: names.compact.indexOf('|', 1)};
 }
 
 function matchNameFields({item, names, aliases, labels}, query) {
@@ -28,20 +28,45 @@ function matchNameFields({item, names, aliases, labels}, query) {
     return labelMatch === NameMatch.INFIX ? {item, matchType: 'label', rank: Rank.LABEL_INFIX, distance: 0} : null;
 }
 
-function matchText({item, names, content, spacedOffset}, {words, terms}, phrasePattern) {
-    if (content.includes(terms[0].prefix) && (terms.length === 1 || phrasePattern.test(content))) {
-        return {item, matchType: 'text', rank: Rank.PHRASE, distance: 0};
+function createTextResult(item, rank) {
+    return {item, matchType: 'text', rank, distance: 0};
+}
+
+function matchWordInText({item, content, spacedOffset}, {terms}) {
+    if (content.includes(terms[0].prefix, spacedOffset)) {
+        return createTextResult(item, Rank.PHRASE);
     }
-    if (!terms.every(({substring}) => content.includes(substring, spacedOffset))) {
+    return content.includes(terms[0].substring, spacedOffset) ? createTextResult(item, Rank.SCATTERED_WORDS) : null;
+}
+
+/** The pattern is slow on Hermes, so it runs only on a text that has the query's longest word at the start of a word. */
+function hasPhrase(content, {terms, compactWord, wordStartPhrasePattern}) {
+    return content.includes(compactWord) || (content.includes(terms[0].prefix) && wordStartPhrasePattern.test(content));
+}
+
+/** Matches several words that no one name, alias or label holds, such as a name with one of its abilities. */
+function matchWordsAcrossFields({item, names, aliases, labels, content, spacedOffset}, query) {
+    const termsOutsideName = query.terms.filter(({prefix}) => !names.suffixes.includes(prefix));
+    const hasTermInName = termsOutsideName.length < query.terms.length;
+
+    if (hasTermInName && (termsOutsideName.length === 0 || matchTerms(aliases, termsOutsideName) < NameMatch.INFIX)) {
+        return createNameResult(item, names, Rank.NAME_AND_ALIAS, 'alias');
+    }
+    if (hasTermInName && matchTerms(labels, termsOutsideName) < NameMatch.INFIX) {
+        return createNameResult(item, names, Rank.NAME_AND_LABEL, 'label');
+    }
+    if (hasPhrase(content, query)) {
+        return createTextResult(item, Rank.PHRASE);
+    }
+    if (!termsOutsideName.every(({substring}) => content.includes(substring, spacedOffset))) {
         return null;
     }
-    const hasWordInName = words.some((word) => names.spaced.includes(word));
-    return {item, matchType: 'text', rank: hasWordInName ? Rank.NAME_AND_TEXT : Rank.SCATTERED_WORDS, distance: 0};
+    return hasTermInName ? createNameResult(item, names, Rank.NAME_AND_TEXT, 'text') : createTextResult(item, Rank.SCATTERED_WORDS);
 }
 
 /** Returns an unsorted result for each record that contains every word of a parsed query. */
 export function findLiteralMatches(index, query) {
     const candidates = query.words.reduce((records, word) => records.filter(({content}) => content.includes(word)), index);
-    const phrasePattern = new RegExp(` ${query.phrasePattern}`);
-    return candidates.map((record) => matchNameFields(record, query) ?? matchText(record, query, phrasePattern)).filter(Boolean);
+    const matchOtherFields = query.words.length === 1 ? matchWordInText : matchWordsAcrossFields;
+    return candidates.map((record) => matchNameFields(record, query) ?? matchOtherFields(record, query)).filter(Boolean);
 }

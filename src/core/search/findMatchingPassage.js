@@ -1,13 +1,13 @@
 import {createSearchIndex} from './createSearchIndex';
 import {getPassageFields, listEntryPassages} from './entryPassages';
-import {indexNames} from './matchNames';
+import {indexNames, matchTerms, NameMatch} from './matchNames';
 import {parseQuery} from './parseQuery';
 import {searchItems} from './searchItems';
 
 function listWordsOutsideName(name, queryText) {
     const {words, terms} = parseQuery(queryText);
-    const {spaced} = indexNames([name]);
-    return words.filter((_word, index) => !spaced.includes(terms[index].substring));
+    const names = indexNames([name]);
+    return words.filter((_word, index) => matchTerms(names, [terms[index]]) === NameMatch.NONE);
 }
 
 /**

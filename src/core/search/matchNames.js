@@ -33,8 +33,14 @@ function matchTerm(spaced, suffixes, term) {
     return spaced.includes(term.substring) ? NameMatch.INFIX : NameMatch.NONE;
 }
 
-/** Every term must be in the same name. */
-function matchTerms(names, terms) {
+/** Returns the best `NameMatch` of query terms, in any order, that are all in the same name. */
+export function matchTerms(names, terms) {
+    if (terms.length === 1) {
+        return matchTerm(names.spaced, names.suffixes, terms[0]);
+    }
+    if (terms.some((term) => matchTerm(names.spaced, names.suffixes, term) === NameMatch.NONE)) {
+        return NameMatch.NONE;
+    }
     const suffixesByName = names.suffixes.split('|');
     const matches = names.spaced.split('|').map((spaced, index) => Math.max(...terms.map((term) => matchTerm(spaced, suffixesByName[index], term))));
     return Math.min(...matches);
@@ -52,8 +58,5 @@ export function matchNames(names, query) {
         }
         return names.spaced.includes(query.spacedPrefix) ? NameMatch.PREFIX : NameMatch.COMPACT_PREFIX;
     }
-    if (terms.length === 1) {
-        return matchTerm(names.spaced, names.suffixes, terms[0]);
-    }
-    return terms.every((term) => matchTerm(names.spaced, names.suffixes, term) < NameMatch.NONE) ? matchTerms(names, terms) : NameMatch.NONE;
+    return matchTerms(names, terms);
 }

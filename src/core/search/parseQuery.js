@@ -18,14 +18,17 @@ function createQuery(text) {
     const compact = orderedWords.join('');
     // Longest first: a long word is the likeliest to reject a record.
     const words = [...new Set(orderedWords)].sort((first, second) => second.length - first.length);
+    // Words hold only letters and digits, so they need no escaping.
+    const phrasePattern = orderedWords.join(' *');
 
     return {
         text,
         words,
         terms: words.map(createTerm),
         compact,
-        // Words hold only letters and digits, so they need no escaping.
-        phrasePattern: orderedWords.join(' *'),
+        compactWord: ` ${compact}`,
+        phrasePattern,
+        wordStartPhrasePattern: new RegExp(` ${phrasePattern}`),
         // These three are searched in the strings of `indexNames`.
         wholeName: `|${compact}|`,
         compactPrefix: `|${compact}`,

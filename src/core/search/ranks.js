@@ -2,14 +2,16 @@
 export const Rank = {
     NAME: 0,
     ALIAS: 5,
-    LABEL: 10,
-    NAME_INFIX: 15,
-    ALIAS_INFIX: 16,
-    LABEL_INFIX: 17,
-    PHRASE: 18,
-    TYPO: 19,
-    NAME_AND_TEXT: 20,
-    SCATTERED_WORDS: 21,
+    NAME_AND_ALIAS: 10,
+    LABEL: 11,
+    NAME_AND_LABEL: 16,
+    NAME_INFIX: 17,
+    ALIAS_INFIX: 18,
+    LABEL_INFIX: 19,
+    PHRASE: 20,
+    TYPO: 21,
+    NAME_AND_TEXT: 22,
+    SCATTERED_WORDS: 23,
 };
 
 /** Sorts by `rank`, then by `distance`. Both are small integers, so a stable bucket sort does it in linear time. */

@@ -29,6 +29,12 @@ describe('findMatchingPassage', () => {
         expect(findMatchingPassage(entry, queryText).title).toBe(expectedTitle);
     });
 
+    it('returns the alter ego that follows a name typed without its space', () => {
+        const [oldFang] = buildCatalog({characters: [buildCharacter({name: 'Old Fang', alterEgo: 'Ida Marrow'})]}).entries;
+
+        expect(findMatchingPassage(oldFang, 'oldfang marrow').title).toBe('Ida Marrow');
+    });
+
     it('names the card of the form that has the ability', () => {
         expect(findMatchingPassage(entry, 'timber').cardId).toBe('stat-great-oak');
     });

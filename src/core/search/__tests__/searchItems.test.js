@@ -40,6 +40,14 @@ describe('searchItems', () => {
             expect(findNames([{name: 'Smoke Screen', texts: ['**Ash-Walker** may move.']}], queryText)).toEqual(['Smoke Screen']);
         });
 
+        it.each(['K-21', 'k 21', 'k21'])('finds a hyphenated number in text for %j', (queryText) => {
+            expect(findNames([{name: 'Fetch', texts: ['K-21 may move.']}], queryText)).toEqual(['Fetch']);
+        });
+
+        it('finds a name without its space beside a word of another field', () => {
+            expect(findNames([{name: 'Old Fang', texts: ['Then push the target.']}], 'oldfang push')).toEqual(['Old Fang']);
+        });
+
         it('finds a symbol by its word', () => {
             expect(findNames([{name: 'Recharge', texts: ['Gain 2{power}.']}], '2 power')).toEqual(['Recharge']);
         });
@@ -81,6 +89,30 @@ describe('searchItems', () => {
 
         it('prefers a whole label to the middle of a word in a name', () => {
             expect(findNames(['Barrage', {name: 'Old Fang', labels: ['Rage']}], 'rage')).toEqual(['Old Fang', 'Barrage']);
+        });
+
+        it('prefers a name with its alias to a phrase', () => {
+            const items = [
+                {name: 'Pack Hunt', texts: ['Old Fang (Ida Marrow) may move.']},
+                {name: 'Old Fang', aliases: ['Ida Marrow']},
+            ];
+
+            expect(findNames(items, 'old fang ida')).toEqual(['Old Fang', 'Pack Hunt']);
+        });
+
+        it('prefers a name with its label to a name with its text', () => {
+            const items = [
+                {name: 'Old Fang', texts: ['Allies may use Howl.']},
+                {name: 'Old Fang, Pack Leader', labels: ['Howl']},
+            ];
+
+            expect(findNames(items, 'fang howl')[0]).toBe('Old Fang, Pack Leader');
+        });
+
+        it('prefers the shorter of two names with the same label', () => {
+            const items = ['Old Fang, Pack Leader', 'Old Fang'].map((name) => ({name, labels: ['Howl']}));
+
+            expect(findNames(items, 'old fang howl')[0]).toBe('Old Fang');
         });
 
         it('prefers a phrase to scattered words', () => {
