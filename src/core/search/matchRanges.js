@@ -1,6 +1,7 @@
 import once from 'lodash/once';
 import {getSourceOffsets, normalizeText} from './normalizeText';
 import {MIN_INFIX_LENGTH, parseQuery} from './parseQuery';
+import {rewriteWord} from './rewriteWord';
 
 /** @typedef {{start: number, end: number}} Range Offsets in the original text. `end` is exclusive. */
 
@@ -46,6 +47,12 @@ function findWordRanges(indexedText, word) {
     return findPatternRanges(indexedText, `(?:^| )(${[...word].join(' ?')})`);
 }
 
+function findTypedOrRewrittenRanges(indexedText, word) {
+    const ranges = findWordRanges(indexedText, word);
+    const rewrittenWord = rewriteWord(word);
+    return ranges.length > 0 || rewrittenWord === word || rewrittenWord === '' ? ranges : findWordRanges(indexedText, rewrittenWord);
+}
+
 function mergeRanges(ranges) {
     const mergedRanges = [];
     for (const range of ranges.sort((first, second) => first.start - second.start)) {
@@ -68,7 +75,7 @@ export function findMatchRanges(text, queryText) {
     const {words} = parseQuery(queryText);
     const indexedText = indexText(text);
     const phraseRanges = words.length > 1 ? findPhraseRanges(indexedText, queryText) : [];
-    return mergeRanges(phraseRanges.length > 0 ? phraseRanges : words.flatMap((word) => findWordRanges(indexedText, word)));
+    return mergeRanges(phraseRanges.length > 0 ? phraseRanges : words.flatMap((word) => findTypedOrRewrittenRanges(indexedText, word)));
 }
 
 /** Splits `text` at sorted, disjoint `ranges` into `{text, start, isMatch}` segments. */

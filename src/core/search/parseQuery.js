@@ -1,4 +1,5 @@
 import {splitWords} from './normalizeText';
+import {rewriteWord} from './rewriteWord';
 
 /** A shorter query word matches only at the start of a word, because it occurs inside almost any text. */
 export const MIN_INFIX_LENGTH = 3;
@@ -23,6 +24,7 @@ function createQuery(text) {
 
     return {
         text,
+        orderedWords,
         words,
         terms: words.map(createTerm),
         compact,
@@ -42,4 +44,10 @@ export function parseQuery(queryText) {
         cachedQuery = createQuery(queryText);
     }
     return cachedQuery;
+}
+
+/** Applies `rewriteWord` to each word of a parsed query. Returns null if that changes no word or leaves none. */
+export function rewriteQuery({orderedWords}) {
+    const text = orderedWords.map(rewriteWord).join(' ');
+    return text.trim() === '' || text === orderedWords.join(' ') ? null : createQuery(text);
 }

@@ -1,6 +1,7 @@
+import uniqBy from 'lodash/uniqBy';
 import {findLiteralMatches} from './findLiteralMatches';
 import {findTypoMatches} from './findTypoMatches';
-import {parseQuery} from './parseQuery';
+import {parseQuery, rewriteQuery} from './parseQuery';
 import {Rank, sortResults} from './ranks';
 
 /**
@@ -11,14 +12,24 @@ import {Rank, sortResults} from './ranks';
  * @property {number} distance Orders the results of one rank.
  */
 
+function getBestRank(sortedResults) {
+    return sortedResults[0]?.rank ?? Infinity;
+}
+
+/** An item that is in both lists keeps its better result. */
+function mergeResults(sortedResults, otherResults) {
+    return otherResults.length === 0 ? sortedResults : uniqBy(sortResults(sortedResults.concat(otherResults)), ({item}) => item);
+}
+
+/** A query that matches a name, an alias or a whole label is taken as it was typed. */
+function addRewrittenMatches(results, index, query) {
+    const rewrittenQuery = getBestRank(results) > Rank.LABEL ? rewriteQuery(query) : null;
+    return rewrittenQuery ? mergeResults(results, findLiteralMatches(index, rewrittenQuery)) : results;
+}
+
 /** Fragments of a misspelled name often occur scattered through long texts, so such matches do not rule out a typo. */
-function addTypoMatches(literalResults, index, query) {
-    if (literalResults.some(({rank}) => rank < Rank.TYPO)) {
-        return literalResults;
-    }
-    const typoResults = findTypoMatches(index, query);
-    const typoItems = new Set(typoResults.map(({item}) => item));
-    return [...typoResults, ...literalResults.filter(({item}) => !typoItems.has(item))];
+function addTypoMatches(results, index, query) {
+    return getBestRank(results) > Rank.TYPO ? mergeResults(results, findTypoMatches(index, query)) : results;
 }
 
 /**
@@ -28,7 +39,11 @@ function addTypoMatches(literalResults, index, query) {
  */
 export function searchItems(index, queryText) {
     const query = parseQuery(queryText);
-    return query.words.length === 0 ? [] : sortResults(addTypoMatches(findLiteralMatches(index, query), index, query));
+    if (query.words.length === 0) {
+        return [];
+    }
+    const literalResults = sortResults(findLiteralMatches(index, query));
+    return addTypoMatches(addRewrittenMatches(literalResults, index, query), index, query);
 }
 
 /** Returns the matching items, best first, or every item in index order while `queryText` is blank. */

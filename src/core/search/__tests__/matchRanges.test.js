@@ -17,6 +17,7 @@ describe('findMatchRanges', () => {
         ['a short word only where a word starts', 'Storm Orbit', 'or', ['Or']],
         ['text after a letter that folds to two', 'Weiß storm', 'storm', ['storm']],
         ['text after an emoji', '🔥 storm', 'storm', ['storm']],
+        ['the rewritten form of a word', 'Doctor Quell’s Drone', 'drones quell', ['Quell', 'Drone']],
         ['nothing for punctuation', 'Roll (again)', '(', []],
     ])('marks %s', (_description, text, queryText, expectedMatches) => {
         expect(sliceRanges(text, findMatchRanges(text, queryText))).toEqual(expectedMatches);

@@ -134,6 +134,37 @@ describe('searchItems', () => {
         });
     });
 
+    describe('rewritten queries', () => {
+        const ITEMS = [
+            'Doctor Quell',
+            'Mr. Meridian',
+            'Flint & Tinder',
+            'Heron',
+            'Feather Heron',
+            {name: 'Old Fang', labels: ['Bone Hammer', 'Immunity [Burn, Shock]']},
+            'Burn',
+        ];
+
+        it.each([
+            ['an abbreviated title', 'Dr. Quell', 'Doctor Quell'],
+            ['a title in full', 'mister meridian', 'Mr. Meridian'],
+            ['"and" for an ampersand', 'flint and tinder', 'Flint & Tinder'],
+            ['an added article', 'the heron', 'Heron'],
+            ['a plural', 'burns', 'Burn'],
+            ['a possessive', 'fang’s hammer', 'Old Fang'],
+        ])('accepts %s', (_description, queryText, expectedName) => {
+            expect(findNames(ITEMS, queryText)[0]).toBe(expectedName);
+        });
+
+        it('lists an item once when both forms match it', () => {
+            expect(findNames([{name: 'Stockpile', texts: ['Place two tokens.']}], 'tokens')).toEqual(['Stockpile']);
+        });
+
+        it('does not rewrite a query that matches a name', () => {
+            expect(findNames(['Heron', 'Herons'], 'herons')).toEqual(['Herons']);
+        });
+    });
+
     describe('typos', () => {
         const NAMES = ['Stormcaller', 'Madame Basilisk', 'Old Fang', 'Weather the Storm'];
 
