@@ -1,10 +1,10 @@
 import deburr from 'lodash/deburr';
 
 const FOLDABLE_CHARACTERS = /[^a-z A-Z0-9]/g;
-/** Braces delimit a game symbol, which is searched as a separate word. */
-const SPACING_CHARACTER = /[\s{}]/;
+/** A slash or an em dash stands between two words. Braces delimit a game symbol, which is searched as a separate word. */
+const SPACING_CHARACTER = /[\s/\u2014{}]/;
 const IGNORED_CHARACTERS = /[^\p{Ll}\p{Lo}\p{N}]/gu;
-const WORD_SEPARATORS = /[-\u2010-\u2015_/,;:&+()[\]]/g;
+const WORD_SEPARATORS = /[-\u2010-\u2015_,;:&+()[\]]/g;
 
 const foldedCharacters = new Map();
 

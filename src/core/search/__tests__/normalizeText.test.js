@@ -12,6 +12,8 @@ describe('normalizeText', () => {
         ['every kind of apostrophe', "K'T’h‘aʼr`r", 'ktharr'],
         ['a spacing acute accent', 'K´Tharr', 'ktharr'],
         ['a hyphen', 'Ash-Walker', 'ashwalker'],
+        ['a slash', 'Hit/Wild', 'hit wild'],
+        ['an em dash', 'move—or not', 'move or not'],
         ['bold markup', '**Burn**', 'burn'],
         ['a no-break space', 'Old\u00a0Fang', 'old fang'],
         ['an emoji', 'storm⛈️🔥', 'storm'],
