@@ -132,6 +132,21 @@ describe('HTML', () => {
         expect(parseTexts('<script>alert(1)</script>\n\n<style>p {}</style>\n\n<!-- draft -->\n\nRoll.')).toEqual(['Roll.']);
     });
 
+    it.each(['<br>', '<img src="cover.jpg">', '<center>Attacks</center>', '<table>\n<tr><td>Hit</td></tr>\n</table>'])(
+        'reads Markdown on the line after %j',
+        (html) => {
+            expect(buildParsedDocument(`${html}\n## Cover`).sections.map((section) => section.headingText)).toEqual([null, 'Cover']);
+        },
+    );
+
+    it('keeps a paragraph together after a line of inline HTML', () => {
+        expect(parseTexts('<b>Roll</b>\ntwo dice')).toEqual(['Roll two dice']);
+    });
+
+    it('keeps the text after an unclosed comment', () => {
+        expect(parseTexts('<!-- Draft\n\nRoll.')).toEqual(['Draft', 'Roll.']);
+    });
+
     it('converts a table with blank lines and indentation inside', () => {
         const html = '<table>\n  <tr><th>Face</th><th>Result</th></tr>\n\n  <tr>\n\n      <td>Wild</td>\n      <td>Success</td>\n  </tr>\n</table>';
 

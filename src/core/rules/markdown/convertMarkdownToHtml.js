@@ -7,6 +7,12 @@ const REPAIRS = [
     {cause: 'bullet character', pattern: /^( *)•[ \t]*/gm, replacement: '$1- '},
     {cause: 'link target with a space', pattern: /\]\(([^\s()<>"]+ (?!')[^\n()<>"]+)\)/g, replacement: '](<$1>)'},
     {cause: 'blank line inside an HTML table', pattern: /\n[\t\r ]*\n\s*(?=<\/?t(?:[dhr]|head|body|foot)\b)/g, replacement: '\n'},
+    {
+        cause: 'no blank line after an HTML block',
+        pattern: /^<(?:.*<)?\/?(?:br|center|details|div|h[1-6r]|img|[ou]l|p|summary|table)\b[^\n>]*>[\t\r ]*\n(?=[^\s<])/gim,
+        replacement: '$&\n',
+    },
+    {cause: 'unclosed comment', pattern: /<!--(?![^]*?-->)/g, replacement: ''},
     {cause: 'word processor tag', pattern: /<\/?o:p>/g, replacement: ''},
 ];
 
