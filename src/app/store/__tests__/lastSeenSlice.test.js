@@ -29,6 +29,12 @@ describe('selectIsCardUpdated', () => {
         expect(selectIsCardUpdated(store.getState(), card.id)).toBe(true);
     });
 
+    it('is true for a changed card whose id is a property of every object', () => {
+        receiveCard(store, {...changedCard, id: 'constructor'});
+
+        expect(selectIsCardUpdated(store.getState(), 'constructor')).toBe(true);
+    });
+
     it('is false once the changed card is opened', () => {
         receiveCard(store, changedCard);
 
