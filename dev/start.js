@@ -1,12 +1,16 @@
 /** `npm run dev`: starts the API, Metro and the page of the browser preview. Its arguments go to the API. */
+const {setTimeout: delay} = require('node:timers/promises');
 const {concurrently} = require('concurrently');
 const {startPreviewServer} = require('./preview/startPreviewServer');
 
 const {PORT: apiPort = '3000', METRO_PORT: metroPort = '8081', PREVIEW_PORT: previewPort = '8080'} = process.env;
 
-/** Resolves when `command` prints `text`. */
-function waitForOutput(command, text) {
-    return new Promise((resolve) => command.stdout.subscribe((output) => output.includes(text) && resolve()));
+const POLL_INTERVAL_MS = 500;
+
+async function waitUntilListening(url) {
+    while (!(await fetch(url).catch(() => null))) {
+        await delay(POLL_INTERVAL_MS, undefined, {ref: false});
+    }
 }
 
 async function startDevelopment() {
@@ -15,7 +19,7 @@ async function startDevelopment() {
         apiUrl: `http://localhost:${apiPort}`,
         serveBundle: (_request, response) => response.redirect(`http://localhost:${metroPort}/dev/index.bundle?platform=web`),
     });
-    const {commands, result} = concurrently(
+    const {result} = concurrently(
         [
             {name: 'api', command: ['node server/dev/index.js', ...process.argv.slice(2)].join(' '), env: {PORT: apiPort}},
             {name: 'metro', command: `react-native start --port ${metroPort} --no-interactive`},
@@ -28,8 +32,8 @@ async function startDevelopment() {
         })
         .finally(preview.stop);
 
-    const [apiCommand, metroCommand] = commands;
-    await Promise.all([waitForOutput(apiCommand, 'API:'), waitForOutput(metroCommand, 'Dev server ready')]);
+    await waitUntilListening(`http://127.0.0.1:${apiPort}/health`);
+    await waitUntilListening(`http://127.0.0.1:${metroPort}/status`);
     console.log(`\nPreview: ${preview.url} (the first load builds the app, which takes about a minute)\n`);
 }
 

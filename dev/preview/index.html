@@ -44,6 +44,11 @@
             [data-testid='drag-handle'] {
                 touch-action: none !important;
             }
+            #build-notice {
+                margin: auto;
+                color: #888;
+                font-family: sans-serif;
+            }
             #share-sheet {
                 width: 300px;
                 border: 0;
@@ -71,7 +76,7 @@
         </style>
     </head>
     <body>
-        <div id="root"></div>
+        <div id="root"><p id="build-notice">Building the app…</p></div>
         <dialog id="share-sheet" aria-label="System share sheet">
             <strong>A phone opens its share sheet with:</strong>
             <pre></pre>
