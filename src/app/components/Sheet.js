@@ -10,6 +10,8 @@ import {SHEET_ANIMATION_DURATION_MS, SheetPanel} from './SheetPanel';
  */
 export function Sheet({isOpen, onClose, title, label = title, headerAction, footer, scrollRef, onOpened, children}) {
     const isMounted = useDelayedUnmount(isOpen);
+    // Each opening mounts a new panel, because one that is still sliding out would finish by closing the reopened sheet.
+    const openingCount = useOpeningCount(isOpen);
     const content = useLastOpenValue({title, headerAction, footer, children}, isOpen);
 
     if (!isMounted) {
@@ -18,9 +20,18 @@ export function Sheet({isOpen, onClose, title, label = title, headerAction, foot
     return (
         <Overlay label={label} isActive={isOpen} onClose={onClose}>
             <Backdrop isVisible={isOpen} onPress={onClose} />
-            <SheetPanel isOpen={isOpen} onClose={onClose} onOpened={onOpened} scrollRef={scrollRef} {...content} />
+            <SheetPanel key={openingCount} isOpen={isOpen} onClose={onClose} onOpened={onOpened} scrollRef={scrollRef} {...content} />
         </Overlay>
     );
+}
+
+function useOpeningCount(isOpen) {
+    const [previous, setPrevious] = useState({isOpen, openingCount: 0});
+
+    if (isOpen !== previous.isOpen) {
+        setPrevious({isOpen, openingCount: previous.openingCount + (isOpen ? 1 : 0)});
+    }
+    return previous.openingCount;
 }
 
 function useDelayedUnmount(isOpen) {

@@ -23,13 +23,9 @@ export function SheetPanel({isOpen, onClose, onOpened, scrollRef, title, headerA
     const [footerHeight, setFooterHeight] = useState(0);
 
     useEffect(() => {
-        if (isOpen) {
-            return undefined;
+        if (!isOpen) {
+            sheetRef.current.close();
         }
-        sheetRef.current.close();
-        // The cleanup covers a sheet that reopens while it slides out. On unmount the ref is already null.
-        const expandSheet = () => sheetRef.current?.expand();
-        return expandSheet;
     }, [isOpen]);
 
     // The library sizes the sheet by its scroll content alone, so the content reserves the footer's height and the footer overlaps it.
