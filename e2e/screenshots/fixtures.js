@@ -1,23 +1,40 @@
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
-import {test as baseTest} from '../support/fixtures';
+import {test as baseTest, expect} from '../support/fixtures';
+import {findAccessibilityProblems} from './findAccessibilityProblems';
 
-export {expect} from '../support/fixtures';
+export {expect};
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
-const ANIMATION_SETTLE_MS = 400;
+
+/** Runs in the page. Resolves when animations and image loads have stopped changing it. A skeleton never stops, hence the timeout. */
+async function waitUntilSettled() {
+    const IDLE_FRAME_COUNT = 15;
+    const deadline = Date.now() + 3000;
+    let idleFrameCount = 0;
+    const observer = new MutationObserver(() => {
+        idleFrameCount = 0;
+    });
+
+    observer.observe(document.body, {attributes: true, childList: true, subtree: true});
+    while (idleFrameCount++ < IDLE_FRAME_COUNT && Date.now() < deadline) {
+        await new Promise(requestAnimationFrame);
+    }
+    observer.disconnect();
+}
 
 export const test = baseTest.extend({
     catalogFile: [process.env.CATALOG_FILE && JSON.parse(readFileSync(process.env.CATALOG_FILE, 'utf8')), {option: true}],
 
-    /** `captureScreen(name)` writes screenshots/PROJECT/NAME-dark.png and NAME-light.png. */
+    /** `captureScreen(name)` writes screenshots/PROJECT/NAME-dark.png and NAME-light.png, and checks the screen's controls. */
     async captureScreen({page: defaultPage}, provide, {project}) {
         await provide(async (name, page = defaultPage) => {
             for (const colorScheme of ['dark', 'light']) {
                 await page.emulateMedia({colorScheme});
-                await page.waitForTimeout(ANIMATION_SETTLE_MS);
+                await page.evaluate(waitUntilSettled);
                 await page.screenshot({path: path.join(OUTPUT_DIRECTORY, project.name, `${name}-${colorScheme}.png`)});
             }
+            expect.soft(await page.evaluate(findAccessibilityProblems), name).toEqual([]);
         });
     },
 });
