@@ -8,6 +8,10 @@ const CODE_TOKENS = /-?\d{5,8}|(?<=\d{8})\d{1,4}|(?<=\d{8},\d{8},)\d{1,4}/g;
 /** A link that has passed through a redirect is percent-encoded twice. */
 const PERCENT_ESCAPES = /%(?:25)?([0-9a-f]{2})/gi;
 
+export function hasCode(text) {
+    return CODE_DIGITS.test(text);
+}
+
 function readCode(token, entriesByCode) {
     const isAttached = token.startsWith('-');
     const code = isAttached ? token.slice(1) : token;
@@ -23,7 +27,7 @@ function readCode(token, entriesByCode) {
 
 /** Returns one item for each export code in `line`, which may be a link. */
 export function readCodes(line, entriesByCode) {
-    if (!CODE_DIGITS.test(line)) {
+    if (!hasCode(line)) {
         return [];
     }
     // `decodeURIComponent` would throw on a stray percent sign.

@@ -1,7 +1,7 @@
-import {createMatchedItem} from './importItems';
+import {createMatchedItem, createSkippedItem} from './importItems';
 import {parseHeading} from './lineSyntax';
 import {findExactEntries} from './matchCardName';
-import {readCodes} from './readCodes';
+import {hasCode, readCodes} from './readCodes';
 import {readNames} from './readNames';
 
 /**
@@ -12,24 +12,40 @@ import {readNames} from './readNames';
  * @property {import('./importItems').ImportItem[]} items
  */
 
+/** Returns a skipped item for each card that `text` lists by name between its codes, unless a code holds that card. */
+function listUncodedNames(text, codeItems, sections, getNameIndex) {
+    const isCoded = (entry) => codeItems.some(({candidates}) => candidates.includes(entry));
+    const segments = text.split(/[,;]/).filter((segment) => segment !== '' && !hasCode(segment));
+
+    return segments.flatMap((segment) => {
+        const entries = findExactEntries(segment.trim(), sections, getNameIndex());
+        return entries.length === 0 || entries.some(isCoded) ? [] : [createSkippedItem(segment.trim(), 'not_in_code')];
+    });
+}
+
 /** In "Name [code]" the code decides. The name replaces an unknown code, and a name that contradicts the code makes the match uncertain. */
-function checkCodeAgainstName(text, codeItem, sections, nameIndex) {
+function readSingleCode(text, codeItem, sections, getNameIndex) {
     const [codeEntry] = codeItem.candidates;
-    const nameEntries = findExactEntries(text.replace(codeItem.sourceText, ''), sections, nameIndex);
-    if (nameEntries.length === 0 || nameEntries.includes(codeEntry)) {
-        return codeItem;
+    const nameEntries = findExactEntries(text.replace(codeItem.sourceText, ''), sections, getNameIndex());
+    if (nameEntries.length === 0) {
+        return [codeItem, ...listUncodedNames(text, [codeItem], sections, getNameIndex)];
     }
-    return createMatchedItem(text, codeEntry ? [codeEntry] : nameEntries, false);
+    return [nameEntries.includes(codeEntry) ? codeItem : createMatchedItem(text, codeEntry ? [codeEntry] : nameEntries, false)];
 }
 
 function readLine(text, sections, {entriesByCode, getNameIndex}, customEntries) {
     const codeItems = readCodes(text, entriesByCode);
     if (codeItems.length === 1) {
-        return {text, kind: 'cardCode', sections, items: [checkCodeAgainstName(text, codeItems[0], sections, getNameIndex())]};
+        return {text, kind: 'cardCode', sections, items: readSingleCode(text, codeItems[0], sections, getNameIndex)};
     }
     if (codeItems.length > 1) {
         const isRosterCode = codeItems.filter(({skipReason}) => skipReason === null).length > 1;
-        return {text, kind: isRosterCode ? 'rosterCode' : 'cardCode', sections, items: codeItems};
+        return {
+            text,
+            kind: isRosterCode ? 'rosterCode' : 'cardCode',
+            sections,
+            items: [...codeItems, ...listUncodedNames(text, codeItems, sections, getNameIndex)],
+        };
     }
     const headingSections = parseHeading(text);
     if (headingSections) {

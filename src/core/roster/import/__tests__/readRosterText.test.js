@@ -42,6 +42,14 @@ describe('readRosterText with codes', () => {
         expect(describeItems('Old Fang [00990101]')).toEqual(['old-fang?']);
     });
 
+    it.each([
+        ['00100101, Old Fang, Downlink', ['stormcaller', 'not_in_code:Old Fang', 'not_in_code:Downlink']],
+        ['00100101,00100103; Old Fang', ['stormcaller', 'elan', 'not_in_code:Old Fang']],
+        ['Stormcaller, 00100101, Élan, 00100103', ['stormcaller', 'elan']],
+    ])('reports the names in %j that its codes lack', (text, expectedItems) => {
+        expect(describeItems(text)).toEqual(expectedItems);
+    });
+
     it('drops a list that repeats the roster code', () => {
         expect(describeItems('00100101,00100111\nCharacters\nVigil\nStormcaller')).toEqual(['stormcaller', 'vigil-heir']);
     });
