@@ -6,6 +6,7 @@ import {listNameReadings} from './lineSyntax';
 import {findApproximateEntries, findExactEntries} from './matchCardName';
 
 const NAME_SEPARATORS = /[,;|/\t]/;
+const CONJUNCTIONS = /\s(?:and|[&+])\s/i;
 
 /** The name of a custom card may have no letters. */
 function getComparableName(name) {
@@ -30,6 +31,12 @@ function readName(text, {sections, nameIndex, customEntries}) {
     return approximateEntries.length > 0 ? createMatchedItem(text, approximateEntries, false) : createSkippedItem(text, 'unknown_name');
 }
 
+/** A conjunction also occurs inside names, so it splits `text` only into whole names. */
+function splitAtConjunctions(text, isName) {
+    const parts = text.split(CONJUNCTIONS).map((part) => part.trim());
+    return parts.length > 1 && !isName(text) && parts.every(isName) ? parts : [text];
+}
+
 /** Splits `line` at its separators, except inside a name that contains a comma. */
 function splitSegments(line, isName) {
     const segments = [];
@@ -50,11 +57,12 @@ function splitSegments(line, isName) {
  */
 export function readNames(line, context) {
     const isName = (text) => findExactEntries(text, context.sections, context.nameIndex).length > 0;
-    const lineItem = readName(line, context);
+    const readSegment = (segment) => splitAtConjunctions(segment, isName).map((name) => readName(name, context));
     if (!NAME_SEPARATORS.test(line) || isName(line)) {
-        return [lineItem];
+        return readSegment(line);
     }
-    const segmentItems = splitSegments(line, isName).map((segment) => readName(segment, context));
+    const lineItem = readName(line, context);
+    const segmentItems = splitSegments(line, isName).flatMap(readSegment);
     // Commas also separate a character's attached items, so only whole names can split a line that matches a card.
     const matchedItems = segmentItems.filter(({sourceText, skipReason}) => (lineItem.skipReason ? skipReason === null : isName(sourceText)));
     return matchedItems.length >= 2 ? segmentItems : [lineItem];

@@ -113,6 +113,14 @@ describe('readRosterText with names', () => {
         expect(describeItems(text)).toEqual([expectedItem]);
     });
 
+    it.each(['Stormcaller, Élan and Old Fang', 'Stormcaller & Élan + Old Fang'])('splits %j at its conjunctions', (text) => {
+        expect(describeItems(text)).toEqual(['stormcaller', 'elan', 'old-fang']);
+    });
+
+    it('does not split a character from an item at a conjunction', () => {
+        expect(describeItems('Old Fang + Charm')).toEqual(['old-fang?']);
+    });
+
     it('splits a line of abbreviations', () => {
         expect(describeItems('Extracts: vault / serum')).toEqual(['crisis-vault-breach-downtown?', 'crisis-serum-crates-adrift?']);
     });
