@@ -2,7 +2,7 @@ import {createMatchedItem, createSkippedItem} from './importItems';
 import {parseHeading} from './lineSyntax';
 import {findExactEntries} from './matchCardName';
 import {hasCode, readCodes} from './readCodes';
-import {readNames} from './readNames';
+import {hasCustomLabel, readNames} from './readNames';
 
 /**
  * @typedef {object} ImportLine
@@ -34,7 +34,7 @@ function readSingleCode(text, codeItem, sections, getNameIndex) {
 }
 
 function readLine(text, sections, {entriesByCode, getNameIndex}, customEntries) {
-    const codeItems = readCodes(text, entriesByCode);
+    const codeItems = hasCustomLabel(text) ? [] : readCodes(text, entriesByCode);
     if (codeItems.length === 1) {
         return {text, kind: 'cardCode', sections, items: readSingleCode(text, codeItems[0], sections, getNameIndex)};
     }

@@ -13,6 +13,10 @@ function getComparableName(name) {
     return getCompactName(name) || name.trim();
 }
 
+export function hasCustomLabel(text) {
+    return text.toLowerCase().endsWith(CUSTOM_LABEL);
+}
+
 function readCustomName(text, customEntries) {
     const names = listNameReadings(text.slice(0, -CUSTOM_LABEL.length).trim()).map(({nameText}) => getComparableName(nameText));
     const entries = names.map((name) => customEntries.filter((entry) => getComparableName(entry.name) === name)).find(({length}) => length > 0);
@@ -20,7 +24,7 @@ function readCustomName(text, customEntries) {
 }
 
 function readName(text, {sections, nameIndex, customEntries}) {
-    if (text.toLowerCase().endsWith(CUSTOM_LABEL)) {
+    if (hasCustomLabel(text)) {
         return readCustomName(text, customEntries);
     }
     const exactEntries = findExactEntries(text, sections, nameIndex);

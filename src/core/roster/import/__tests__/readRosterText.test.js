@@ -145,10 +145,10 @@ describe('readRosterText with names', () => {
         expect(describeItems(`Stormcaller\n${text}`)).toEqual(['stormcaller', `unknown_name:${text}`]);
     });
 
-    it("matches a custom line with the player's own card", () => {
-        const customEntry = createEntry('character', {id: 'custom-1', name: 'Tin Jackal'}, {isCustom: true});
+    it.each(['Tin Jackal', 'Unit 20451'])("matches a custom line with the player's own card %j", (name) => {
+        const customEntry = createEntry('character', {id: 'custom-1', name}, {isCustom: true});
 
-        expect(describeItems('Tin Jackal (custom)', [customEntry])).toEqual(['custom-1']);
+        expect(describeItems(`${name} (custom)`, [customEntry])).toEqual(['custom-1']);
     });
 
     it('never matches a custom line with a catalog card', () => {
