@@ -1,4 +1,4 @@
-import {MAX_ROSTER_NAME_LENGTH, truncateCodePoints} from 'server/domain/limits';
+import {countCodePoints, MAX_ROSTER_NAME_LENGTH, truncateCodePoints} from 'server/domain/limits';
 
 const TABLETOP_LINE = /\[\d{8}\]$/;
 const LETTER = /[a-z]/i;
@@ -18,6 +18,19 @@ function hasExportLayout(lines) {
     return (lines[0].kind === 'heading' && lines[0].sections[0] === 'characters') || lines.some(({text}) => TABLETOP_LINE.test(text));
 }
 
+/** A date in a title looks like an unknown code. Above an export, the title may have several dates, or a date and a card's name. */
+function isTitleWithDate(line, otherLines) {
+    const {text, items} = line;
+    const hasKnownCode = items.some(({isCertain, skipReason}) => isCertain && skipReason === null);
+    if (hasKnownCode || TABLETOP_LINE.test(text)) {
+        return false;
+    }
+    if (hasExportLayout(otherLines)) {
+        return items.length === 1 || (LETTER.test(text) && countCodePoints(text) <= MAX_ROSTER_NAME_LENGTH);
+    }
+    return items.length === 1 && LETTER.test(text) && listCandidates(line).length === 0;
+}
+
 /** Returns whether the first line is the roster's name. A roster may be named after a card, so the layout decides before the name does. */
 export function hasTitleLine([firstLine, ...otherLines]) {
     if (otherLines.length === 0) {
@@ -25,8 +38,7 @@ export function hasTitleLine([firstLine, ...otherLines]) {
     }
     const hasCard = listCandidates(firstLine).length > 0;
     if (firstLine.kind === 'rosterCode' || firstLine.kind === 'cardCode') {
-        // A date in a title looks like an unknown code.
-        return !hasCard && firstLine.items.length === 1 && !TABLETOP_LINE.test(firstLine.text) && (LETTER.test(firstLine.text) || hasExportLayout(otherLines));
+        return isTitleWithDate(firstLine, otherLines);
     }
     if (hasExportLayout(otherLines)) {
         return true;
