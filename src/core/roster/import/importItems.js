@@ -17,3 +17,7 @@ export function createMatchedItem(sourceText, candidates, isExact) {
 export function createSkippedItem(sourceText, skipReason) {
     return {sourceText, candidates: [], isCertain: true, skipReason};
 }
+
+export function isCertainMatch({isCertain, skipReason}) {
+    return isCertain && skipReason === null;
+}

@@ -1,4 +1,5 @@
 import {countCodePoints, MAX_ROSTER_NAME_LENGTH, truncateCodePoints} from 'server/domain/limits';
+import {isCertainMatch} from './importItems';
 
 const TABLETOP_LINE = /\[\d{8}\]$/;
 const LETTER = /[a-z]/i;
@@ -21,8 +22,7 @@ function hasExportLayout(lines) {
 /** A date in a title looks like an unknown code. Above an export, the title may have several dates, or a date and a card's name. */
 function isTitleWithDate(line, otherLines) {
     const {text, items} = line;
-    const hasKnownCode = items.some(({isCertain, skipReason}) => isCertain && skipReason === null);
-    if (hasKnownCode || TABLETOP_LINE.test(text)) {
+    if (items.some(isCertainMatch) || TABLETOP_LINE.test(text)) {
         return false;
     }
     if (hasExportLayout(otherLines)) {

@@ -61,6 +61,12 @@ describe('RosterImportScreen', () => {
         expect(onOpenSharedRoster).toHaveBeenCalledWith('abcdefgh23');
     });
 
+    it('reviews a list that ends with a share link', async () => {
+        await reviewText('Stormcaller\nOld Fang\nrollcall://r/abcdefgh23');
+
+        expect(screen.getByRole('button', {name: 'Import 2 cards'})).toBeOnTheScreen();
+    });
+
     it('disables the import while a question is unanswered', async () => {
         await reviewText('Stormcaller\nVigil');
 

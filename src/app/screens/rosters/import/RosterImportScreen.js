@@ -1,12 +1,15 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDispatch} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
+import {isCertainMatch} from 'core/roster/import/importItems';
+import {readRosterText} from 'core/roster/import/readRosterText';
 import {findShareSlug} from 'core/sharing/shareLinks';
 import {ConfirmDialog} from 'app/components/ConfirmDialog';
 import {Screen} from 'app/components/Screen';
 import {StackHeader} from 'app/components/StackHeader';
 import {useServices} from 'app/providers/ServicesContext';
 import {useShowToast} from 'app/providers/ToastProvider';
+import {selectCatalog} from 'app/store/catalogSlice';
 import {createRosterDraft} from 'app/store/rosterThunks';
 import {PasteStep} from './PasteStep';
 import {ReviewStep} from './ReviewStep';
@@ -16,6 +19,7 @@ export function RosterImportScreen({leaveGuard, onBack, onOpenEntry, onOpenRoste
     const dispatch = useDispatch();
     const {api} = useServices();
     const showToast = useShowToast();
+    const catalog = useSelector(selectCatalog);
     const [text, setText] = useState('');
     const [isReviewing, setIsReviewing] = useState(false);
     const {setIsEnabled, isLeavePending, cancelLeave, leave} = leaveGuard;
@@ -31,10 +35,10 @@ export function RosterImportScreen({leaveGuard, onBack, onOpenEntry, onOpenRoste
         }
     }, [isLeavePending, isReviewing, cancelLeave]);
 
-    /** A share link holds no cards, so it opens the viewer, which can copy the roster. */
+    /** A share link opens the viewer, which can copy the roster. That discards the text, so a list beside the link takes precedence. */
     function reviewText() {
         const slug = findShareSlug(text, api.baseUrl);
-        if (slug) {
+        if (slug && !readRosterText(text, catalog, []).items.some(isCertainMatch)) {
             leave();
             onOpenSharedRoster(slug);
         } else {
