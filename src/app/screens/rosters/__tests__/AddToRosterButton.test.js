@@ -10,15 +10,15 @@ import {RostersWithCardSection} from '../cardDetail/RostersWithCardSection';
 
 const ROSTER_ID = 'roster-1';
 
-async function renderCardActions(characterId) {
+async function renderCardActions(entryId, {entryType = 'character', visibility} = {}) {
     const tables = buildRosterTables();
-    const props = {entry: getEntry(buildCatalog(tables), 'character', characterId), onOpenRoster: jest.fn()};
+    const props = {entry: getEntry(buildCatalog(tables), entryType, entryId), onOpenRoster: jest.fn()};
     const {store, user} = await renderWithProviders(
         <>
             <RostersWithCardSection {...props} />
             <AddToRosterButton {...props} />
         </>,
-        {tables, account: {rosters: [{id: ROSTER_ID, content: buildRosterContent()}]}},
+        {tables, account: {rosters: [{id: ROSTER_ID, content: buildRosterContent(), visibility}]}},
     );
 
     async function addToRoster(name) {
@@ -45,6 +45,17 @@ describe('AddToRosterButton', () => {
         await addToRoster(/Unsaved name/);
 
         expect(selectWorkingCopy(store.getState(), ROSTER_ID).record.content).toEqual(buildRosterContent());
+    });
+
+    it.each([
+        ['private', 'Added to League night. Call the Hunt: Requires affiliation Wildkin'],
+        ['public', 'Added to League night. It’s invalid, so it’s hidden from Published until you fix it.'],
+    ])('warns when the card invalidates a %s roster', async (visibility, expectedMessage) => {
+        const {addToRoster} = await renderCardActions('tactic-call-the-hunt', {entryType: 'tactic', visibility});
+
+        await addToRoster(/League night/);
+
+        expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
     });
 
     it('refuses a duplicate with a message', async () => {

@@ -1,24 +1,37 @@
 import {useTranslation} from 'react-i18next';
-import {useDispatch} from 'react-redux';
+import {useStore} from 'react-redux';
 import {insertReference} from 'core/roster/editRoster';
 import {getEntryReference} from 'core/roster/entryReferences';
 import {createRosterContent} from 'core/roster/rosterContent';
 import {useShowToast} from 'app/providers/ToastProvider';
+import {selectCatalog} from 'app/store/catalogSlice';
+import {selectResolvedRoster, selectWorkingCopy} from 'app/store/rosterSelectors';
 import {addToRosterDraft, createRosterDraft} from 'app/store/rosterThunks';
-import {describeRefusal, getRosterTitle} from '../describeRoster';
+import {describeInvalidity, describeRefusal, getRosterTitle} from '../describeRoster';
 import {useSaveRoster} from '../useSaveRoster';
 
 export function useAddToRoster(entry, onOpenRoster) {
     const {t} = useTranslation('rosters');
-    const dispatch = useDispatch();
+    const {dispatch, getState} = useStore();
     const saveRoster = useSaveRoster();
     const showToast = useShowToast();
     const reference = getEntryReference(entry);
 
+    function describeAddition(roster, savedRecord) {
+        const name = getRosterTitle(roster, t);
+        if (roster.status !== 'invalid') {
+            return {message: t('cardDetail.added', {name})};
+        }
+        const messageKey = savedRecord?.visibility === 'public' ? 'cardDetail.addedHidden' : 'cardDetail.addedInvalid';
+        return {tone: 'info', message: t(messageKey, {name, reason: describeInvalidity(roster, selectCatalog(getState()), t)})};
+    }
+
     /** A roster with other unsaved changes stays a draft, so that only the player saves those. */
-    async function confirmAddition({id, content, draft}) {
-        if (draft || (await saveRoster(id))) {
-            showToast({message: t('cardDetail.added', {name: getRosterTitle(content, t)}), action: {label: t('open'), onPress: () => onOpenRoster(id)}});
+    async function confirmAddition({id, draft}) {
+        const roster = selectResolvedRoster(getState(), selectWorkingCopy(getState(), id).content);
+        const savedRecord = draft ? null : await saveRoster(id);
+        if (draft || savedRecord) {
+            showToast({...describeAddition(roster, savedRecord), action: {label: t('open'), onPress: () => onOpenRoster(id)}});
         }
     }
 
