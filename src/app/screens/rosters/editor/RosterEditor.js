@@ -26,7 +26,7 @@ export function RosterEditor({workingCopy, leaveGuard, onBack, onOpenEntry, onOp
     const {t} = useTranslation('rosters');
     const {id, content, draft, record} = workingCopy;
     const roster = useSelector((state) => selectResolvedRoster(state, content));
-    const form = useRosterForm(workingCopy, roster);
+    const form = useRosterForm(workingCopy);
     const {hasChanges, discardChanges} = useEditorChanges(workingCopy);
     const {removeItemWithUndo} = useRosterEdits(id);
     const [isMenuOpen, setIsMenuOpen] = useState(false);

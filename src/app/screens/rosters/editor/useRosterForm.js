@@ -1,33 +1,16 @@
 import {useFormik} from 'formik';
 import {useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
-import {useDispatch, useSelector} from 'react-redux';
+import {useDispatch} from 'react-redux';
 import {rosterSchema} from 'core/roster/rosterSchema';
-import {useShowToast} from 'app/providers/ToastProvider';
 import {editRosterDraft} from 'app/store/rosterThunks';
-import {selectIsOnline} from 'app/store/statusSlice';
-import {useSaveRoster} from '../useSaveRoster';
+import {useSubmitRoster} from '../useSubmitRoster';
 
 /** The Formik state of a roster's name, affiliation and format. Each change is written to the draft too, so that it survives a restart. */
-export function useRosterForm({id, content}, roster) {
-    const {t} = useTranslation('rosters');
+export function useRosterForm({id, content}) {
     const dispatch = useDispatch();
-    const isOnline = useSelector(selectIsOnline);
-    const saveRoster = useSaveRoster();
-    const showToast = useShowToast();
+    const submitRoster = useSubmitRoster();
     const {name, affiliationId, formatId} = content;
-
-    async function submitRoster() {
-        const record = await saveRoster(id);
-        if (record?.visibility === 'public' && roster.status !== 'valid') {
-            showToast({tone: 'info', message: t('editor.savedHidden')});
-        } else if (record) {
-            showToast({message: t(isOnline ? 'editor.saved' : 'editor.savedOffline')});
-        }
-        return record;
-    }
-
-    const formik = useFormik({initialValues: {name, affiliationId, formatId}, validationSchema: rosterSchema, onSubmit: submitRoster});
+    const formik = useFormik({initialValues: {name, affiliationId, formatId}, validationSchema: rosterSchema, onSubmit: () => submitRoster(id)});
     const {values, errors, submitCount, setValues} = formik;
 
     // A sync, a save and "Discard changes" also change the content.

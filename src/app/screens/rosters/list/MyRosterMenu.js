@@ -2,17 +2,17 @@ import {useTranslation} from 'react-i18next';
 import {rosterSchema} from 'core/roster/rosterSchema';
 import {useShowToast} from 'app/providers/ToastProvider';
 import {RosterMenu} from '../menu/RosterMenu';
-import {useSaveRoster} from '../useSaveRoster';
+import {useSubmitRoster} from '../useSubmitRoster';
 
 /** The RosterMenu of a card in My Rosters. A draft whose name prevents a save opens in the editor. */
 export function MyRosterMenu({workingCopy, onOpenRoster, ...menuProps}) {
     const {t} = useTranslation('rosters');
-    const saveRoster = useSaveRoster();
+    const submitRoster = useSubmitRoster();
     const showToast = useShowToast();
 
     async function saveWorkingCopy() {
         if (rosterSchema.isValidSync(workingCopy.content)) {
-            return saveRoster(workingCopy.id);
+            return submitRoster(workingCopy.id);
         }
         showToast({tone: 'error', message: t('list.checkName')});
         onOpenRoster(workingCopy.id);

@@ -64,6 +64,16 @@ describe('Share link', () => {
         expect(selectRoster(store.getState(), 'roster-1').content.name).toBe('League night');
     });
 
+    it('says that saving from the sheet has hidden a published roster', async () => {
+        const action = editRosterDraft('roster-1', () => INCOMPLETE_CONTENT);
+        const {pressButton} = await renderMenu({...SHARED_ROSTER, visibility: 'public'}, {action});
+
+        await pressButton(/^Share link/);
+        await pressButton(/unsaved changes/);
+
+        expect(await screen.findByText(/hidden from Published/, {includeHiddenElements: true})).toBeOnTheScreen();
+    });
+
     it('warns that Stop sharing also unpublishes', async () => {
         const {pressButton} = await renderMenu({...SHARED_ROSTER, visibility: 'public'});
 
