@@ -47,6 +47,7 @@ export function MyRosters({listRef, onCreate, onImport, onOpenRoster, onPlanSqua
             />
             {menuWorkingCopy && (
                 <MyRosterMenu
+                    key={menuWorkingCopy.id}
                     workingCopy={menuWorkingCopy}
                     isOpen={menu.isOpen}
                     onClose={() => setMenu({...menu, isOpen: false})}

@@ -17,14 +17,14 @@ const PRIVATE_ROSTER = {id: 'roster-1', content: buildRosterContent()};
 const SHARED_ROSTER = {...PRIVATE_ROSTER, revision: 2, visibility: 'link', shareSlug: SHARE_SLUG};
 const INCOMPLETE_CONTENT = buildRosterContent({characterRefs: []});
 
-async function renderMenu(roster, {handlers, action} = {}) {
+async function renderMenu(roster, {handlers, action, otherRosters = []} = {}) {
     const services = createFakeServices({api: createFakeApi(handlers)});
-    const {store, user} = await renderWithProviders(<MyRosters />, {tables: buildRosterTables(), account: {rosters: [roster]}, services});
+    const {store, user} = await renderWithProviders(<MyRosters />, {tables: buildRosterTables(), account: {rosters: [roster, ...otherRosters]}, services});
     const pressButton = async (name) => user.press(await screen.findByRole('button', {name}));
     if (action) {
         await act(async () => store.dispatch(action));
     }
-    await pressButton(/^Actions for/);
+    await user.press((await screen.findAllByRole('button', {name: /^Actions for/}))[0]);
     return {store, pressButton};
 }
 
@@ -36,6 +36,19 @@ describe('Share link', () => {
         await screen.findByText(SHARE_URL);
 
         expect(screen.UNSAFE_getByType(QRCodeSvg).props.value).toBe(SHARE_URL);
+    });
+
+    it("requests a roster's link while another roster's request is pending", async () => {
+        const otherRoster = {id: 'roster-2', content: buildRosterContent({name: 'Sky patrol'})};
+        const shareRoster = ({params}) => (params.path.id === otherRoster.id ? buildServerRecord({...SHARED_ROSTER, ...otherRoster}) : new Promise(jest.fn()));
+        const {pressButton} = await renderMenu(PRIVATE_ROSTER, {handlers: {'POST /rosters/{id}/share': shareRoster}, otherRosters: [otherRoster]});
+        await pressButton(/^Share link/);
+        await pressButton('Close');
+
+        await pressButton('Actions for Sky patrol');
+        await pressButton(/^Share link/);
+
+        expect(await screen.findByText(SHARE_URL)).toBeOnTheScreen();
     });
 
     it('says that a new link needs a connection', async () => {
