@@ -3,7 +3,7 @@ import {useStore} from 'react-redux';
 import {prepareRosterContent} from 'core/roster/rosterContent';
 import {ROSTER} from 'core/sync/recordTypes';
 import {selectCatalog} from 'app/store/catalogSlice';
-import {selectWorkingCopy} from 'app/store/rosterSelectors';
+import {selectResolvedRoster, selectWorkingCopy} from 'app/store/rosterSelectors';
 import {finishRosterSave} from 'app/store/rosterThunks';
 import {useSaveRecord} from 'app/sync/useSaveRecord';
 
@@ -18,7 +18,9 @@ export function useSaveRoster() {
 
     return async function saveRoster(rosterId) {
         const {content: workingContent, draft} = selectWorkingCopy(store.getState(), rosterId);
-        const content = prepareRosterContent(workingContent, selectCatalog(store.getState()));
+        // A write that changed only `catalogVersion` could win a conflict against another device's real edit.
+        const hasChanges = Boolean(draft) || selectResolvedRoster(store.getState(), workingContent).hasUpdatedCard;
+        const content = hasChanges ? prepareRosterContent(workingContent, selectCatalog(store.getState())) : workingContent;
         const signInNotice = t('editor.signInNotice', {name: content.name});
         const record = await saveRecord({recordType: ROSTER, id: rosterId, content, baseRecord: draft?.baseRecord, signInNotice});
         if (record) {

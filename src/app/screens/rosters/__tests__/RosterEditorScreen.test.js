@@ -48,6 +48,15 @@ describe('RosterEditorScreen form', () => {
         expect(getWorkingCopy()).toMatchObject({draft: undefined, record: {content: {name: 'Sky patrol'}}});
     });
 
+    it('writes nothing when an unedited roster is saved after a catalog update', async () => {
+        const {getWorkingCopy, pressButton} = await renderEditor({tables: {version: 2}});
+
+        await pressButton('Save');
+
+        await screen.findByText('Roster saved');
+        expect(getWorkingCopy().record.syncState).toBe('synced');
+    });
+
     it('flags a tactic after the affiliation changes', async () => {
         const {user, pressButton} = await renderEditor();
 
