@@ -1,6 +1,8 @@
 import {act, screen} from '@testing-library/react-native';
 import {selectRosters} from 'app/store/recordSelectors';
+import {selectWorkingCopies} from 'app/store/rosterSelectors';
 import {signedIn} from 'app/store/sessionSlice';
+import {RECORD_LIMITS, ROSTER} from 'core/sync/recordTypes';
 import {buildErrata, buildTacticCard} from 'test/builders/catalog';
 import {buildCustomCard} from 'test/builders/customCard';
 import {buildCharacterRefs, buildRosterContent, buildRosterTables} from 'test/builders/roster';
@@ -78,6 +80,8 @@ describe('MyRosters', () => {
 });
 
 describe('the roster menu', () => {
+    afterEach(() => jest.restoreAllMocks());
+
     it('disables Export with the reason', async () => {
         await renderMenu({content: {affiliationId: null}});
 
@@ -91,6 +95,16 @@ describe('the roster menu', () => {
 
         await screen.findByText('Created “League night (copy)”');
         expect(selectRosters(store.getState())[0]).toMatchObject({content: {name: 'League night (copy)'}, visibility: 'private'});
+    });
+
+    it('leaves no duplicate at the roster limit', async () => {
+        jest.replaceProperty(RECORD_LIMITS, ROSTER, 1);
+        const {store, pressButton} = await renderMenu();
+
+        await pressButton('Duplicate');
+
+        await screen.findByText(/^An account holds up to/);
+        expect(selectWorkingCopies(store.getState())).toHaveLength(1);
     });
 
     it.each([

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {appendNameSuffix} from 'core/roster/rosterContent';
 import {useShowToast} from 'app/providers/ToastProvider';
+import {discardRosterDraft} from 'app/store/rosterDraftsSlice';
 import {createRosterDraft} from 'app/store/rosterThunks';
 import {getRosterTitle} from '../describeRoster';
 import {useSaveRoster} from '../useSaveRoster';
@@ -18,6 +19,8 @@ export function useDuplicateRoster(onOpenRoster) {
         const copyId = dispatch(createRosterDraft({...content, name}));
         if (!record || (await saveRoster(copyId))) {
             showToast({message: t('menu.duplicated', {name}), action: {label: t('open'), onPress: () => onOpenRoster(copyId)}});
+        } else {
+            dispatch(discardRosterDraft(copyId));
         }
     };
 }
