@@ -1,9 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {useDispatch} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 import {ROSTER} from 'core/sync/recordTypes';
 import {ConfirmDialog} from 'app/components/ConfirmDialog';
 import {useShowToast} from 'app/providers/ToastProvider';
 import {discardRosterDraft} from 'app/store/rosterDraftsSlice';
+import {selectIsSessionExpired} from 'app/store/sessionSlice';
+import {selectIsOnline} from 'app/store/statusSlice';
 import {useDeleteRecord} from 'app/sync/useDeleteRecord';
 import {getRosterTitle} from '../describeRoster';
 
@@ -13,6 +15,7 @@ export function DeleteRosterDialog({workingCopy, isOpen, onClose, onBeforeDelete
     const dispatch = useDispatch();
     const deleteRecord = useDeleteRecord();
     const showToast = useShowToast();
+    const isSyncPaused = useSelector((state) => !selectIsOnline(state) || selectIsSessionExpired(state));
     const {id, content, record} = workingCopy;
 
     async function deleteRoster() {
@@ -20,7 +23,7 @@ export function DeleteRosterDialog({workingCopy, isOpen, onClose, onBeforeDelete
         onBeforeDelete?.();
         dispatch(discardRosterDraft(id));
         if (!record || (await deleteRecord({recordType: ROSTER, id}))) {
-            showToast({message: t('menu.deleted')});
+            showToast({message: t(record?.shareSlug && isSyncPaused ? 'menu.deletedUnsynced' : 'menu.deleted')});
         }
     }
 

@@ -87,6 +87,15 @@ describe('Share link', () => {
         expect(await screen.findByText(/hidden from Published/, {includeHiddenElements: true})).toBeOnTheScreen();
     });
 
+    it('says that the link of a roster deleted offline works until the next sync', async () => {
+        const {pressButton} = await renderMenu(SHARED_ROSTER, {action: setIsOnline(false)});
+
+        await pressButton('Delete');
+        await pressButton('Delete');
+
+        expect(await screen.findByText('Roster deleted. Its link keeps working until this phone syncs.')).toBeOnTheScreen();
+    });
+
     it('warns that Stop sharing also unpublishes', async () => {
         const {pressButton} = await renderMenu({...SHARED_ROSTER, visibility: 'public'});
 
