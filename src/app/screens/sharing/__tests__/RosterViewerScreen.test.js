@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {selectRosters} from 'app/store/recordSelectors';
 import {closeSignInPrompt} from 'app/store/signInPromptSlice';
 import {syncCatalog} from 'app/sync/syncCatalog';
@@ -105,6 +105,17 @@ describe('RosterViewerScreen', () => {
         await pressButton('Open my copy');
 
         expect(onOpenRoster).toHaveBeenCalledWith(selectRosters(store.getState())[0].id);
+    });
+
+    it('saves one copy on a double tap', async () => {
+        const {store} = await renderViewer({account: {}});
+        const button = await screen.findByRole('button', {name: 'Copy to my rosters'});
+
+        fireEvent.press(button);
+        fireEvent.press(button);
+
+        await screen.findByText('Open my copy');
+        expect(selectRosters(store.getState())).toHaveLength(1);
     });
 
     it('keeps offering the copy after a guest cancels sign-in', async () => {

@@ -21,10 +21,6 @@ export function CopyRosterButton({sharedRoster, onOpenRoster}) {
     const hasCopy = useSelector((state) => Boolean(selectRoster(state, copyId)));
 
     async function copyRoster() {
-        if (!(await requireSignIn({notice: t('copy.signInNotice', {name: sharedRoster.content.name})}))) {
-            return;
-        }
-        setIsSaving(true);
         try {
             const record = await dispatch(saveRosterCopy(sharedRoster));
             setCopyId(record.id);
@@ -32,13 +28,20 @@ export function CopyRosterButton({sharedRoster, onOpenRoster}) {
         } catch (error) {
             const message = error instanceof RecordLimitError ? t(`copy.limit.${error.recordType}`, {limit: error.limit}) : t('common:status.storageFailed');
             showToast({tone: 'error', message});
-        } finally {
-            setIsSaving(false);
         }
+    }
+
+    async function handleCopyPress() {
+        // React renders an update made before the first await ahead of the next tap.
+        setIsSaving(true);
+        if (await requireSignIn({notice: t('copy.signInNotice', {name: sharedRoster.content.name})})) {
+            await copyRoster();
+        }
+        setIsSaving(false);
     }
 
     if (hasCopy) {
         return <Button variant="secondary" icon={PencilLine} label={t('copy.open')} onPress={() => onOpenRoster(copyId)} />;
     }
-    return <Button icon={Copy} label={t('copy.action')} isLoading={isSaving} onPress={copyRoster} />;
+    return <Button icon={Copy} label={t('copy.action')} isLoading={isSaving} isDisabled={isSaving} onPress={handleCopyPress} />;
 }
