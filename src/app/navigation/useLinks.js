@@ -1,44 +1,55 @@
-import {useNavigation} from '@react-navigation/native';
-import {useMemo} from 'react';
+import {NavigationContainerRefContext, useNavigation} from '@react-navigation/native';
+import isEqual from 'lodash/isEqual';
+import {useContext, useMemo} from 'react';
 
 /** Returns the stable navigation callbacks that routes pass to their screens. */
 export function useLinks() {
     const navigation = useNavigation();
-    return useMemo(() => createLinks(navigation), [navigation]);
+    const navigationContainer = useContext(NavigationContainerRefContext);
+    return useMemo(() => createLinks(navigation, navigationContainer), [navigation, navigationContainer]);
 }
 
-function createLinks(navigation) {
+function createLinks(navigation, navigationContainer) {
+    /** The second tap of a double tap reaches this screen after the first has covered it, and is ignored. */
+    function pushScreen(name, params) {
+        const currentRoute = navigationContainer.getCurrentRoute();
+        const isRepeated = !navigation.isFocused() && currentRoute.name === name && isEqual(currentRoute.params, params);
+        if (!isRepeated) {
+            navigation.push(name, params);
+        }
+    }
+
     /** `cardIds` is the list that the card was opened from, which Card Detail swipes through. */
-    const openCard = (cardId, cardIds) => navigation.push('CardDetail', {cardId, cardIds});
+    const openCard = (cardId, cardIds) => pushScreen('CardDetail', {cardId, cardIds});
 
     /** `listedEntries` is the list that the entry was opened from. */
     function openEntry(entry, listedEntries = []) {
         if (entry.isCustom) {
-            navigation.push('CustomCardDetail', {customCard: entry.customCard});
+            pushScreen('CustomCardDetail', {customCard: entry.customCard});
         } else if (entry.type === 'boxSet') {
-            navigation.push('BoxSetDetail', {boxSetId: entry.id});
+            pushScreen('BoxSetDetail', {boxSetId: entry.id});
         } else if (entry.type === 'miniature') {
-            navigation.push('MiniatureDetail', {miniatureId: entry.id});
+            pushScreen('MiniatureDetail', {miniatureId: entry.id});
         } else {
             openCard(entry.cardId, listedEntries.map(({cardId}) => cardId).filter(Boolean));
         }
     }
 
     return {
-        createCustomCard: (sourceCardId) => navigation.push('CustomCardEditor', {sourceCardId}),
-        editCustomCard: (customCardId) => navigation.push('CustomCardEditor', {customCardId}),
+        createCustomCard: (sourceCardId) => pushScreen('CustomCardEditor', {sourceCardId}),
+        editCustomCard: (customCardId) => pushScreen('CustomCardEditor', {customCardId}),
         goBack: () => navigation.goBack(),
-        openAffiliation: (affiliationId) => navigation.push('AffiliationDetail', {affiliationId}),
+        openAffiliation: (affiliationId) => pushScreen('AffiliationDetail', {affiliationId}),
         openCard,
-        openCardErrata: (cardId, cardIds) => navigation.push('CardDetail', {cardId, cardIds, initialSection: 'errata'}),
+        openCardErrata: (cardId, cardIds) => pushScreen('CardDetail', {cardId, cardIds, initialSection: 'errata'}),
         openCollection: () => navigation.navigate('Tabs', {screen: 'Collection'}, {pop: true}),
-        openCustomCards: () => navigation.push('CustomCards'),
+        openCustomCards: () => pushScreen('CustomCards'),
         openEntry,
-        openRoster: (rosterId) => navigation.push('RosterEditor', {rosterId}),
+        openRoster: (rosterId) => pushScreen('RosterEditor', {rosterId}),
         /** `target` is `{documentId}` and the position in it. */
-        openRule: (target) => navigation.push('RulesReader', target),
-        openSharedRoster: (slug) => navigation.push('RosterViewer', {slug}),
-        openSquadPlanner: (rosterId) => navigation.push('SquadPlanner', {rosterId}),
-        openWhatChanged: () => navigation.push('WhatChanged'),
+        openRule: (target) => pushScreen('RulesReader', target),
+        openSharedRoster: (slug) => pushScreen('RosterViewer', {slug}),
+        openSquadPlanner: (rosterId) => pushScreen('SquadPlanner', {rosterId}),
+        openWhatChanged: () => pushScreen('WhatChanged'),
     };
 }

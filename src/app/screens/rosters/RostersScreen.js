@@ -26,7 +26,13 @@ export function RostersScreen({listRef, isFocused, onImport, onOpenRoster, onOpe
         {value: 'mine', label: t('myRosters')},
         {value: 'published', label: t('sharing:published.tab')},
     ];
-    const createRoster = () => onOpenRoster(dispatch(createRosterDraft()));
+
+    function createRoster() {
+        // The second tap of a double tap arrives after the editor has opened.
+        if (isFocused) {
+            onOpenRoster(dispatch(createRosterDraft()));
+        }
+    }
 
     return (
         <Screen>
