@@ -1,8 +1,7 @@
 import {sortEntries} from 'core/browse/sortEntries';
 import {convertToPlainText} from 'core/cardText/parseCardText';
 import {createPhraseIndex, createPhrasePrefilter, findPhrases, foldText} from 'core/cardText/phraseIndex';
-
-const nameIndexesByCatalog = new WeakMap();
+import {memoizeByIdentity} from 'core/memoizeByIdentity';
 
 function listCharacterNames({name, row, cards}) {
     return [name, row.alterEgo, ...cards.map((card) => card.name)].filter(Boolean);
@@ -24,12 +23,7 @@ function createNameIndex({entriesByType, affiliations}) {
     return createPhraseIndex([...phrasesByFoldedName.values()]);
 }
 
-function getNameIndex(catalog) {
-    if (!nameIndexesByCatalog.has(catalog)) {
-        nameIndexesByCatalog.set(catalog, createNameIndex(catalog));
-    }
-    return nameIndexesByCatalog.get(catalog);
-}
+const getNameIndex = memoizeByIdentity(createNameIndex);
 
 function getTacticText(card) {
     return [card, ...card.stats.abilities].map(({text}) => text).join('\n');

@@ -1,21 +1,14 @@
 import maxBy from 'lodash/maxBy';
+import {memoizeByIdentity} from 'core/memoizeByIdentity';
 import {findMatchRanges, findPhraseRanges, indexText} from 'core/search/matchRanges';
 import {getSectionTextNodes} from './sections';
 
 /** @typedef {{blockIndex: number, nodeKey: string, start: number, end: number}} PageMatch A range in the text of one text node. */
 
-const pageIndexesByDocument = new WeakMap();
-
 /** Normalizes a document on its first search, so that opening it does not pay for that. */
-function getPageIndex(parsedDocument) {
-    if (!pageIndexesByDocument.has(parsedDocument)) {
-        const pageIndex = parsedDocument.blocks.flatMap((block) =>
-            block.textNodes.map((node) => ({blockIndex: block.index, nodeKey: node.key, indexedText: indexText(node.text)})),
-        );
-        pageIndexesByDocument.set(parsedDocument, pageIndex);
-    }
-    return pageIndexesByDocument.get(parsedDocument);
-}
+const getPageIndex = memoizeByIdentity(({blocks}) =>
+    blocks.flatMap((block) => block.textNodes.map((node) => ({blockIndex: block.index, nodeKey: node.key, indexedText: indexText(node.text)}))),
+);
 
 /** @returns {PageMatch[]} Every occurrence of `queryText`, in reading order. */
 export function findPageMatches(parsedDocument, queryText) {

@@ -1,3 +1,4 @@
+import {memoizeByIdentity} from 'core/memoizeByIdentity';
 import {convertHtmlToNodes} from './markdown/convertHtmlToNodes';
 import {convertMarkdownToHtml} from './markdown/convertMarkdownToHtml';
 import {getLeadingBoldText, getTextNodes, markTitle} from './markdown/textNodes';
@@ -14,8 +15,6 @@ import {createSections} from './sections';
  */
 
 /** @typedef {{blocks: Block[], sections: import('./sections').Section[]}} ParsedDocument */
-
-const parsedDocumentsByRow = new WeakMap();
 
 function convertToStep({number, children: [firstNode, ...otherNodes]}) {
     return {type: 'step', number, children: [getLeadingBoldText(firstNode) ? markTitle(firstNode) : firstNode, ...otherNodes]};
@@ -52,10 +51,7 @@ function createBlocks({kind, bodyMarkdown}) {
  *
  * @returns {ParsedDocument}
  */
-export function parseRulesDocument(rulesDocument) {
-    if (!parsedDocumentsByRow.has(rulesDocument)) {
-        const blocks = createBlocks(rulesDocument);
-        parsedDocumentsByRow.set(rulesDocument, {blocks, sections: createSections(blocks)});
-    }
-    return parsedDocumentsByRow.get(rulesDocument);
-}
+export const parseRulesDocument = memoizeByIdentity((rulesDocument) => {
+    const blocks = createBlocks(rulesDocument);
+    return {blocks, sections: createSections(blocks)};
+});

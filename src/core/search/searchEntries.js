@@ -1,16 +1,10 @@
+import {memoizeByIdentity} from 'core/memoizeByIdentity';
 import {createSearchRecord} from './createSearchIndex';
 import {getEntrySearchFields} from './entryPassages';
 import {filterByQuery} from './searchItems';
 
 /** Every list and picker that shows an entry shares its record. A catalog update replaces the entries, which frees their records. */
-const recordsByEntry = new WeakMap();
-
-function getEntryRecord(entry) {
-    if (!recordsByEntry.has(entry)) {
-        recordsByEntry.set(entry, createSearchRecord(entry, getEntrySearchFields(entry)));
-    }
-    return recordsByEntry.get(entry);
-}
+const getEntryRecord = memoizeByIdentity((entry) => createSearchRecord(entry, getEntrySearchFields(entry)));
 
 export function indexEntries(entries) {
     return entries.map(getEntryRecord);
