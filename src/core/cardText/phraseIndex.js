@@ -63,7 +63,12 @@ export function findPhrases(text, phraseIndex) {
     return matches;
 }
 
-/** Returns a pattern that every text with one of `phrases` matches, markup or not. It rejects most texts far faster than `findPhrases` does. */
+/** Returns a predicate that accepts every text with one of `phrases`, markup or not. It rejects most texts far faster than `findPhrases` does. */
 export function createPhrasePrefilter(phrases) {
-    return new RegExp(phrases.flatMap((phrase) => phrase.match(WORD_PATTERN)?.join('[\\W_]+') ?? []).join('|'), 'i');
+    const wordLists = phrases.map((phrase) => phrase.toLowerCase().match(WORD_PATTERN)).filter(Boolean);
+
+    return (text) => {
+        const lowercaseText = text.toLowerCase();
+        return wordLists.some((words) => words.every((word) => lowercaseText.includes(word)));
+    };
 }

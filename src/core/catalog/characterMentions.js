@@ -1,10 +1,11 @@
+import uniq from 'lodash/uniq';
 import {sortEntries} from 'core/browse/sortEntries';
 import {convertToPlainText} from 'core/cardText/parseCardText';
 import {createPhraseIndex, createPhrasePrefilter, findPhrases, foldText} from 'core/cardText/phraseIndex';
 import {memoizeByIdentity} from 'core/memoizeByIdentity';
 
 function listCharacterNames({name, row, cards}) {
-    return [name, row.alterEgo, ...cards.map((card) => card.name)].filter(Boolean);
+    return uniq([name, row.alterEgo, ...cards.map((card) => card.name)].filter(Boolean));
 }
 
 /** Indexes every proper name with the characters that have it. The names of other things are there to hide the character names inside them. */
@@ -18,7 +19,7 @@ function createNameIndex({entriesByType, affiliations}) {
     }
 
     [...affiliations, ...entriesByType.tactic].forEach(({name}) => addName(name, []));
-    entriesByType.character.forEach((entry) => new Set(listCharacterNames(entry)).forEach((name) => addName(name, [entry])));
+    entriesByType.character.forEach((entry) => listCharacterNames(entry).forEach((name) => addName(name, [entry])));
 
     return createPhraseIndex([...phrasesByFoldedName.values()]);
 }
@@ -43,13 +44,13 @@ function findNamedCharacters(catalog, text) {
  * A lowercase common noun does not count, and neither does part of a longer name: "Kid Comet" does not name "Comet".
  */
 export function findCharactersNamedByTactic(catalog, card) {
-    return sortEntries([...new Set(findNamedCharacters(catalog, getTacticText(card)))]);
+    return sortEntries(uniq(findNamedCharacters(catalog, getTacticText(card))));
 }
 
 /** The inverse of `findCharactersNamedByTactic`. */
 export function findTacticsNamingCharacter(catalog, characterEntry) {
-    const prefilter = createPhrasePrefilter(listCharacterNames(characterEntry));
-    const hasCharacterName = (text) => prefilter.test(text) && findNamedCharacters(catalog, text).includes(characterEntry);
+    const hasNameWords = createPhrasePrefilter(listCharacterNames(characterEntry));
+    const hasCharacterName = (text) => hasNameWords(text) && findNamedCharacters(catalog, text).includes(characterEntry);
 
     return sortEntries(catalog.entriesByType.tactic.filter(({row}) => hasCharacterName(getTacticText(row))));
 }

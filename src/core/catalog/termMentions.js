@@ -17,9 +17,9 @@ function listCardTexts({text, stats}) {
 }
 
 function createMentionPredicate(glossaryIndex, glossaryTerm) {
-    const prefilter = createPhrasePrefilter(getTermPhrases(glossaryTerm));
+    const hasTermWords = createPhrasePrefilter(getTermPhrases(glossaryTerm));
 
-    return ({text}) => prefilter.test(text) && findPhrases(convertToPlainText(text), glossaryIndex).some(({value}) => value === glossaryTerm.id);
+    return ({text}) => hasTermWords(text) && findPhrases(convertToPlainText(text), glossaryIndex).some(({value}) => value === glossaryTerm.id);
 }
 
 /** Returns an entry for each card whose text, symbols or keywords mention the term, by name. */
