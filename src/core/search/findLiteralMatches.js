@@ -1,3 +1,4 @@
+import {findCandidates} from './findCandidates';
 import {matchNames, matchTerms, NameMatch} from './matchNames';
 import {Rank} from './ranks';
 
@@ -66,7 +67,7 @@ function matchWordsAcrossFields({item, names, aliases, labels, content, spacedOf
 
 /** Returns an unsorted result for each record that contains every word of a parsed query. */
 export function findLiteralMatches(index, query) {
-    const candidates = query.words.reduce((records, word) => records.filter(({content}) => content.includes(word)), index);
+    const candidates = findCandidates(index, query.words);
     const matchOtherFields = query.words.length === 1 ? matchWordInText : matchWordsAcrossFields;
     return candidates.map((record) => matchNameFields(record, query) ?? matchOtherFields(record, query)).filter(Boolean);
 }

@@ -199,6 +199,17 @@ describe('searchItems', () => {
         });
     });
 
+    it('returns the same results whichever query came before', () => {
+        const items = ['Old Fang', 'Old Guard', 'Golden Fan', {name: 'Turf War', texts: ['Hold a gang of fans.']}];
+        const index = buildIndex(items);
+
+        fc.assert(
+            fc.property(fc.constantFrom('old fang', 'fans hold', 'gold gang'), fc.nat(9), (fullText, length) => {
+                expect(searchItems(index, fullText.slice(0, length))).toEqual(searchItems(buildIndex(items), fullText.slice(0, length)));
+            }),
+        );
+    });
+
     describe('unusual queries', () => {
         const index = buildIndex([{name: 'Stormcaller', texts: ['Roll (again) \\ twice']}]);
 
