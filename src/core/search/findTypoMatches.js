@@ -1,3 +1,4 @@
+import union from 'lodash/union';
 import {Rank} from './ranks';
 import {countPrefixTypos, countTypos, createTypoTerm, hasFragment} from './typoTerms';
 
@@ -31,12 +32,16 @@ export function findTypoMatches(index, query) {
     const wordTerms = query.words.map(createTypoTerm);
     const getDistance = (names) => (names.spaced === '' ? Infinity : Math.min(getWholeNameDistance(names, wholeTerm), getWordsDistance(names, wordTerms)));
 
-    const results = [];
-    index.forEach(({item, names, aliases}) => {
-        const distance = Math.min(getDistance(names), getDistance(aliases) + ALIAS_DISTANCE);
-        if (distance < Infinity) {
-            results.push({item, matchType: 'typo', rank: Rank.TYPO, distance});
-        }
-    });
-    return results;
+    // A match has a fragment of the whole query or of its longest word, which most records lack.
+    const anyTerm = {fragments: union(wholeTerm.fragments, wordTerms[0].fragments)};
+
+    return index
+        .filter(({names, aliases}) => hasFragment(anyTerm, names.compact) || (aliases.spaced !== '' && hasFragment(anyTerm, aliases.compact)))
+        .map(({item, names, aliases}) => ({
+            item,
+            matchType: 'typo',
+            rank: Rank.TYPO,
+            distance: Math.min(getDistance(names), getDistance(aliases) + ALIAS_DISTANCE),
+        }))
+        .filter(({distance}) => distance < Infinity);
 }
