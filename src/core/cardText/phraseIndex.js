@@ -63,12 +63,24 @@ export function findPhrases(text, phraseIndex) {
     return matches;
 }
 
-/** Returns a predicate that accepts every text with one of `phrases`, markup or not. It rejects most texts far faster than `findPhrases` does. */
-export function createPhrasePrefilter(phrases) {
-    const wordLists = phrases.map((phrase) => phrase.toLowerCase().match(WORD_PATTERN)).filter(Boolean);
+export function listPhraseWords(phrase) {
+    return phrase.toLowerCase().match(WORD_PATTERN) ?? [];
+}
 
-    return (text) => {
-        const lowercaseText = text.toLowerCase();
-        return wordLists.some((words) => words.every((word) => lowercaseText.includes(word)));
-    };
+/** Returns a predicate that accepts every lowercase text with one of `phrases`, markup or not. It rejects most texts far faster than `findPhrases` does. */
+export function createPhrasePrefilter(phrases) {
+    const wordLists = phrases.map(listPhraseWords).filter((words) => words.length > 0);
+
+    return (lowercaseText) => wordLists.some((words) => words.every((word) => lowercaseText.includes(word)));
+}
+
+/** Returns true if `text` has exactly `phrase`, with no letter or digit on either side. */
+export function hasWholePhrase(text, phrase) {
+    for (let start = text.indexOf(phrase); start !== -1 && start < text.length; start = text.indexOf(phrase, start + 1)) {
+        if (!WORD_CHARACTER_PATTERN.test(text.charAt(start - 1) + text.charAt(start + phrase.length))) {
+            return true;
+        }
+    }
+
+    return false;
 }

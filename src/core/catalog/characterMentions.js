@@ -50,7 +50,7 @@ export function findCharactersNamedByTactic(catalog, card) {
 /** The inverse of `findCharactersNamedByTactic`. */
 export function findTacticsNamingCharacter(catalog, characterEntry) {
     const hasNameWords = createPhrasePrefilter(listCharacterNames(characterEntry));
-    const hasCharacterName = (text) => hasNameWords(text) && findNamedCharacters(catalog, text).includes(characterEntry);
+    const hasCharacterName = (text) => hasNameWords(text.toLowerCase()) && findNamedCharacters(catalog, text).includes(characterEntry);
 
     return sortEntries(catalog.entriesByType.tactic.filter(({row}) => hasCharacterName(getTacticText(row))));
 }
