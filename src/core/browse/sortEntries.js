@@ -1,5 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
+import {memoizeByIdentity} from 'core/memoizeByIdentity';
 import {splitWords} from 'core/search/normalizeText';
 import {NO_AFFILIATION} from './facets';
 
@@ -13,9 +14,7 @@ function padNumber(number) {
 }
 
 /** Ignores case, accents and punctuation, and pads numbers so that "Drone 2" precedes "Drone 10". */
-function getNameSortKey({name}) {
-    return splitWords(name).join(' ').replace(/\d+/g, padNumber);
-}
+const getNameSortKey = memoizeByIdentity(({name}) => splitWords(name).join(' ').replace(/\d+/g, padNumber));
 
 const getThreatSortKey = ({threat}) => padNumber(threat);
 
