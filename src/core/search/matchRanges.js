@@ -21,12 +21,13 @@ function convertToSourceRange({text, getOffsets}, normalizedStart, normalizedEnd
     return {start: offsets[normalizedStart], end};
 }
 
-/** Returns the range of the first capture group, which must end the pattern, in each match of `pattern`. */
+/** Returns the range of the first capture group, which must end the global `pattern`, in each match. `matchAll` would compile it again for each text. */
 function findPatternRanges(indexedText, pattern) {
-    return Array.from(indexedText.normalizedText.matchAll(new RegExp(pattern, 'g')), (match) => {
-        const end = match.index + match[0].length;
-        return convertToSourceRange(indexedText, end - match[1].length, end);
-    });
+    const ranges = [];
+    for (let match = pattern.exec(indexedText.normalizedText); match !== null; match = pattern.exec(indexedText.normalizedText)) {
+        ranges.push(convertToSourceRange(indexedText, pattern.lastIndex - match[1].length, pattern.lastIndex));
+    }
+    return ranges;
 }
 
 /**
@@ -36,15 +37,15 @@ function findPatternRanges(indexedText, pattern) {
  */
 export function findPhraseRanges(indexedText, queryText) {
     const {words, phrasePattern} = parseQuery(queryText);
-    return words.length > 0 && indexedText.normalizedText.includes(words[0]) ? findPatternRanges(indexedText, `(${phrasePattern})`) : [];
+    return words.length > 0 && indexedText.normalizedText.includes(words[0]) ? findPatternRanges(indexedText, phrasePattern) : [];
 }
 
 function findWordRanges(indexedText, word) {
     if (word.length >= MIN_INFIX_LENGTH && indexedText.normalizedText.includes(word)) {
-        return findPatternRanges(indexedText, `(${word})`);
+        return findPatternRanges(indexedText, new RegExp(`(${word})`, 'g'));
     }
     // "ashwalker" also matches "Ash Walker".
-    return findPatternRanges(indexedText, `(?:^| )(${[...word].join(' ?')})`);
+    return findPatternRanges(indexedText, new RegExp(`(?:^| )(${[...word].join(' ?')})`, 'g'));
 }
 
 function findTypedOrRewrittenRanges(indexedText, word) {

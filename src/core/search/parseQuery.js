@@ -20,7 +20,7 @@ function createQuery(text) {
     // Longest first: a long word is the likeliest to reject a record.
     const words = [...new Set(orderedWords)].sort((first, second) => second.length - first.length);
     // Words hold only letters and digits, so they need no escaping.
-    const phrasePattern = orderedWords.join(' *');
+    const phraseSource = orderedWords.join(' *');
 
     return {
         text,
@@ -29,8 +29,8 @@ function createQuery(text) {
         terms: words.map(createTerm),
         compact,
         compactWord: ` ${compact}`,
-        phrasePattern,
-        wordStartPhrasePattern: new RegExp(` ${phrasePattern}`),
+        phrasePattern: new RegExp(`(${phraseSource})`, 'g'),
+        wordStartPhrasePattern: new RegExp(` ${phraseSource}`),
         // These three are searched in the strings of `indexNames`.
         wholeName: `|${compact}|`,
         compactPrefix: `|${compact}`,
