@@ -29,28 +29,32 @@ function hasMention(text, glossaryIndex, glossaryTerm) {
     return findPhrases(convertToPlainText(text), glossaryIndex).some(({value}) => value === glossaryTerm.id);
 }
 
-/** Returns the phrases of other terms that can hide a mention of `glossaryTerm`, as "Power Phase" hides "Power". */
-function listOverlappingPhrases(glossaryTerms, glossaryTerm) {
-    const termWords = getTermPhrases(glossaryTerm).flatMap(listPhraseWords);
-    const otherPhrases = glossaryTerms.filter(({id}) => id !== glossaryTerm.id).flatMap(getTermPhrases);
+/** Returns the phrases of other terms that can hide one of `phrases`: an identical one, or one such as "power phase" for "power". */
+function listOverlappingPhrases(phrases, otherTerms) {
+    const termWords = phrases.flatMap(listPhraseWords);
 
-    return otherPhrases.filter((phrase) => intersection(listPhraseWords(phrase), termWords).length > 0);
+    return otherTerms.flatMap(getTermPhrases).filter((otherPhrase) => {
+        const words = listPhraseWords(otherPhrase);
+        return intersection(words, words.length > 1 ? termWords : phrases).length > 0;
+    });
 }
 
-/** Substring searches decide most cards. The others need `hasMention`, which reads every word. */
+/** Substring searches decide most texts. The others need `hasMention`, which reads every word. */
 function createCardPredicate(glossaryTerms, glossaryIndex, glossaryTerm) {
     const phrases = getTermPhrases(glossaryTerm)
         .map((phrase) => phrase.toLowerCase())
         .filter((phrase) => listPhraseWords(phrase).length > 0);
+    const otherTerms = glossaryTerms.filter(({id}) => id !== glossaryTerm.id);
     const hasTermWords = createPhrasePrefilter(phrases);
-    const hasOverlappingWords = createPhrasePrefilter(listOverlappingPhrases(glossaryTerms, glossaryTerm));
+    const hasOverlappingWords = createPhrasePrefilter(listOverlappingPhrases(phrases, otherTerms));
     const hasUnambiguousMention = (lowercaseText) => phrases.some((phrase) => hasWholePhrase(lowercaseText, phrase)) && !hasOverlappingWords(lowercaseText);
-    const hasParsedMention = ({text}) => hasTermWords(text.toLowerCase()) && hasMention(text, glossaryIndex, glossaryTerm);
 
-    return (card) => {
-        const lowercaseText = getLowercaseText(card);
-        return hasTermWords(lowercaseText) && (hasUnambiguousMention(lowercaseText) || listCardTexts(card).some(hasParsedMention));
-    };
+    function isMentioningText({text}) {
+        const lowercaseText = text.toLowerCase();
+        return hasTermWords(lowercaseText) && (hasUnambiguousMention(lowercaseText) || hasMention(text, glossaryIndex, glossaryTerm));
+    }
+
+    return (card) => hasTermWords(getLowercaseText(card)) && listCardTexts(card).some(isMentioningText);
 }
 
 /** Returns an entry for each card whose text, symbols or keywords mention the term, by name. */
