@@ -1,12 +1,14 @@
+import fc from 'fast-check';
 import {createGlossaryIndex} from 'core/cardText/glossaryLinks';
 import {buildAbility, buildCatalog, buildCrisisCard, buildGlossaryTerm, buildSide, buildStatCard, buildTacticCard} from 'test/builders/catalog';
 import {findEntriesMentioningTerm, findMentionSourceNames} from '../termMentions';
 
 const powerTerm = buildGlossaryTerm({term: 'Power', aliases: ['Empowered']});
-const glossaryIndex = createGlossaryIndex([powerTerm, buildGlossaryTerm({term: 'Power Phase'})]);
+const glossaryTerms = [powerTerm, buildGlossaryTerm({term: 'Power Phase'})];
+const glossaryIndex = createGlossaryIndex(glossaryTerms);
 
 function findMentioningNames(cards) {
-    return findEntriesMentioningTerm(buildCatalog({cards}), glossaryIndex, powerTerm).map(({name}) => name);
+    return findEntriesMentioningTerm(buildCatalog({cards, glossaryTerms}), glossaryIndex, powerTerm).map(({name}) => name);
 }
 
 describe('findEntriesMentioningTerm', () => {
@@ -23,6 +25,18 @@ describe('findEntriesMentioningTerm', () => {
 
     it.each(['Use a superpower.', 'In the Power Phase.'])('skips a card that only says %p', (text) => {
         expect(findMentioningNames([buildTacticCard({text})])).toEqual([]);
+    });
+
+    it('lists a card exactly when one of its abilities is named as a source', () => {
+        const textPart = fc.constantFrom('Power', ' power ', ' Phase', ' **Power** ', '{power}', 'super', ' Empowered', ', ', '\n');
+
+        fc.assert(
+            fc.property(fc.array(textPart, {maxLength: 5}), (textParts) => {
+                const card = buildStatCard({abilities: [buildAbility({text: textParts.join('')})]});
+
+                expect(findMentioningNames([card])).toHaveLength(findMentionSourceNames(card, glossaryIndex, powerTerm).length);
+            }),
+        );
     });
 
     it('sorts the cards by name', () => {
