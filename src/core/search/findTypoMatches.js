@@ -1,6 +1,5 @@
-import union from 'lodash/union';
 import {Rank} from './ranks';
-import {countPrefixTypos, countTypos, createTypoTerm, hasFragment} from './typoTerms';
+import {canContainTerm, countPrefixTypos, countTypos, createTypoTerm} from './typoTerms';
 
 /** A misspelled whole name is closer than a name that only contains the misspelled words, and a name is closer than an alias. */
 const DISTANCE_PER_TYPO = 4;
@@ -12,14 +11,14 @@ function countFewestTypos(term, candidates, countCandidateTypos) {
 }
 
 function getWholeNameDistance(names, term) {
-    if (names.compact.length < term.text.length - term.maxTypoCount || !hasFragment(term, names.compact)) {
+    if (!canContainTerm(term, names.compact)) {
         return Infinity;
     }
     return DISTANCE_PER_TYPO * countFewestTypos(term, names.compact.slice(1, -1).split('|'), countTypos);
 }
 
 function getWordsDistance(names, terms) {
-    if (!terms.every((term) => hasFragment(term, names.compact))) {
+    if (!terms.every((term) => canContainTerm(term, names.compact))) {
         return Infinity;
     }
     const suffixes = names.suffixes.replaceAll('|', '').slice(1).split(' ');
@@ -30,13 +29,13 @@ function getWordsDistance(names, terms) {
 export function findTypoMatches(index, query) {
     const wholeTerm = createTypoTerm(query.compact);
     const wordTerms = query.words.map(createTypoTerm);
-    const getDistance = (names) => (names.spaced === '' ? Infinity : Math.min(getWholeNameDistance(names, wholeTerm), getWordsDistance(names, wordTerms)));
-
-    // A match has a fragment of the whole query or of its longest word, which most records lack.
-    const anyTerm = {fragments: union(wholeTerm.fragments, wordTerms[0].fragments)};
+    const getDistance = (names) => Math.min(getWholeNameDistance(names, wholeTerm), getWordsDistance(names, wordTerms));
+    // The longest word rejects most records, so the others are tested only after it.
+    const canMatch = ({compact, spaced}) =>
+        spaced !== '' && (canContainTerm(wordTerms[0], compact) || (wholeTerm.text !== wordTerms[0].text && canContainTerm(wholeTerm, compact)));
 
     return index
-        .filter(({names, aliases}) => hasFragment(anyTerm, names.compact) || (aliases.spaced !== '' && hasFragment(anyTerm, aliases.compact)))
+        .filter(({names, aliases}) => canMatch(names) || canMatch(aliases))
         .map(({item, names, aliases}) => ({
             item,
             matchType: 'typo',

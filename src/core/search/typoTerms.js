@@ -1,5 +1,6 @@
 import {distance} from 'fastest-levenshtein';
 import times from 'lodash/times';
+import uniq from 'lodash/uniq';
 
 const MIN_LENGTH_FOR_ONE_TYPO = 4;
 const MIN_LENGTH_FOR_TWO_TYPOS = 9;
@@ -19,16 +20,30 @@ export function createTypoTerm(text) {
     const maxTypoCount = getMaxTypoCount(text);
     const stride = (text.length + 1) / (maxTypoCount + 1);
     const fragments = times(maxTypoCount + 1, (index) => text.slice(Math.round(index * stride), Math.round((index + 1) * stride) - 1));
-    return {text, maxTypoCount, fragments};
+    return {text, maxTypoCount, fragments, characters: uniq([...text])};
 }
 
-export function hasFragment({fragments}, candidate) {
+function hasFragment(fragments, candidate) {
     for (let index = 0; index < fragments.length; index += 1) {
         if (candidate.includes(fragments[index])) {
             return true;
         }
     }
     return false;
+}
+
+/** Each character of the term that `candidate` lacks takes a typo. */
+function hasEnoughCharacters({characters, maxTypoCount}, candidate) {
+    let missingCount = 0;
+    for (let index = 0; index < characters.length && missingCount <= maxTypoCount; index += 1) {
+        missingCount += candidate.includes(characters[index]) ? 0 : 1;
+    }
+    return missingCount <= maxTypoCount;
+}
+
+/** Returns false only if no part of `candidate` is within the typo limit of `term`. It costs far less than an edit distance. */
+export function canContainTerm(term, candidate) {
+    return hasFragment(term.fragments, candidate) && hasEnoughCharacters(term, candidate);
 }
 
 /** `first` and `second` must differ. */
@@ -60,7 +75,7 @@ export function countPrefixTypos(term, candidate) {
     const {text, maxTypoCount} = term;
     const minLength = text.length - maxTypoCount;
     const longestPrefix = candidate.slice(0, text.length + maxTypoCount);
-    if (longestPrefix.length < minLength || !hasFragment(term, longestPrefix)) {
+    if (longestPrefix.length < minLength || !canContainTerm(term, longestPrefix)) {
         return Infinity;
     }
 
