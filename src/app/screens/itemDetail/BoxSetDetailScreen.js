@@ -8,6 +8,9 @@ import {EmptyState} from 'app/components/EmptyState';
 import {EntryDetailView} from 'app/components/entryDetail/EntryDetailView';
 import {EntrySection} from 'app/components/entryDetail/EntrySection';
 import {NotFoundView} from 'app/components/entryDetail/NotFoundView';
+import {NoOwnedMatches} from 'app/components/filters/NoOwnedMatches';
+import {OwnedOnlyChip} from 'app/components/filters/OwnedOnlyChip';
+import {useOwnedFilter} from 'app/components/filters/useOwnedFilter';
 import {Screen} from 'app/components/Screen';
 import {ScreenFooter} from 'app/components/ScreenFooter';
 import {selectCatalog} from 'app/store/catalogSlice';
@@ -17,13 +20,16 @@ import {getBoxSetContents} from 'core/catalog/relatedEntries';
 export function BoxSetDetailScreen({boxSetId, onBack, onOpenEntry}) {
     const {t} = useTranslation('cards');
     const catalog = useSelector(selectCatalog);
+    const {isOwnedOnly, isEntryListed, toggleOwnedOnly} = useOwnedFilter();
     const entry = getEntry(catalog, 'boxSet', boxSetId);
 
     if (!entry) {
         return <NotFoundView itemType="boxSet" onBack={onBack} />;
     }
 
-    const sections = Object.entries(getBoxSetContents(catalog, entry.row)).filter(([, entries]) => entries.length > 0);
+    const entriesByType = getBoxSetContents(catalog, entry.row);
+    const allEntries = Object.values(entriesByType).flat();
+    const hasEntries = allEntries.length > 0;
 
     return (
         <Screen hasTopInset={false}>
@@ -32,12 +38,12 @@ export function BoxSetDetailScreen({boxSetId, onBack, onOpenEntry}) {
                 subtitle={t('common:entry.types.boxSet')}
                 chips={Boolean(entry.row.sku) && <Chip label={entry.row.sku} icon={Barcode} isOnArt />}
                 onBack={onBack}>
-                {sections.map(([entryType, entries]) => (
-                    <EntrySection key={entryType} title={t(`related.${entryType}`)} entries={entries} onOpenEntry={onOpenEntry} />
+                {hasEntries && <OwnedOnlyChip isChecked={isOwnedOnly} onPress={toggleOwnedOnly} />}
+                {Object.entries(entriesByType).map(([entryType, entries]) => (
+                    <EntrySection key={entryType} title={t(`related.${entryType}`)} entries={entries.filter(isEntryListed)} onOpenEntry={onOpenEntry} />
                 ))}
-                {sections.length === 0 && (
-                    <EmptyState icon={PackageOpen} color={entry.color} title={t('boxSet.emptyTitle')} message={t('boxSet.emptyMessage')} />
-                )}
+                {hasEntries && !allEntries.some(isEntryListed) && <NoOwnedMatches hiddenCount={allEntries.length} onRemoveFilter={toggleOwnedOnly} />}
+                {!hasEntries && <EmptyState icon={PackageOpen} color={entry.color} title={t('boxSet.emptyTitle')} message={t('boxSet.emptyMessage')} />}
             </EntryDetailView>
             <ScreenFooter>
                 <OwnedControl entry={entry} />

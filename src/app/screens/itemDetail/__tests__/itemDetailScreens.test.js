@@ -28,6 +28,14 @@ describe('BoxSetDetailScreen', () => {
         expect(getSection('Tactics').getByText('Plan 25')).toBeOnTheScreen();
     });
 
+    it('hides contents that are not owned with "Owned only"', async () => {
+        const {user} = await renderWithProviders(<BoxSetDetailScreen boxSetId="box-core-set" />, {tables});
+
+        await user.press(screen.getByRole('checkbox', {name: 'Owned only'}));
+
+        expect(screen.queryByText('Plan 1')).toBeNull();
+    });
+
     it('lets a box without contents be marked as owned', async () => {
         await renderWithProviders(<BoxSetDetailScreen boxSetId="box-dice-pack" />, {tables});
 
