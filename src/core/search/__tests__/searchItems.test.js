@@ -143,6 +143,7 @@ describe('searchItems', () => {
             'Feather Heron',
             {name: 'Old Fang', labels: ['Bone Hammer', 'Immunity [Burn, Shock]']},
             'Burn',
+            'Pin',
         ];
 
         it.each([
@@ -151,6 +152,8 @@ describe('searchItems', () => {
             ['"and" for an ampersand', 'flint and tinder', 'Flint & Tinder'],
             ['an added article', 'the heron', 'Heron'],
             ['a plural', 'burns', 'Burn'],
+            ['a past tense', 'burned', 'Burn'],
+            ['a past tense with a doubled letter', 'pinned', 'Pin'],
             ['a possessive', 'fang’s hammer', 'Old Fang'],
         ])('accepts %s', (_description, queryText, expectedName) => {
             expect(findNames(ITEMS, queryText)[0]).toBe(expectedName);
