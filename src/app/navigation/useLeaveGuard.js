@@ -25,7 +25,8 @@ export function useLeaveGuard() {
                 setPendingAction(null);
                 if (pendingAction) {
                     navigation.dispatch(pendingAction);
-                } else {
+                } else if (navigation.isFocused()) {
+                    // From a screen that is already closed or covered, `goBack` would close another one.
                     navigation.goBack();
                 }
             },

@@ -3,6 +3,12 @@ import {buildRosterContent, buildRosterTables} from 'test/builders/roster';
 import {renderWithProviders} from 'test/renderWithProviders';
 import {AppNavigator} from '../AppNavigator';
 
+async function pressTwice(button) {
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+}
+
 describe('a double tap', () => {
     it.each([
         ['a roster', /^League night/],
@@ -11,12 +17,21 @@ describe('a double tap', () => {
         const account = {rosters: [{id: 'roster-1', content: buildRosterContent()}]};
         const {user} = await renderWithProviders(<AppNavigator />, {tables: buildRosterTables(), account});
         await user.press(await screen.findByRole('tab', {name: 'Rosters'}));
-        const button = await screen.findByRole('button', {name: buttonName});
 
-        fireEvent.press(button);
-        fireEvent.press(button);
-        await act(() => jest.runOnlyPendingTimersAsync());
+        await pressTwice(await screen.findByRole('button', {name: buttonName}));
 
         expect(screen.getAllByPlaceholderText('Name your roster', {includeHiddenElements: true})).toHaveLength(1);
+    });
+
+    it('on Save closes the custom card editor only', async () => {
+        const {user} = await renderWithProviders(<AppNavigator />, {tables: buildRosterTables(), account: {}});
+        await user.press(await screen.findByRole('tab', {name: 'Collection'}));
+        await user.press(await screen.findByText('Custom cards'));
+        await user.press(await screen.findByText('Make a card'));
+        await user.paste(await screen.findByLabelText('Name'), 'Tin Jackal');
+
+        await pressTwice(screen.getByLabelText('Save'));
+
+        expect(screen.getByRole('button', {name: /Tin Jackal/})).toBeOnTheScreen();
     });
 });
