@@ -1,7 +1,7 @@
 import {createSlice, isAnyOf} from '@reduxjs/toolkit';
 import {RECORD_TYPES} from 'core/sync/recordTypes';
 import {applyPushResults, selectRecordTable} from './recordsSlice';
-import {signedIn, signedOut} from './sessionSlice';
+import {selectIsSignedIn, signedIn, signedOut} from './sessionSlice';
 
 /** The progress of user data sync in the current launch. `conflicts` holds those that the player has not been told about. */
 const initialState = {isSyncing: false, errorCode: null, failureCount: 0, conflicts: []};
@@ -41,5 +41,10 @@ export const selectSyncErrorCode = (state) => state.syncStatus.errorCode;
 export const selectSyncFailureCount = (state) => state.syncStatus.failureCount;
 export const selectConflicts = (state) => state.syncStatus.conflicts;
 
-/** Returns whether this device has pulled the signed-in user's records at least once. */
-export const selectHasSynced = (state) => RECORD_TYPES.every((recordType) => selectRecordTable(state, recordType).cursor !== null);
+/** Returns `done` for a guest and once this device has pulled the user's records. Until then it returns `loading` or `failed`. */
+export function selectFirstPullStatus(state) {
+    if (!selectIsSignedIn(state) || RECORD_TYPES.every((recordType) => selectRecordTable(state, recordType).cursor !== null)) {
+        return 'done';
+    }
+    return selectIsSyncing(state) ? 'loading' : 'failed';
+}

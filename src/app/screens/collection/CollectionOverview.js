@@ -7,7 +7,7 @@ import {Banner} from 'app/components/Banner';
 import {useRequireSignIn} from 'app/screens/account/signIn/useRequireSignIn';
 import {CustomCardsLink} from 'app/screens/customCards/CustomCardsLink';
 import {selectIsSignedIn} from 'app/store/sessionSlice';
-import {selectHasSynced, selectIsSyncing} from 'app/store/syncStatusSlice';
+import {selectFirstPullStatus} from 'app/store/syncStatusSlice';
 import {syncUserData} from 'app/sync/syncThunks';
 import {CollectionSummary} from './CollectionSummary';
 
@@ -16,13 +16,12 @@ export const CollectionOverview = memo(function CollectionOverviewContent({onOpe
     const dispatch = useDispatch();
     const requireSignIn = useRequireSignIn();
     const isSignedIn = useSelector(selectIsSignedIn);
-    const isDownloadPending = useSelector((state) => isSignedIn && !selectHasSynced(state));
-    const isDownloading = useSelector((state) => isDownloadPending && selectIsSyncing(state));
+    const firstPullStatus = useSelector(selectFirstPullStatus);
 
     return (
         <>
             {!isSignedIn && <Banner icon={LogIn} message={t('banner.guest')} actionLabel={t('banner.signIn')} onPress={() => requireSignIn()} />}
-            {isDownloadPending && !isDownloading && (
+            {firstPullStatus === 'failed' && (
                 <Banner
                     tone="warning"
                     icon={CloudAlert}
@@ -31,7 +30,7 @@ export const CollectionOverview = memo(function CollectionOverviewContent({onOpe
                     onPress={() => dispatch(syncUserData())}
                 />
             )}
-            <CollectionSummary isLoading={isDownloading} />
+            <CollectionSummary isLoading={firstPullStatus === 'loading'} />
             <CustomCardsLink onPress={onOpenCustomCards} />
         </>
     );

@@ -1,6 +1,8 @@
 import {FlashList} from '@shopify/flash-list';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
 import Plus from 'lucide-react-native/icons/plus';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -18,7 +20,7 @@ import {StackHeader} from 'app/components/StackHeader';
 import {Text} from 'app/components/Text';
 import {useRefreshControl} from 'app/hooks/useRefreshControl';
 import {selectCustomEntriesWithDrafts} from 'app/store/customCardSelectors';
-import {selectHasSynced, selectIsSyncing} from 'app/store/syncStatusSlice';
+import {selectFirstPullStatus} from 'app/store/syncStatusSlice';
 import {syncUserData} from 'app/sync/syncThunks';
 import {SCREEN_MARGIN} from 'app/theme/tokens';
 import {searchEntries} from 'core/search/searchEntries';
@@ -33,7 +35,7 @@ export function CustomCardsScreen({onBack, onCreateCard, onEditCard}) {
     const dispatch = useDispatch();
     const insets = useSafeAreaInsets();
     const allEntries = useSelector(selectCustomEntriesWithDrafts);
-    const isDownloading = useSelector((state) => !selectHasSynced(state) && selectIsSyncing(state));
+    const firstPullStatus = useSelector(selectFirstPullStatus);
     const refreshControl = useRefreshControl(() => dispatch(syncUserData()));
     const [queryText, setQueryText] = useState('');
     const entries = searchEntries(allEntries, queryText);
@@ -48,8 +50,12 @@ export function CustomCardsScreen({onBack, onCreateCard, onEditCard}) {
         if (allEntries.length > 0) {
             return <NoMatches queryText={queryText} onClearSearch={() => setQueryText('')} />;
         }
-        if (isDownloading) {
+        if (firstPullStatus === 'loading') {
             return <SkeletonList />;
+        }
+        if (firstPullStatus === 'failed') {
+            const retryAction = {label: t('common:retry'), icon: RefreshCw, onPress: () => dispatch(syncUserData())};
+            return <EmptyState icon={CloudAlert} title={t('list.failedTitle')} message={t('list.failedMessage')} action={retryAction} />;
         }
         const action = {label: t('list.emptyAction'), icon: Plus, onPress: onCreateCard};
         return <EmptyState icon={PencilRuler} color={ART_COLORS.orange} title={t('list.emptyTitle')} message={t('list.emptyMessage')} action={action} />;

@@ -1,10 +1,11 @@
 import {act, screen} from '@testing-library/react-native';
 import times from 'lodash/times';
 import {setCustomCardDraft} from 'app/store/customCardDraftsSlice';
-import {signedOut} from 'app/store/sessionSlice';
+import {signedIn, signedOut} from 'app/store/sessionSlice';
 import {saveRecord} from 'app/sync/recordThunks';
 import {CUSTOM_CARD} from 'core/sync/recordTypes';
 import {buildCustomCard} from 'test/builders/customCard';
+import {buildUser} from 'test/builders/userData';
 import {renderWithProviders} from 'test/renderWithProviders';
 import {CustomCardsScreen} from '../CustomCardsScreen';
 
@@ -21,6 +22,14 @@ describe('CustomCardsScreen', () => {
         await user.press(screen.getByRole('button', {name: 'Make a card'}));
 
         expect(onCreateCard).toHaveBeenCalled();
+    });
+
+    it("offers Retry while an account's cards have not been downloaded", async () => {
+        const {store} = await renderWithProviders(<CustomCardsScreen />);
+
+        await act(async () => store.dispatch(signedIn({user: buildUser(), sessionId: 'session-1'})));
+
+        expect(screen.getByRole('button', {name: 'Retry'})).toBeOnTheScreen();
     });
 
     it('opens a card in the editor', async () => {

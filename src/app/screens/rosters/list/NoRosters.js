@@ -6,8 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 import {ART_COLORS} from 'server/domain/artColors';
 import {EmptyState} from 'app/components/EmptyState';
-import {selectIsSignedIn} from 'app/store/sessionSlice';
-import {selectHasSynced, selectIsSyncing} from 'app/store/syncStatusSlice';
+import {selectFirstPullStatus} from 'app/store/syncStatusSlice';
 import {syncUserData} from 'app/sync/syncThunks';
 import {RosterListSkeleton} from '../parts/RosterListSkeleton';
 
@@ -15,13 +14,12 @@ import {RosterListSkeleton} from '../parts/RosterListSkeleton';
 export function NoRosters({onCreate, onImport}) {
     const {t} = useTranslation('rosters');
     const dispatch = useDispatch();
-    const isDownloadPending = useSelector((state) => selectIsSignedIn(state) && !selectHasSynced(state));
-    const isSyncing = useSelector(selectIsSyncing);
+    const firstPullStatus = useSelector(selectFirstPullStatus);
 
-    if (isDownloadPending && isSyncing) {
+    if (firstPullStatus === 'loading') {
         return <RosterListSkeleton />;
     }
-    if (isDownloadPending) {
+    if (firstPullStatus === 'failed') {
         const retryAction = {label: t('common:retry'), icon: RefreshCw, onPress: () => dispatch(syncUserData())};
         return <EmptyState icon={CloudAlert} title={t('list.failedTitle')} message={t('list.failedMessage')} action={retryAction} />;
     }
