@@ -1,12 +1,17 @@
 import {addReference} from 'core/roster/editRoster';
 import {createRosterContent, isSameRosterContent, prepareRosterContent} from 'core/roster/rosterContent';
 import {rosterSchema} from 'core/roster/rosterSchema';
-import {RecordLimitError} from 'core/sync/RecordLimitError';
+import {normalizeName} from 'core/sync/normalizeName';
 import {ROSTER} from 'core/sync/recordTypes';
+import {i18n} from 'app/i18n/i18n';
 import {saveRecord} from 'app/sync/recordThunks';
 import {selectCatalog} from './catalogSlice';
 import {discardRosterDraft, selectRosterDraft, selectRosterDraftsById, setRosterDraft} from './rosterDraftsSlice';
 import {selectWorkingCopy} from './rosterSelectors';
+
+function isBlankDraft({baseRecord, content}) {
+    return baseRecord === null && isSameRosterContent(content, createRosterContent());
+}
 
 /** Creates the draft of a new roster from `fields`, and returns its id. */
 export const createRosterDraft =
@@ -20,7 +25,7 @@ export const createRosterDraft =
 /** Removes the draft of a new roster if nothing was entered in it. */
 export const discardBlankRosterDraft = (rosterId) => (dispatch, getState) => {
     const draft = selectRosterDraft(getState(), rosterId);
-    if (draft?.baseRecord === null && isSameRosterContent(draft.content, createRosterContent())) {
+    if (draft && isBlankDraft(draft)) {
         dispatch(discardRosterDraft(rosterId));
     }
 };
@@ -57,21 +62,16 @@ export const finishRosterSave = (savedDraft, record) => (dispatch, getState) => 
     dispatch(draft && draft !== savedDraft ? setRosterDraft({...draft, baseRecord: record}) : discardRosterDraft(record.id));
 };
 
-/** Saves a guest's drafts to the account that they signed in to. One without a valid name, or beyond the roster limit, stays a draft. */
-export const saveGuestRosterDrafts =
-    () =>
-    (dispatch, getState, {services}) => {
-        async function saveDraft(draft) {
-            try {
-                const content = prepareRosterContent(draft.content, selectCatalog(getState()));
-                dispatch(finishRosterSave(draft, await dispatch(saveRecord({recordType: ROSTER, id: draft.id, content}))));
-            } catch (error) {
-                if (!(error instanceof RecordLimitError)) {
-                    services.crashReporter.reportError(error);
-                }
-            }
+/** Saves a guest's drafts to the account that they signed in to. One whose name is too long, or whose save fails, stays a draft. */
+export const saveGuestRosterDrafts = () => (dispatch, getState) => {
+    async function saveDraft(draft) {
+        const name = normalizeName(draft.content.name) || i18n.t('rosters:untitled');
+        const content = prepareRosterContent({...draft.content, name}, selectCatalog(getState()));
+        if (rosterSchema.isValidSync(content)) {
+            dispatch(finishRosterSave(draft, await dispatch(saveRecord({recordType: ROSTER, id: draft.id, content}))));
         }
+    }
 
-        const drafts = Object.values(selectRosterDraftsById(getState()));
-        return Promise.all(drafts.filter(({content, baseRecord}) => baseRecord === null && rosterSchema.isValidSync(content)).map(saveDraft));
-    };
+    const drafts = Object.values(selectRosterDraftsById(getState()));
+    return Promise.allSettled(drafts.filter((draft) => draft.baseRecord === null && !isBlankDraft(draft)).map(saveDraft));
+};

@@ -108,8 +108,21 @@ describe('saveGuestRosterDrafts', () => {
         expect(await signInWithDraft('Sky patrol')).toMatchObject({draft: undefined, record: {content: {name: 'Sky patrol'}, syncState: 'local'}});
     });
 
-    it('keeps an unnamed draft as a draft', async () => {
-        expect(await signInWithDraft('')).toMatchObject({draft: {baseRecord: null}, record: undefined});
+    it('saves an unnamed draft under the title that the list shows', async () => {
+        expect(await signInWithDraft(' ')).toMatchObject({draft: undefined, record: {content: {name: 'Untitled roster'}}});
+    });
+
+    it('does not save a blank draft', async () => {
+        const store = await createStore({});
+        const rosterId = store.dispatch(createRosterDraft());
+
+        await store.dispatch(saveGuestRosterDrafts());
+
+        expect(selectRoster(store.getState(), rosterId)).toBeUndefined();
+    });
+
+    it('keeps a draft whose name is too long', async () => {
+        expect(await signInWithDraft('x'.repeat(61))).toMatchObject({draft: {baseRecord: null}, record: undefined});
     });
 
     it('keeps the draft when the account is at its roster limit', async () => {
