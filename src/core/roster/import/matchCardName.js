@@ -11,6 +11,8 @@ const MIN_PARTIAL_NAME_LENGTH = 3;
 const MAX_CANDIDATE_COUNT = 8;
 /** The words of an attached item. A line with more extra words is prose. */
 const MAX_EXTRA_WORD_COUNT = 3;
+/** Several rosters' worth. Each search is slow, and each result is a row in the review. */
+const MAX_APPROXIMATE_SEARCH_COUNT = 200;
 
 function isInSections(entry, sections) {
     return sections === null || sections.includes(getEntrySection(entry));
@@ -79,7 +81,7 @@ export function findExactEntries(text, sections, {entriesByName}) {
 }
 
 /** Returns the entries of `sections` that `text` abbreviates, misspells or contains. */
-export function findApproximateEntries(text, sections, nameIndex) {
+function findApproximateEntries(text, sections, nameIndex) {
     if (text.length > MAX_NAME_TEXT_LENGTH) {
         return [];
     }
@@ -95,4 +97,13 @@ export function findApproximateEntries(text, sections, nameIndex) {
         }
     }
     return [];
+}
+
+/** Returns a `findApproximateEntries` for one pasted text. It finds nothing after MAX_APPROXIMATE_SEARCH_COUNT calls. */
+export function createApproximateSearch() {
+    let searchCount = 0;
+    return (text, sections, nameIndex) => {
+        searchCount += 1;
+        return searchCount > MAX_APPROXIMATE_SEARCH_COUNT ? [] : findApproximateEntries(text, sections, nameIndex);
+    };
 }

@@ -1,6 +1,6 @@
 import {createMatchedItem, createSkippedItem} from './importItems';
 import {parseHeading} from './lineSyntax';
-import {findExactEntries} from './matchCardName';
+import {createApproximateSearch, findExactEntries} from './matchCardName';
 import {hasCode, readCodes} from './readCodes';
 import {hasCustomLabel, readNames} from './readNames';
 
@@ -33,7 +33,7 @@ function readSingleCode(text, codeItem, sections, getNameIndex) {
     return [nameEntries.includes(codeEntry) ? codeItem : createMatchedItem(text, codeEntry ? [codeEntry] : nameEntries, false)];
 }
 
-function readLine(text, sections, {entriesByCode, getNameIndex}, customEntries) {
+function readLine(text, sections, {entriesByCode, getNameIndex, customEntries, findApproximateEntries}) {
     const codeItems = hasCustomLabel(text) ? [] : readCodes(text, entriesByCode);
     if (codeItems.length === 1) {
         return {text, kind: 'cardCode', sections, items: readSingleCode(text, codeItems[0], sections, getNameIndex)};
@@ -54,16 +54,17 @@ function readLine(text, sections, {entriesByCode, getNameIndex}, customEntries) 
     // A heading may share its line with the names: "Tactics: Air Cover, Downlink".
     const colonIndex = text.indexOf(':');
     const inlineSections = colonIndex === -1 ? null : parseHeading(text.slice(0, colonIndex));
-    const context = {sections: inlineSections ?? sections, nameIndex: getNameIndex(), customEntries};
+    const context = {sections: inlineSections ?? sections, nameIndex: getNameIndex(), customEntries, findApproximateEntries};
     const items = readNames(inlineSections ? text.slice(colonIndex + 1).trim() : text, context);
     return {text, kind: inlineSections ? 'heading' : 'names', sections: context.sections, items};
 }
 
 /** @returns {ImportLine[]} */
 export function readLines(lineTexts, importIndex, customEntries) {
+    const lookups = {...importIndex, customEntries, findApproximateEntries: createApproximateSearch()};
     let sections = null;
     return lineTexts.map((lineText) => {
-        const line = readLine(lineText, sections, importIndex, customEntries);
+        const line = readLine(lineText, sections, lookups);
         sections = line.sections;
         return line;
     });

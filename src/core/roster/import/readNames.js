@@ -3,7 +3,7 @@ import {CUSTOM_LABEL} from '../exportRoster';
 import {getCompactName} from './importIndex';
 import {createMatchedItem, createSkippedItem} from './importItems';
 import {listNameReadings} from './lineSyntax';
-import {findApproximateEntries, findExactEntries} from './matchCardName';
+import {findExactEntries} from './matchCardName';
 
 const NAME_SEPARATORS = /[,;|/\t]/;
 const CONJUNCTIONS = /\s(?:and|[&+])\s/i;
@@ -23,7 +23,7 @@ function readCustomName(text, customEntries) {
     return entries ? createMatchedItem(text, entries, true) : createSkippedItem(text, 'unknown_custom_card');
 }
 
-function readName(text, {sections, nameIndex, customEntries}) {
+function readName(text, {sections, nameIndex, customEntries, findApproximateEntries}) {
     if (hasCustomLabel(text)) {
         return readCustomName(text, customEntries);
     }
@@ -57,7 +57,7 @@ function splitSegments(line, isName) {
 
 /**
  * Returns one item for each card name in `line`.
- * @param context `{sections, nameIndex, customEntries}`, where `sections` is that of the preceding heading, or null.
+ * @param context `{sections, nameIndex, customEntries, findApproximateEntries}`, where `sections` is that of the preceding heading, or null.
  */
 export function readNames(line, context) {
     const isName = (text) => findExactEntries(text, context.sections, context.nameIndex).length > 0;

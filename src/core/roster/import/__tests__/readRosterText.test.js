@@ -155,6 +155,12 @@ describe('readRosterText with names', () => {
         expect(describeItems('Stormcaller (custom)')).toEqual(['unknown_custom_card:Stormcaller (custom)']);
     });
 
+    it('reports the inexact names after the first 200 without close matches', () => {
+        const items = describeItems('Stormcaler\n'.repeat(201));
+
+        expect(items.slice(199)).toEqual(['stormcaller?', 'unknown_name:Stormcaler']);
+    });
+
     it('returns no items for blank text', () => {
         expect(describeItems(' \n ')).toEqual([]);
     });
