@@ -35,7 +35,7 @@ function createIntegerSchema({min, max}) {
 }
 
 /** Counts what is saved: code points, as the server does, without the surrounding whitespace. */
-export function getTextLength(text) {
+function getTextLength(text) {
     return countCodePoints(text.trim());
 }
 

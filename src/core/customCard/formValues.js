@@ -59,6 +59,6 @@ function convertValuesToAbility({name, type, text, cost, side, damageType, range
 }
 
 /** The server refuses NUL, which text pasted from a PDF can hold. */
-function normalizeAbilityText(text) {
+export function normalizeAbilityText(text) {
     return text.replaceAll('\0', '').trim();
 }

@@ -1,9 +1,10 @@
 import {getReferenceKey} from 'server/domain/rosterReferences';
 import {joinDetails} from 'app/i18n/describeEntry';
+import {normalizeName} from 'core/sync/normalizeName';
 
 /** `roster` is a roster's content or a resolved roster. */
 export function getRosterTitle(roster, t) {
-    return roster.name.trim() || t('rosters:untitled');
+    return normalizeName(roster.name) || t('rosters:untitled');
 }
 
 export function getItemName({entry, reference}, t) {

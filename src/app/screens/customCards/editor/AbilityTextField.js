@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {TextField} from 'app/components/TextField';
 import {createStylesHook} from 'app/theme/createStylesHook';
 import {insertSymbol, toggleBold} from 'core/customCard/editCardText';
+import {normalizeAbilityText} from 'core/customCard/formValues';
 import {MAX_ABILITY_TEXT_LENGTH} from 'server/domain/limits';
 import {SymbolToolbar} from './SymbolToolbar';
 import {useFormTextField} from './useFormTextField';
@@ -11,7 +12,7 @@ import {useFormTextField} from './useFormTextField';
 export function AbilityTextField({name}) {
     const {t} = useTranslation('customCards');
     const styles = useStyles();
-    const {ref: inputRef, value, onChangeText, ...textFieldProps} = useFormTextField(name, MAX_ABILITY_TEXT_LENGTH);
+    const {ref: inputRef, value, onChangeText, ...textFieldProps} = useFormTextField(name, MAX_ABILITY_TEXT_LENGTH, normalizeAbilityText);
     const selectionRef = useRef({start: value.length, end: value.length});
     // The selection is controlled only from a toolbar edit to the next change: a controlled one makes the caret jump during fast typing.
     const [forcedSelection, setForcedSelection] = useState(undefined);

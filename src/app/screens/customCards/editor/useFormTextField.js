@@ -1,13 +1,13 @@
 import {useField, useFormikContext} from 'formik';
 import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {getTextLength} from 'core/customCard/formSchema';
+import {countCodePoints} from 'server/domain/limits';
 
 /**
  * Returns the TextField props of the form field `name`. The input takes the focus when the form's `status.fieldToFocus` names it.
- * Text over `maxLength` is an error and is not cut off, so a paste loses nothing.
+ * Text over `maxLength` is an error and is not cut off, so a paste loses nothing. `normalizeText` returns the text as it is saved.
  */
-export function useFormTextField(name, maxLength) {
+export function useFormTextField(name, maxLength, normalizeText) {
     const {t} = useTranslation('customCards');
     const {status, setStatus} = useFormikContext();
     const [{value}, {error, touched: isTouched}, {setValue}] = useField(name);
@@ -26,7 +26,7 @@ export function useFormTextField(name, maxLength) {
         ref: inputRef,
         value,
         onChangeText: setValue,
-        detail: `${getTextLength(value)}/${maxLength}`,
+        detail: `${countCodePoints(normalizeText(value))}/${maxLength}`,
         error: isErrorVisible && t(`editor.errors.${error}`, {maxLength}),
     };
 }

@@ -38,6 +38,14 @@ describe('RosterEditorScreen form', () => {
         expect(getWorkingCopy().record.content.name).toBe('League night');
     });
 
+    it('counts the characters of the name as it is saved', async () => {
+        await renderEditor();
+
+        await changeName(`${'e\u0301'.repeat(60)} `);
+
+        expect(screen.getByText('60/60')).toBeOnTheScreen();
+    });
+
     it('saves the edited name and removes the draft', async () => {
         const {getWorkingCopy, pressButton} = await renderEditor();
 

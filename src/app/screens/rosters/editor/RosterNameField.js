@@ -1,12 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {countCodePoints, MAX_ROSTER_NAME_LENGTH} from 'server/domain/limits';
+import {normalizeName} from 'core/sync/normalizeName';
 import {TextField} from 'app/components/TextField';
 
 const MIN_LENGTH_FOR_COUNTER = MAX_ROSTER_NAME_LENGTH - 15;
 
 export function RosterNameField({ref, form}) {
     const {t} = useTranslation('rosters');
-    const nameLength = countCodePoints(form.values.name);
+    const nameLength = countCodePoints(normalizeName(form.values.name));
 
     return (
         <TextField

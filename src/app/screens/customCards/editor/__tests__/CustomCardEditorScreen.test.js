@@ -33,6 +33,14 @@ describe('CustomCardEditorScreen', () => {
         expect(screen.getByLabelText('Name')).toHaveDisplayValue('n'.repeat(45));
     });
 
+    it('counts the characters of the name as it is saved', async () => {
+        const {enterText} = await renderCustomCardEditor();
+
+        await enterText('Name', 'E\u0301lan');
+
+        expect(screen.getByText('4/40')).toBeOnTheScreen();
+    });
+
     it('saves the edited fields and closes', async () => {
         const {user, enterText, pressButton, getSavedContent, leaveGuard} = await renderCustomCardEditor();
         await enterText('Name', ' Tin Jackal ');
