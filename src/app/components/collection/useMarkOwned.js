@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'react-redux';
 import {useShowToast} from 'app/providers/ToastProvider';
-import {useRequireSignIn} from 'app/screens/account/signIn/useRequireSignIn';
 import {selectEntryOwnership} from 'app/store/collectionSelectors';
 import {selectIsSignedIn} from 'app/store/sessionSlice';
 import {syncUserData} from 'app/sync/syncThunks';
+import {useRequireSignIn} from 'app/sync/useRequireSignIn';
 import {useSaveRecord} from 'app/sync/useSaveRecord';
 import {createOwnedItem, getEntryItem} from 'core/collection/items';
 import {OWNED_ITEM} from 'core/sync/recordTypes';

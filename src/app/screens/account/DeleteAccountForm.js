@@ -3,10 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Button} from 'app/components/Button';
 import {TextField} from 'app/components/TextField';
+import {useRequest} from 'app/hooks/useRequest';
 import {useShowToast} from 'app/providers/ToastProvider';
 import {deleteAccount} from 'app/sync/accountThunks';
 import {RequestError} from './RequestError';
-import {useRequest} from './useRequest';
 
 export function DeleteAccountForm() {
     const {t} = useTranslation('account');

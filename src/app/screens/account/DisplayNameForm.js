@@ -4,10 +4,10 @@ import {StyleSheet} from 'react-native';
 import {countCodePoints, MAX_DISPLAY_NAME_LENGTH} from 'server/domain/limits';
 import {Button} from 'app/components/Button';
 import {TextField} from 'app/components/TextField';
+import {useRequest} from 'app/hooks/useRequest';
 import {updateDisplayName} from 'app/sync/accountThunks';
 import {normalizeName} from 'core/sync/normalizeName';
 import {RequestError} from './RequestError';
-import {useRequest} from './useRequest';
 
 export function DisplayNameForm({displayName, onSave}) {
     const {t} = useTranslation('account');

@@ -4,11 +4,11 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 import {Banner} from 'app/components/Banner';
-import {useRequireSignIn} from 'app/screens/account/signIn/useRequireSignIn';
 import {CustomCardsLink} from 'app/screens/customCards/CustomCardsLink';
 import {selectIsSignedIn} from 'app/store/sessionSlice';
 import {selectFirstPullStatus} from 'app/store/syncStatusSlice';
 import {syncUserData} from 'app/sync/syncThunks';
+import {useRequireSignIn} from 'app/sync/useRequireSignIn';
 import {CollectionSummary} from './CollectionSummary';
 
 export const CollectionOverview = memo(function CollectionOverviewContent({onOpenCustomCards}) {

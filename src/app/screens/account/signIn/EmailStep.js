@@ -5,10 +5,10 @@ import {isValidEmail, normalizeEmail} from 'server/domain/email';
 import {AppLogo} from 'app/components/art/AppLogo';
 import {Button} from 'app/components/Button';
 import {TextField} from 'app/components/TextField';
+import {useRequest} from 'app/hooks/useRequest';
 import {selectUser} from 'app/store/sessionSlice';
 import {requestSignInCode} from 'app/sync/accountThunks';
 import {RequestError} from '../RequestError';
-import {useRequest} from '../useRequest';
 import {EmailSentence} from './EmailSentence';
 import {STEP_ART_SIZE, StepIntro} from './StepIntro';
 

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Text} from 'app/components/Text';
 import {TextButton} from 'app/components/TextButton';
-import {useCurrentTime} from '../useCurrentTime';
+import {useCurrentTime} from 'app/hooks/useCurrentTime';
 
 const REFRESH_INTERVAL_MS = 250;
 

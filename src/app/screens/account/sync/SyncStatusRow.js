@@ -11,6 +11,7 @@ import {IconTile} from 'app/components/IconTile';
 import {ListRow} from 'app/components/ListRow';
 import {TextButton} from 'app/components/TextButton';
 import {useContentWidth} from 'app/hooks/useContentWidth';
+import {useCurrentTime} from 'app/hooks/useCurrentTime';
 import {useShowToast} from 'app/providers/ToastProvider';
 import {selectIsSessionExpired, selectLastSyncedAt} from 'app/store/sessionSlice';
 import {openSignInPrompt} from 'app/store/signInPromptSlice';
@@ -19,7 +20,6 @@ import {selectIsSyncing, selectSyncErrorCode} from 'app/store/syncStatusSlice';
 import {syncCatalog} from 'app/sync/syncCatalog';
 import {syncUserData} from 'app/sync/syncThunks';
 import {useTheme} from 'app/theme/ThemeProvider';
-import {useCurrentTime} from '../useCurrentTime';
 
 const MINUTE_MS = 60000;
 const MIN_WIDTH_FOR_TRAILING_ACTION = 360;

@@ -7,7 +7,7 @@ import {useSelector} from 'react-redux';
 import {Badge} from 'app/components/Badge';
 import {Icon} from 'app/components/Icon';
 import {IconButton} from 'app/components/IconButton';
-import {useCurrentTime} from 'app/screens/account/useCurrentTime';
+import {useCurrentTime} from 'app/hooks/useCurrentTime';
 import {selectResolvedRoster} from 'app/store/rosterSelectors';
 import {GAP} from 'app/theme/tokens';
 import {getRosterTitle} from '../describeRoster';

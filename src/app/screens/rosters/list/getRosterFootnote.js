@@ -1,7 +1,3 @@
-import {differenceInMinutes} from 'date-fns/differenceInMinutes';
-import {format} from 'date-fns/format';
-import {formatDistanceStrict} from 'date-fns/formatDistanceStrict';
-import {isSameYear} from 'date-fns/isSameYear';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Globe from 'lucide-react-native/icons/globe';
@@ -9,20 +5,9 @@ import Link from 'lucide-react-native/icons/link';
 import Lock from 'lucide-react-native/icons/lock';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import {joinDetails} from 'app/i18n/describeEntry';
+import {formatEditTime} from 'app/i18n/formatEditTime';
 
 const VISIBILITY_ICONS = {private: Lock, link: Link, public: Globe};
-const MINUTES_PER_WEEK = 7 * 24 * 60;
-
-export function formatEditTime(updatedAt, currentTime, t) {
-    const ageMinutes = differenceInMinutes(currentTime, updatedAt);
-    if (ageMinutes < 1) {
-        return t('rosters:list.justNow');
-    }
-    if (ageMinutes < MINUTES_PER_WEEK) {
-        return formatDistanceStrict(updatedAt, currentTime, {addSuffix: true});
-    }
-    return format(updatedAt, isSameYear(updatedAt, currentTime) ? 'd MMM' : 'd MMM yyyy');
-}
 
 /** Returns the `footnote` of a RosterCard: the visibility and sync state of a working copy. */
 export function getRosterFootnote({draft, record}, roster, currentTime, t) {

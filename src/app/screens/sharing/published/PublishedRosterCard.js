@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Badge} from 'app/components/Badge';
 import {joinDetails} from 'app/i18n/describeEntry';
-import {formatEditTime} from 'app/screens/rosters/list/getRosterFootnote';
+import {formatEditTime} from 'app/i18n/formatEditTime';
 import {RosterCard} from 'app/screens/rosters/parts/RosterCard';
 import {RosterStatusBadge} from 'app/screens/rosters/parts/RosterStatusBadge';
 import {selectCatalog} from 'app/store/catalogSlice';

@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {Banner} from 'app/components/Banner';
 import {TextButton} from 'app/components/TextButton';
-import {useRequest} from 'app/screens/account/useRequest';
+import {useRequest} from 'app/hooks/useRequest';
 import {requestRosterAction} from 'app/sync/recordThunks';
 import {syncUserData} from 'app/sync/syncThunks';
 import {LinkRequest} from './LinkRequest';

@@ -5,9 +5,9 @@ import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 import {Button} from 'app/components/Button';
 import {useShowToast} from 'app/providers/ToastProvider';
-import {useRequireSignIn} from 'app/screens/account/signIn/useRequireSignIn';
 import {selectRoster} from 'app/store/recordSelectors';
 import {saveRosterCopy} from 'app/store/saveRosterCopy';
+import {useRequireSignIn} from 'app/sync/useRequireSignIn';
 import {RecordLimitError} from 'core/sync/RecordLimitError';
 
 /** "Copy to my rosters". A guest signs in first. Once the copy exists, the button opens it. */
