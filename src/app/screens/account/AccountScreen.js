@@ -1,12 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {useDispatch, useSelector} from 'react-redux';
+import {useSelector} from 'react-redux';
 import {Screen} from 'app/components/Screen';
 import {ScreenScrollView} from 'app/components/ScreenScrollView';
 import {TabHeader} from 'app/components/TabHeader';
-import {useRefreshControl} from 'app/hooks/useRefreshControl';
 import {selectUser} from 'app/store/sessionSlice';
-import {syncCatalog} from 'app/sync/syncCatalog';
-import {syncUserData} from 'app/sync/syncThunks';
+import {useSyncRefreshControl} from 'app/sync/useSyncRefreshControl';
 import {AboutLinks} from './about/AboutLinks';
 import {AppearanceSection} from './AppearanceSection';
 import {DeleteAccountButton} from './DeleteAccountButton';
@@ -17,9 +15,8 @@ import {SyncSection} from './sync/SyncSection';
 
 export function AccountScreen({scrollRef, onOpenWhatChanged, onOpenPrivacy, onOpenCredits}) {
     const {t} = useTranslation();
-    const dispatch = useDispatch();
     const user = useSelector(selectUser);
-    const refreshControl = useRefreshControl(() => Promise.all([dispatch(syncUserData()), dispatch(syncCatalog())]));
+    const refreshControl = useSyncRefreshControl();
 
     return (
         <Screen>

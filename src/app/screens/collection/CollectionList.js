@@ -1,11 +1,8 @@
 import {FlashList} from '@shopify/flash-list';
 import {useCallback, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useDispatch} from 'react-redux';
 import {PanelItem} from 'app/components/PanelItem';
-import {useRefreshControl} from 'app/hooks/useRefreshControl';
-import {syncCatalog} from 'app/sync/syncCatalog';
-import {syncUserData} from 'app/sync/syncThunks';
+import {useSyncRefreshControl} from 'app/sync/useSyncRefreshControl';
 import {GAP, SCREEN_MARGIN} from 'app/theme/tokens';
 import {BoxSetRow} from './BoxSetRow';
 import {CollectionControls} from './CollectionControls';
@@ -22,10 +19,9 @@ const NO_SCROLL_ANCHORING = {disabled: true};
 const getEntryKey = (entry) => entry.key;
 
 export function CollectionList({listRef, onOpenEntry, onOpenCustomCards}) {
-    const dispatch = useDispatch();
     const [options, setOptions] = useState(INITIAL_OPTIONS);
     const {entries, countsByFilter} = useListedEntries(options);
-    const refreshControl = useRefreshControl(() => Promise.all([dispatch(syncUserData()), dispatch(syncCatalog())]));
+    const refreshControl = useSyncRefreshControl();
 
     const updateOptions = (changes) => setOptions((currentOptions) => ({...currentOptions, ...changes}));
 

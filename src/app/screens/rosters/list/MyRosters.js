@@ -1,12 +1,10 @@
 import {FlashList} from '@shopify/flash-list';
 import {useCallback, useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {useDispatch, useSelector} from 'react-redux';
+import {useSelector} from 'react-redux';
 import {ScreenScrollView} from 'app/components/ScreenScrollView';
-import {useRefreshControl} from 'app/hooks/useRefreshControl';
 import {selectWorkingCopies} from 'app/store/rosterSelectors';
-import {syncCatalog} from 'app/sync/syncCatalog';
-import {syncUserData} from 'app/sync/syncThunks';
+import {useSyncRefreshControl} from 'app/sync/useSyncRefreshControl';
 import {SCREEN_MARGIN} from 'app/theme/tokens';
 import {MyRosterCard} from './MyRosterCard';
 import {MyRosterMenu} from './MyRosterMenu';
@@ -18,9 +16,8 @@ const SCROLL_ANCHORING = {disabled: true};
 const getWorkingCopyId = ({id}) => id;
 
 export function MyRosters({listRef, onCreate, onImport, onOpenRoster, onPlanSquad}) {
-    const dispatch = useDispatch();
     const workingCopies = useSelector(selectWorkingCopies);
-    const refreshControl = useRefreshControl(() => Promise.all([dispatch(syncUserData()), dispatch(syncCatalog())]));
+    const refreshControl = useSyncRefreshControl();
     const [menu, setMenu] = useState({rosterId: null, isOpen: false});
     const menuWorkingCopy = workingCopies.find(({id}) => id === menu.rosterId);
 
