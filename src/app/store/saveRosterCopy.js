@@ -1,17 +1,9 @@
-import {saveRecord} from 'app/sync/recordThunks';
+import {assertCapacity, saveRecord} from 'app/sync/recordThunks';
 import {prepareRosterContent} from 'core/roster/rosterContent';
 import {copySharedRoster} from 'core/sharing/copySharedRoster';
-import {RecordLimitError} from 'core/sync/RecordLimitError';
-import {CUSTOM_CARD, RECORD_LIMITS, ROSTER} from 'core/sync/recordTypes';
+import {CUSTOM_CARD, ROSTER} from 'core/sync/recordTypes';
 import {selectCatalog} from './catalogSlice';
-import {selectCustomCards, selectRecords} from './recordSelectors';
-
-function assertCapacity(state, recordType, addedCount) {
-    const limit = RECORD_LIMITS[recordType];
-    if (addedCount > 0 && selectRecords(state, recordType).length + addedCount > limit) {
-        throw new RecordLimitError(recordType, limit);
-    }
-}
+import {selectCustomCards} from './recordSelectors';
 
 /** Saves a shared roster and its custom cards to the player's account, and resolves with the roster's record. Past a limit it saves nothing. */
 export const saveRosterCopy =

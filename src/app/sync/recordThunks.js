@@ -14,7 +14,7 @@ import {pushUserData} from './syncThunks';
 export const saveRecord =
     ({recordType, id, content, baseRecord}) =>
     async (dispatch, getState, {flushStorage}) => {
-        assertWithinLimit(getState(), recordType, id);
+        assertCapacity(getState(), recordType, selectRecord(getState(), recordType, id) ? 0 : 1);
         // The JSON round trip drops undefined values, so that the content equals the server's copy of it.
         dispatch(storeEdit({recordType, id, content: JSON.parse(JSON.stringify(content)), baseRecord}));
         const record = selectRecord(getState(), recordType, id);
@@ -59,9 +59,10 @@ const storeEdit =
         dispatch(editRecord({userId, recordType, id, edit: {content, baseRecord, updatedAt: new Date().toISOString()}}));
     };
 
-function assertWithinLimit(state, recordType, id) {
+/** Throws a RecordLimitError unless the account has room for `addedCount` more records. */
+export function assertCapacity(state, recordType, addedCount) {
     const limit = RECORD_LIMITS[recordType];
-    if (!selectRecord(state, recordType, id) && selectRecords(state, recordType).length >= limit) {
+    if (addedCount > 0 && selectRecords(state, recordType).length + addedCount > limit) {
         throw new RecordLimitError(recordType, limit);
     }
 }
