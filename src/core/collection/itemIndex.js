@@ -1,3 +1,4 @@
+import {memoizeByIdentity} from 'core/memoizeByIdentity';
 import {getItemRowsById, ITEM_TYPES, listBoxSetItems} from './items';
 
 /**
@@ -8,15 +9,8 @@ import {getItemRowsById, ITEM_TYPES, listBoxSetItems} from './items';
  * @property {Map<string, string[]>} miniatureIdsByCharacterId
  */
 
-const indexesByCatalog = new WeakMap();
-
 /** @returns {ItemIndex} */
-export function getItemIndex(catalog) {
-    if (!indexesByCatalog.has(catalog)) {
-        indexesByCatalog.set(catalog, {boxSetIds: indexBoxSetIds(catalog), miniatureIdsByCharacterId: indexMiniatureIds(catalog)});
-    }
-    return indexesByCatalog.get(catalog);
-}
+export const getItemIndex = memoizeByIdentity((catalog) => ({boxSetIds: indexBoxSetIds(catalog), miniatureIdsByCharacterId: indexMiniatureIds(catalog)}));
 
 function createEmptyLists(rowsById) {
     return new Map([...rowsById.keys()].map((id) => [id, []]));

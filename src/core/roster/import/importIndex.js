@@ -1,9 +1,8 @@
 import once from 'lodash/once';
+import {memoizeByIdentity} from 'core/memoizeByIdentity';
 import {createSearchIndex} from 'core/search/createSearchIndex';
 import {splitWords} from 'core/search/normalizeText';
 import {getExportCode} from '../exportRoster';
-
-const indexesByCatalog = new WeakMap();
 
 /** Returns `text` without case, accents, punctuation or spaces. */
 export function getCompactName(text) {
@@ -45,9 +44,4 @@ function createImportIndex({entriesByType}) {
 }
 
 /** Returns the lookup tables of `catalog`, which are built once. */
-export function getImportIndex(catalog) {
-    if (!indexesByCatalog.has(catalog)) {
-        indexesByCatalog.set(catalog, createImportIndex(catalog));
-    }
-    return indexesByCatalog.get(catalog);
-}
+export const getImportIndex = memoizeByIdentity(createImportIndex);
