@@ -45,7 +45,6 @@ export const selectRostersById = createSelector([selectRosters], (rosters) => ne
 
 export const selectRoster = (state, id) => selectRecord(state, ROSTER, id);
 export const selectCustomCard = (state, id) => selectRecord(state, CUSTOM_CARD, id);
-export const selectOwnedItem = (state, id) => selectRecord(state, OWNED_ITEM, id);
 
 /** Returns `{recordType, id, content, rejection}` for each edit or deletion that the server lacks. A deletion carries the last synced content. */
 export const selectUnsyncedChanges = createSelector(

@@ -1,5 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
-import {selectOwnedItem} from 'app/store/recordSelectors';
+import {selectRecord} from 'app/store/recordSelectors';
 import {closeSignInPrompt} from 'app/store/signInPromptSlice';
 import {buildCatalog} from 'test/builders/catalog';
 import {buildCollectionTables, buildOwnedItem} from 'test/builders/collection';
@@ -8,13 +8,14 @@ import {createFakeServices} from 'test/fakes/createFakeServices';
 import {createFakeSyncApi} from 'test/fakes/createFakeSyncApi';
 import {renderWithProviders} from 'test/renderWithProviders';
 import {signInTestUser} from 'test/signInTestUser';
+import {OWNED_ITEM} from 'core/sync/recordTypes';
 import {OwnedControl} from '../OwnedControl';
 
 const tables = buildCollectionTables();
 const entry = buildCatalog(tables).entriesByCardId.get('stat-stormcaller');
 
 const getCheckbox = () => screen.getByRole('checkbox', {name: 'Owned'});
-const getMarkedQuantity = (store) => selectOwnedItem(store.getState(), 'card:stat-stormcaller')?.content.quantity;
+const getMarkedQuantity = (store) => selectRecord(store.getState(), OWNED_ITEM, 'card:stat-stormcaller')?.content.quantity;
 
 function renderControl(ownedItems) {
     return renderWithProviders(<OwnedControl entry={entry} />, {tables, account: {ownedItems}});
