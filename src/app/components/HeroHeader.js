@@ -27,7 +27,7 @@ export function HeroHeader({title, subtitle, badge, color, imagePath, artName = 
     const width = useContentWidth();
     const [height, setHeight] = useState(insets.top + MIN_HEIGHT);
 
-    const imageSize = Math.min(width * 0.62, MAX_IMAGE_SIZE);
+    const imageSize = Math.min(width * 0.59, MAX_IMAGE_SIZE);
     const centerX = width - imageSize * 0.4;
     const centerY = isLargeText ? insets.top + 100 : Math.min((insets.top + 24 + height) / 2, insets.top + MAX_ART_OFFSET);
     const textWidth = isLargeText ? width - 2 * SCREEN_MARGIN : centerX - imageSize * 0.3 - SCREEN_MARGIN;
