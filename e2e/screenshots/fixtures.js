@@ -7,10 +7,10 @@ export {expect};
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 
-/** Runs in the page. Resolves when animations and image loads have stopped changing it. A skeleton never stops, hence the timeout. */
+/** Runs in the page. Resolves when animations and image loads have stopped changing it. A skeleton never stops, so it gets a short timeout. */
 async function waitUntilSettled() {
     const IDLE_FRAME_COUNT = 15;
-    const deadline = Date.now() + 3000;
+    const deadline = Date.now() + (document.querySelector('[role="progressbar"]') ? 800 : 3000);
     let idleFrameCount = 0;
     const observer = new MutationObserver(() => {
         idleFrameCount = 0;
