@@ -52,7 +52,7 @@ export function buildRulesDoc(overrides) {
     return {id: 'attacks', title: 'Attacks', kind: 'rules', bodyMarkdown: '## Cover', order: 1, imagePath: null, ...overrides};
 }
 
-export function buildRosterFormat(overrides) {
+function buildRosterFormat(overrides) {
     return {
         id: 'event',
         name: 'Event',
