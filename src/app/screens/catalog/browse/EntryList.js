@@ -3,19 +3,18 @@ import {useCallback, useMemo, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {EntryRow} from 'app/components/EntryRow';
 import {PanelItem} from 'app/components/PanelItem';
-import {useRefreshControl} from 'app/hooks/useRefreshControl';
+import {useSyncRefreshControl} from 'app/sync/useSyncRefreshControl';
 import {GAP, SCREEN_MARGIN} from 'app/theme/tokens';
 import {createListItems} from './createListItems';
 import {GroupHeader} from './GroupHeader';
 import {TileLine} from './TileLine';
-import {useRefreshCatalog} from './useRefreshCatalog';
 
 const getItemKey = ({keys}) => keys[0];
 const getItemType = ({type}) => type;
 
 /** The virtualized list or grid of a segment. An anchor key names its first visible item, and is null at the top. */
 export function EntryList({listRef, groups, columnCount, header, initialAnchorKey, onAnchorChange, onOpenEntry}) {
-    const refreshControl = useRefreshControl(useRefreshCatalog());
+    const refreshControl = useSyncRefreshControl();
     const items = useMemo(() => createListItems(groups, columnCount), [groups, columnCount]);
     const headerIndexes = useMemo(() => items.flatMap(({type}, index) => (type === 'header' ? [index] : [])), [items]);
     const [initialIndex] = useState(() => items.findIndex(({keys}) => keys.includes(initialAnchorKey)));
