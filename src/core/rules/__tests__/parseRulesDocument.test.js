@@ -192,4 +192,12 @@ describe('HTML', () => {
             {numRuns: 500},
         );
     });
+
+    it('keeps the text after thousands of unclosed tags', () => {
+        expect(parseTexts(`${'<div>'.repeat(20000)}Cover`)).toEqual(['Cover']);
+    });
+
+    it('keeps surplus cells of a table row in its last column', () => {
+        expect(parseTexts('| Face | Result |\n|---|---|\n| Hit | Success | Attack only |')).toEqual(['Face', 'Result', 'Hit', 'Success | Attack only']);
+    });
 });

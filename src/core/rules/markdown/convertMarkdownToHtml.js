@@ -1,6 +1,6 @@
 import MarkdownIt from 'markdown-it';
 
-/** Mistakes of pasted Markdown that CommonMark would leave in the text, each with its replacement. */
+/** Mistakes of pasted Markdown that CommonMark would leave in the text or drop from it, each with its replacement. */
 const REPAIRS = [
     {cause: 'byte order mark', pattern: /^\ufeff/, replacement: ''},
     {cause: 'heading without a space', pattern: /^(#{2,6})(?=[^\s#])/gm, replacement: '$1 '},
@@ -13,8 +13,21 @@ const REPAIRS = [
         replacement: '$&\n',
     },
     {cause: 'unclosed comment', pattern: /<!--(?![^]*?-->)/g, replacement: ''},
+    {cause: 'more cells than the table has columns', pattern: /^(\|[-|: ]+\r?\n)((?:\|.*(?:\r?\n|$))+)/gm, replacement: mergeSurplusCells},
     {cause: 'word processor tag', pattern: /<\/?o:p>/g, replacement: ''},
 ];
+
+/** Moves the cells that Markdown would drop from `bodyRows` into the last column. */
+function mergeSurplusCells(_table, delimiterRow, bodyRows) {
+    const columnCount = delimiterRow.match(/-+/g)?.length ?? Infinity;
+
+    function escapeSurplusPipes(row) {
+        let pipeCount = 0;
+        return row.replace(/\\?\|(?!\s*$)/g, (pipe) => (pipe === '|' && ++pipeCount > columnCount ? '\\|' : pipe));
+    }
+
+    return delimiterRow + bodyRows.split('\n').map(escapeSurplusPipes).join('\n');
+}
 
 const PLACEHOLDER_PATTERN = /^<([a-z]+)[a-z ]*>$/i;
 const OFTEN_UNCLOSED_TAGS = new Set('a b br center div em font hr i img li p small span strong sub sup td th tr u wbr'.split(' '));

@@ -1,5 +1,8 @@
 import {Parser} from 'htmlparser2';
 
+/** Deeper content is flattened, because thousands of unclosed tags would overflow the stack of the recursive converters. */
+const MAX_DEPTH = 40;
+
 /** @typedef {{name: string, attributes: Object<string, string>, children: HtmlElement[]} | {text: string}} HtmlElement */
 
 /**
@@ -11,7 +14,7 @@ import {Parser} from 'htmlparser2';
 export function parseHtml(html) {
     const root = {children: []};
     const openElements = [root];
-    const getSiblings = () => openElements[openElements.length - 1].children;
+    const getSiblings = () => openElements[Math.min(openElements.length - 1, MAX_DEPTH)].children;
 
     const parser = new Parser({
         onopentag(name, attributes) {
