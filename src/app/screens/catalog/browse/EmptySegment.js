@@ -1,29 +1,19 @@
 import Layers from 'lucide-react-native/icons/layers';
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import {useTranslation} from 'react-i18next';
-import {useDispatch, useSelector, useStore} from 'react-redux';
+import {useSelector} from 'react-redux';
 import {EmptyState} from 'app/components/EmptyState';
+import {useUpdateCheckAction} from 'app/hooks/useUpdateCheckAction';
 import {NoMatches} from 'app/components/search/NoMatches';
-import {useShowToast} from 'app/providers/ToastProvider';
 import {selectHasCollection} from 'app/store/collectionSelectors';
-import {selectCatalogSyncStatus} from 'app/store/statusSlice';
-import {syncCatalog} from 'app/sync/syncCatalog';
 import {hasFilter, OWNED_FILTER} from 'core/browse/filters';
 import {ART_COLORS} from 'server/domain/artColors';
 
 /** Explains why a segment lists nothing. Without a `suggestion`, the catalog has no entry of its type. */
 export function EmptySegment({segment, suggestion, onRemoveFilters, onOpenCollection}) {
     const {t} = useTranslation('catalog');
-    const dispatch = useDispatch();
-    const store = useStore();
-    const showToast = useShowToast();
+    const updateAction = useUpdateCheckAction();
     const hasCollection = useSelector(selectHasCollection);
-    const isSyncing = useSelector(selectCatalogSyncStatus) === 'syncing';
-
-    async function checkForUpdates() {
-        await dispatch(syncCatalog());
-        showToast({message: selectCatalogSyncStatus(store.getState()) === 'failed' ? t('common:status.syncFailed') : t('upToDate')});
-    }
 
     if (!suggestion) {
         return (
@@ -32,7 +22,7 @@ export function EmptySegment({segment, suggestion, onRemoveFilters, onOpenCollec
                 icon={Layers}
                 title={t('empty.segmentTitle')}
                 message={t('empty.segmentMessage', {kind: t(`kinds.${segment}`)})}
-                action={{label: t('empty.checkForUpdates'), isLoading: isSyncing, onPress: checkForUpdates}}
+                action={updateAction}
             />
         );
     }
