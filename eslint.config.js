@@ -37,9 +37,14 @@ module.exports = [
     {
         // Without a type checker, these rules are what catches an import of a missing file or export.
         plugins: {import: importPlugin},
-        settings: {'import/resolver': {node: {paths: ['src', '.'], extensions: ['.js', '.mjs']}}, 'import/ignore': ['node_modules']},
+        settings: {
+            'import/resolver': {node: {paths: ['src', '.'], extensions: ['.js', '.mjs']}},
+            'import/internal-regex': '^(app|core|infra|server|test)/',
+            'import/ignore': ['node_modules'],
+        },
         rules: {
             'import/named': 'error',
+            'import/order': ['error', {groups: ['builtin', 'external', 'internal', 'parent', 'sibling'], alphabetize: {order: 'asc', caseInsensitive: true}}],
             'import/no-duplicates': 'error',
             'import/no-unresolved': ['error', {ignore: ['^(?!\\.|(app|core|infra|server|test)/)']}],
         },

@@ -1,8 +1,8 @@
 import {useRef, useState} from 'react';
 import {useDispatch, useStore} from 'react-redux';
-import {ApiError} from 'core/api/ApiError';
 import {useServices} from 'app/providers/ServicesContext';
 import {selectIsOnline} from 'app/store/statusSlice';
+import {ApiError} from 'core/api/ApiError';
 
 /**
  * Tracks a form's API call. `sendRequest(thunk, {onSuccess, onError})` does nothing while another call is pending.

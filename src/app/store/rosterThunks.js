@@ -1,10 +1,10 @@
+import {i18n} from 'app/i18n/i18n';
+import {saveRecord} from 'app/sync/recordThunks';
 import {addReference} from 'core/roster/editRoster';
 import {createRosterContent, isSameRosterContent, prepareRosterContent} from 'core/roster/rosterContent';
 import {rosterSchema} from 'core/roster/rosterSchema';
 import {normalizeName} from 'core/sync/normalizeName';
 import {ROSTER} from 'core/sync/recordTypes';
-import {i18n} from 'app/i18n/i18n';
-import {saveRecord} from 'app/sync/recordThunks';
 import {selectCatalog} from './catalogSlice';
 import {discardRosterDraft, selectRosterDraft, selectRosterDraftsById, setRosterDraft} from './rosterDraftsSlice';
 import {selectWorkingCopy} from './rosterSelectors';

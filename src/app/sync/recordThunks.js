@@ -1,9 +1,9 @@
-import {ApiError} from 'core/api/ApiError';
-import {RecordLimitError} from 'core/sync/RecordLimitError';
-import {RECORD_LIMITS, ROSTER} from 'core/sync/recordTypes';
 import {selectRecord, selectRecords, selectRoster} from 'app/store/recordSelectors';
 import {editRecord, storeServerRecord} from 'app/store/recordsSlice';
 import {selectUserId, sessionExpired} from 'app/store/sessionSlice';
+import {ApiError} from 'core/api/ApiError';
+import {RecordLimitError} from 'core/sync/RecordLimitError';
+import {RECORD_LIMITS, ROSTER} from 'core/sync/recordTypes';
 import {requestWithSession} from './requestWithSession';
 import {pushUserData} from './syncThunks';
 

@@ -1,8 +1,8 @@
 import sortBy from 'lodash/sortBy';
-import {canStartMutation} from 'core/sync/recordState';
-import {CUSTOM_CARD, OWNED_ITEM, ROSTER} from 'core/sync/recordTypes';
 import {applyPulledPage, applyPushResults, selectRecordTable, startMutations} from 'app/store/recordsSlice';
 import {selectUser, setUser} from 'app/store/sessionSlice';
+import {canStartMutation} from 'core/sync/recordState';
+import {CUSTOM_CARD, OWNED_ITEM, ROSTER} from 'core/sync/recordTypes';
 import {requestWithSession} from './requestWithSession';
 
 /**

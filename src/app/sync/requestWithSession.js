@@ -1,5 +1,5 @@
-import {ApiError} from 'core/api/ApiError';
 import {selectSessionId, selectUserId, sessionExpired} from 'app/store/sessionSlice';
+import {ApiError} from 'core/api/ApiError';
 
 /**
  * Calls the API as the signed-in user. A 401 that a refresh cannot resolve marks the session as expired and clears nothing.

@@ -1,9 +1,9 @@
 import {addListener, isAnyOf} from '@reduxjs/toolkit';
-import {getRetryDelay} from 'core/sync/getRetryDelay';
 import {editRecord, retryRejectedEdit} from 'app/store/recordsSlice';
 import {selectIsSessionExpired, selectUserId, sessionExpired, signedIn} from 'app/store/sessionSlice';
 import {selectIsOnline} from 'app/store/statusSlice';
 import {selectSyncFailureCount, syncFailed, syncStarted} from 'app/store/syncStatusSlice';
+import {getRetryDelay} from 'core/sync/getRetryDelay';
 import {pushUserData, syncUserData} from './syncThunks';
 
 /** Edits closer together than this, such as taps on a stepper, become one request. */

@@ -1,7 +1,7 @@
-import {ApiError} from 'core/api/ApiError';
-import {applyCatalogUpdate} from 'core/catalog/snapshot';
 import {selectCatalogSnapshot, setCatalogSnapshot} from 'app/store/catalogSlice';
 import {selectCatalogSyncStatus, setCatalogSyncStatus} from 'app/store/statusSlice';
+import {ApiError} from 'core/api/ApiError';
+import {applyCatalogUpdate} from 'core/catalog/snapshot';
 import {prefetchCatalogImages} from './prefetchCatalogImages';
 
 /** Downloads the rows that changed since the stored version. It never rejects: a failure keeps the old data and sets the status to `failed`. */

@@ -1,8 +1,8 @@
-import {ApiError} from 'core/api/ApiError';
-import {RECORD_TYPES} from 'core/sync/recordTypes';
 import {selectIsSessionExpired, selectSessionId, selectUserId, setLastSyncedAt} from 'app/store/sessionSlice';
 import {selectIsOnline} from 'app/store/statusSlice';
 import {selectSyncErrorCode, syncFailed, syncStarted, syncSucceeded} from 'app/store/syncStatusSlice';
+import {ApiError} from 'core/api/ApiError';
+import {RECORD_TYPES} from 'core/sync/recordTypes';
 import {pullRecords, pullUser, pushRecords} from './recordTransfer';
 import {assertSameSession} from './requestWithSession';
 

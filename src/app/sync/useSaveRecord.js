@@ -1,8 +1,8 @@
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
-import {RecordLimitError} from 'core/sync/RecordLimitError';
 import {useShowToast} from 'app/providers/ToastProvider';
+import {RecordLimitError} from 'core/sync/RecordLimitError';
 import {requireSignIn} from './accountThunks';
 import {saveRecord} from './recordThunks';
 

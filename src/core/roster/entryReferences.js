@@ -1,5 +1,5 @@
-import {SECTION_BY_CARD_KIND} from 'server/domain/rosterFormats';
 import {createCardEntry, createCharacterEntry, createEntry, getEntry} from 'core/catalog/entries';
+import {SECTION_BY_CARD_KIND} from 'server/domain/rosterFormats';
 
 export const ENTRY_TYPE_BY_SECTION = {characters: 'character', tactics: 'tactic', secure: 'crisis', extract: 'crisis'};
 

@@ -1,6 +1,6 @@
 import isEqual from 'lodash/isEqual';
-import {countCodePoints, MAX_ROSTER_NAME_LENGTH, truncateCodePoints} from 'server/domain/limits';
 import {normalizeName} from 'core/sync/normalizeName';
+import {countCodePoints, MAX_ROSTER_NAME_LENGTH, truncateCodePoints} from 'server/domain/limits';
 
 /**
  * @typedef {object} RosterContent

@@ -1,6 +1,6 @@
 import {object, string} from 'yup';
-import {countCodePoints, MAX_ROSTER_NAME_LENGTH} from 'server/domain/limits';
 import {normalizeName} from 'core/sync/normalizeName';
+import {countCodePoints, MAX_ROSTER_NAME_LENGTH} from 'server/domain/limits';
 
 /** What a roster needs in order to be saved. Each message is an error code. The rules for its cards are in `validateRoster`. */
 export const rosterSchema = object({

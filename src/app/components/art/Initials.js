@@ -1,5 +1,5 @@
-import {useTheme} from 'app/theme/ThemeProvider';
 import {applyOpacity} from 'app/theme/createTheme';
+import {useTheme} from 'app/theme/ThemeProvider';
 import {getInitials} from 'server/domain/getInitials';
 import {Text} from '../Text';
 

@@ -1,12 +1,12 @@
 import {useFormik} from 'formik';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {countCodePoints, MAX_DISPLAY_NAME_LENGTH} from 'server/domain/limits';
 import {Button} from 'app/components/Button';
 import {TextField} from 'app/components/TextField';
 import {useRequest} from 'app/hooks/useRequest';
 import {updateDisplayName} from 'app/sync/accountThunks';
 import {normalizeName} from 'core/sync/normalizeName';
+import {countCodePoints, MAX_DISPLAY_NAME_LENGTH} from 'server/domain/limits';
 import {RequestError} from './RequestError';
 
 export function DisplayNameForm({displayName, onSave}) {

@@ -4,7 +4,6 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
-import {ART_COLORS} from 'server/domain/artColors';
 import {RayBurst} from 'app/components/art/RayBurst';
 import {Button} from 'app/components/Button';
 import {Icon} from 'app/components/Icon';
@@ -12,6 +11,7 @@ import {Panel} from 'app/components/Panel';
 import {Text} from 'app/components/Text';
 import {openSignInPrompt} from 'app/store/signInPromptSlice';
 import {GAP} from 'app/theme/tokens';
+import {ART_COLORS} from 'server/domain/artColors';
 
 const BENEFIT_ICONS = {sync: CloudCheck, share: Share2, collect: Package};
 

@@ -6,9 +6,9 @@ import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {IconButton} from 'app/components/IconButton';
 import {TabHeader} from 'app/components/TabHeader';
+import {selectUpdatedCardCount} from 'app/store/browseSelectors';
 import {selectLayout, setLayout} from 'app/store/browseSlice';
 import {selectHasCatalog} from 'app/store/catalogSlice';
-import {selectUpdatedCardCount} from 'app/store/browseSelectors';
 import {createStylesHook} from 'app/theme/createStylesHook';
 
 const LAYOUT_ICONS = {list: List, grid: LayoutGrid};

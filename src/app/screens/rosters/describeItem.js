@@ -1,5 +1,5 @@
-import {getDistinguishingAlterEgo} from 'core/catalog/getDistinguishingAlterEgo';
 import {describeEntry, joinDetails} from 'app/i18n/describeEntry';
+import {getDistinguishingAlterEgo} from 'core/catalog/getDistinguishingAlterEgo';
 
 /** A member of the roster's affiliation shows that one only. A crisis is listed under its kind, so it needs no description. */
 function describeMembership(entry, affiliationId, catalog, t) {

@@ -1,6 +1,6 @@
-import {getReferenceKey} from 'server/domain/rosterReferences';
 import {joinDetails} from 'app/i18n/describeEntry';
 import {normalizeName} from 'core/sync/normalizeName';
+import {getReferenceKey} from 'server/domain/rosterReferences';
 
 /** `roster` is a roster's content or a resolved roster. */
 export function getRosterTitle(roster, t) {

@@ -1,11 +1,11 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'react-redux';
-import {findReferenceIndex, hasReference, moveCharacter, removeReference} from 'core/roster/editRoster';
-import {isSameRosterContent} from 'core/roster/rosterContent';
 import {useShowToast} from 'app/providers/ToastProvider';
 import {selectWorkingCopy} from 'app/store/rosterSelectors';
 import {addToRosterDraft, editRosterDraft} from 'app/store/rosterThunks';
+import {findReferenceIndex, hasReference, moveCharacter, removeReference} from 'core/roster/editRoster';
+import {isSameRosterContent} from 'core/roster/rosterContent';
 import {describeRefusal, getItemName} from './describeRoster';
 
 /** Returns stable functions that edit a roster's draft. An `item` is `{reference, entry}`. */

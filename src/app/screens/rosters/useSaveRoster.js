@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'react-redux';
-import {prepareRosterContent} from 'core/roster/rosterContent';
-import {ROSTER} from 'core/sync/recordTypes';
 import {selectCatalog} from 'app/store/catalogSlice';
 import {selectResolvedRoster, selectWorkingCopy} from 'app/store/rosterSelectors';
 import {finishRosterSave} from 'app/store/rosterThunks';
 import {useSaveRecord} from 'app/sync/useSaveRecord';
+import {prepareRosterContent} from 'core/roster/rosterContent';
+import {ROSTER} from 'core/sync/recordTypes';
 
 /**
  * Returns `saveRoster(rosterId)`, which saves the working copy of a roster that satisfies `rosterSchema`.

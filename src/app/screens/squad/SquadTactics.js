@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
+import {EntrySection} from 'app/components/entryDetail/EntrySection';
 import {EntryRow} from 'app/components/EntryRow';
 import {Panel} from 'app/components/Panel';
 import {Section} from 'app/components/Section';
 import {Span} from 'app/components/Span';
-import {EntrySection} from 'app/components/entryDetail/EntrySection';
 import {describeCardProblem} from 'app/screens/rosters/describeRoster';
 import {selectCatalog} from 'app/store/catalogSlice';
 

@@ -1,6 +1,6 @@
 import {buildAbility, buildCatalog, buildCharacter, buildTacticCard} from 'test/builders/catalog';
-import {getEntry} from '../entries';
 import {findCharactersNamedByTactic, findTacticsNamingCharacter} from '../characterMentions';
+import {getEntry} from '../entries';
 
 function isCometNamedBy(tacticFields) {
     const characters = [buildCharacter({name: 'Kid Comet'}), buildCharacter({name: 'Comet', alterEgo: 'Dara O’Neil'})];

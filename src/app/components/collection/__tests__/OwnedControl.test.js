@@ -1,6 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 import {selectRecord} from 'app/store/recordSelectors';
 import {closeSignInPrompt} from 'app/store/signInPromptSlice';
+import {OWNED_ITEM} from 'core/sync/recordTypes';
 import {buildCatalog} from 'test/builders/catalog';
 import {buildCollectionTables, buildOwnedItem} from 'test/builders/collection';
 import {buildServerRecord} from 'test/builders/userData';
@@ -8,7 +9,6 @@ import {createFakeServices} from 'test/fakes/createFakeServices';
 import {createFakeSyncApi} from 'test/fakes/createFakeSyncApi';
 import {renderWithProviders} from 'test/renderWithProviders';
 import {signInTestUser} from 'test/signInTestUser';
-import {OWNED_ITEM} from 'core/sync/recordTypes';
 import {OwnedControl} from '../OwnedControl';
 
 const tables = buildCollectionTables();

@@ -2,12 +2,12 @@ import range from 'lodash/range';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TextInput, View} from 'react-native';
-import {parseCodeInput} from 'core/account/parseCodeInput';
-import {SIGN_IN_CODE_LENGTH} from 'server/domain/limits';
 import {Text} from 'app/components/Text';
 import {createStylesHook} from 'app/theme/createStylesHook';
 import {useTheme} from 'app/theme/ThemeProvider';
 import {RADIUS} from 'app/theme/tokens';
+import {parseCodeInput} from 'core/account/parseCodeInput';
+import {SIGN_IN_CODE_LENGTH} from 'server/domain/limits';
 
 /** One invisible input lies over the cells, so that paste, autofill and screen readers see a single field. */
 export function CodeField({code, hasError, onChange}) {

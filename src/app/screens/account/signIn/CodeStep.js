@@ -1,12 +1,12 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {SIGN_IN_CODE_LENGTH} from 'server/domain/limits';
 import {AppLogo} from 'app/components/art/AppLogo';
 import {TextButton} from 'app/components/TextButton';
 import {useRequest} from 'app/hooks/useRequest';
 import {useShowToast} from 'app/providers/ToastProvider';
 import {requestSignInCode, verifySignInCode} from 'app/sync/accountThunks';
+import {SIGN_IN_CODE_LENGTH} from 'server/domain/limits';
 import {RequestError} from '../RequestError';
 import {CodeField} from './CodeField';
 import {EmailSentence} from './EmailSentence';

@@ -1,13 +1,13 @@
 import {useFormik} from 'formik';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {isValidEmail, normalizeEmail} from 'server/domain/email';
 import {AppLogo} from 'app/components/art/AppLogo';
 import {Button} from 'app/components/Button';
 import {TextField} from 'app/components/TextField';
 import {useRequest} from 'app/hooks/useRequest';
 import {selectUser} from 'app/store/sessionSlice';
 import {requestSignInCode} from 'app/sync/accountThunks';
+import {isValidEmail, normalizeEmail} from 'server/domain/email';
 import {RequestError} from '../RequestError';
 import {EmailSentence} from './EmailSentence';
 import {STEP_ART_SIZE, StepIntro} from './StepIntro';

@@ -2,7 +2,6 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
-import {RECORD_LIMITS} from 'core/sync/recordTypes';
 import {Button} from 'app/components/Button';
 import {ConfirmDialog} from 'app/components/ConfirmDialog';
 import {Dialog} from 'app/components/Dialog';
@@ -11,6 +10,7 @@ import {ListRow} from 'app/components/ListRow';
 import {useShowToast} from 'app/providers/ToastProvider';
 import {discardRejectedEdit, retryRejectedEdit} from 'app/store/recordsSlice';
 import {selectUserId} from 'app/store/sessionSlice';
+import {RECORD_LIMITS} from 'core/sync/recordTypes';
 
 /** An edit that the server refused. The player can send it again or discard it. */
 export function RejectedChangeRow({change: {recordType, id, content, rejection}}) {

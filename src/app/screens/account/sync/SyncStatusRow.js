@@ -6,7 +6,6 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import {getSyncSummary} from 'core/sync/getSyncSummary';
 import {IconTile} from 'app/components/IconTile';
 import {ListRow} from 'app/components/ListRow';
 import {TextButton} from 'app/components/TextButton';
@@ -20,6 +19,7 @@ import {selectIsSyncing, selectSyncErrorCode} from 'app/store/syncStatusSlice';
 import {syncCatalog} from 'app/sync/syncCatalog';
 import {syncUserData} from 'app/sync/syncThunks';
 import {useTheme} from 'app/theme/ThemeProvider';
+import {getSyncSummary} from 'core/sync/getSyncSummary';
 
 const MINUTE_MS = 60000;
 const MIN_WIDTH_FOR_TRAILING_ACTION = 360;

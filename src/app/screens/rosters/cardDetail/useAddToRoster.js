@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'react-redux';
-import {insertReference} from 'core/roster/editRoster';
-import {getEntryReference} from 'core/roster/entryReferences';
-import {createRosterContent} from 'core/roster/rosterContent';
 import {useShowToast} from 'app/providers/ToastProvider';
 import {selectCatalog} from 'app/store/catalogSlice';
 import {selectResolvedRoster, selectWorkingCopy} from 'app/store/rosterSelectors';
 import {addToRosterDraft, createRosterDraft} from 'app/store/rosterThunks';
+import {insertReference} from 'core/roster/editRoster';
+import {getEntryReference} from 'core/roster/entryReferences';
+import {createRosterContent} from 'core/roster/rosterContent';
 import {describeInvalidity, describeRefusal, getRosterTitle} from '../describeRoster';
 import {useSaveRoster} from '../useSaveRoster';
 

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {countCodePoints, MAX_ROSTER_NAME_LENGTH} from 'server/domain/limits';
-import {normalizeName} from 'core/sync/normalizeName';
 import {TextField} from 'app/components/TextField';
+import {normalizeName} from 'core/sync/normalizeName';
+import {countCodePoints, MAX_ROSTER_NAME_LENGTH} from 'server/domain/limits';
 
 const MIN_LENGTH_FOR_COUNTER = MAX_ROSTER_NAME_LENGTH - 15;
 

@@ -3,15 +3,15 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
-import {sortEntries} from 'core/browse/sortEntries';
-import {getAffiliationColor} from 'server/domain/artColors';
-import {CLASSIC_FORMAT} from 'server/domain/rosterFormats';
 import {Chip} from 'app/components/Chip';
 import {ChipGroup} from 'app/components/ChipGroup';
 import {ColorDot} from 'app/components/ColorDot';
 import {OptionSheet} from 'app/components/OptionSheet';
 import {joinDetails} from 'app/i18n/describeEntry';
 import {selectCatalog} from 'app/store/catalogSlice';
+import {sortEntries} from 'core/browse/sortEntries';
+import {getAffiliationColor} from 'server/domain/artColors';
+import {CLASSIC_FORMAT} from 'server/domain/rosterFormats';
 
 /** The affiliations with the most characters in the roster come first. */
 function listAffiliationOptions({sections}, catalog, t) {

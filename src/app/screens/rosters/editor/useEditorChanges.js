@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useDispatch} from 'react-redux';
-import {isSameRosterContent} from 'core/roster/rosterContent';
 import {discardRosterDraft, setRosterDraft} from 'app/store/rosterDraftsSlice';
+import {isSameRosterContent} from 'core/roster/rosterContent';
 
 /** Tracks the changes made since the editor opened or last saved. Discarding them leaves a draft that was kept earlier intact. */
 export function useEditorChanges({id, draft}) {

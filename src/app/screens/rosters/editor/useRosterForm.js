@@ -1,8 +1,8 @@
 import {useFormik} from 'formik';
 import {useEffect} from 'react';
 import {useDispatch} from 'react-redux';
-import {rosterSchema} from 'core/roster/rosterSchema';
 import {editRosterDraft} from 'app/store/rosterThunks';
+import {rosterSchema} from 'core/roster/rosterSchema';
 import {useSubmitRoster} from '../useSubmitRoster';
 
 /** The Formik state of a roster's name, affiliation and format. Each change is written to the draft too, so that it survives a restart. */

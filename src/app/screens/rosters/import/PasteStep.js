@@ -2,13 +2,13 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions} from 'react-native';
-import {countCodePoints, MAX_PASTED_ROSTER_LENGTH} from 'server/domain/limits';
 import {Button} from 'app/components/Button';
 import {ScreenFooter} from 'app/components/ScreenFooter';
 import {ScreenScrollView} from 'app/components/ScreenScrollView';
 import {Text} from 'app/components/Text';
 import {TextField} from 'app/components/TextField';
 import {useServices} from 'app/providers/ServicesContext';
+import {countCodePoints, MAX_PASTED_ROSTER_LENGTH} from 'server/domain/limits';
 
 /** Leaves the whole field visible above the keyboard. */
 const HEIGHT_PER_WINDOW_HEIGHT = 0.28;

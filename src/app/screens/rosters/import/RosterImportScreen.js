@@ -1,9 +1,6 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
-import {isCertainMatch} from 'core/roster/import/importItems';
-import {readRosterText} from 'core/roster/import/readRosterText';
-import {findShareSlug} from 'core/sharing/shareLinks';
 import {ConfirmDialog} from 'app/components/ConfirmDialog';
 import {Screen} from 'app/components/Screen';
 import {StackHeader} from 'app/components/StackHeader';
@@ -11,6 +8,9 @@ import {useServices} from 'app/providers/ServicesContext';
 import {useShowToast} from 'app/providers/ToastProvider';
 import {selectCatalog} from 'app/store/catalogSlice';
 import {createRosterDraft} from 'app/store/rosterThunks';
+import {isCertainMatch} from 'core/roster/import/importItems';
+import {readRosterText} from 'core/roster/import/readRosterText';
+import {findShareSlug} from 'core/sharing/shareLinks';
 import {PasteStep} from './PasteStep';
 import {ReviewStep} from './ReviewStep';
 

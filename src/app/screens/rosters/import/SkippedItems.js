@@ -4,13 +4,13 @@ import uniq from 'lodash/uniq';
 import CopyCheck from 'lucide-react-native/icons/copy-check';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {MAX_ROSTER_LIST_LENGTH} from 'server/domain/limits';
 import {Banner} from 'app/components/Banner';
 import {Panel} from 'app/components/Panel';
 import {Section} from 'app/components/Section';
 import {Text} from 'app/components/Text';
 import {joinDetails} from 'app/i18n/describeEntry';
 import {GAP} from 'app/theme/tokens';
+import {MAX_ROSTER_LIST_LENGTH} from 'server/domain/limits';
 
 /** A notice of repeats, and every other line or code that was not imported, grouped by the reason. */
 export function SkippedItems({skippedItems}) {

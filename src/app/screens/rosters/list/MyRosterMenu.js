@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {rosterSchema} from 'core/roster/rosterSchema';
 import {useShowToast} from 'app/providers/ToastProvider';
+import {rosterSchema} from 'core/roster/rosterSchema';
 import {RosterMenu} from '../menu/RosterMenu';
 import {useSubmitRoster} from '../useSubmitRoster';
 

@@ -4,10 +4,10 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Swords from 'lucide-react-native/icons/swords';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
-import {ART_COLORS} from 'server/domain/artColors';
 import {EmptyState} from 'app/components/EmptyState';
 import {selectFirstPullStatus} from 'app/store/syncStatusSlice';
 import {syncUserData} from 'app/sync/syncThunks';
+import {ART_COLORS} from 'server/domain/artColors';
 import {RosterListSkeleton} from '../parts/RosterListSkeleton';
 
 /** "No rosters yet" would be untrue before an account's first download ends, so that case has its own states. */

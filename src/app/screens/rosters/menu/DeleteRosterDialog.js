@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
-import {ROSTER} from 'core/sync/recordTypes';
 import {ConfirmDialog} from 'app/components/ConfirmDialog';
 import {useShowToast} from 'app/providers/ToastProvider';
 import {discardRosterDraft} from 'app/store/rosterDraftsSlice';
 import {selectIsSessionExpired} from 'app/store/sessionSlice';
 import {selectIsOnline} from 'app/store/statusSlice';
 import {useDeleteRecord} from 'app/sync/useDeleteRecord';
+import {ROSTER} from 'core/sync/recordTypes';
 import {getRosterTitle} from '../describeRoster';
 
 /** `onBeforeDelete` lets a screen that shows the roster close first. */

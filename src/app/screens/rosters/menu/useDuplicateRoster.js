@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
-import {appendNameSuffix} from 'core/roster/rosterContent';
 import {useShowToast} from 'app/providers/ToastProvider';
 import {discardRosterDraft} from 'app/store/rosterDraftsSlice';
 import {createRosterDraft} from 'app/store/rosterThunks';
+import {appendNameSuffix} from 'core/roster/rosterContent';
 import {getRosterTitle} from '../describeRoster';
 import {useSaveRoster} from '../useSaveRoster';
 

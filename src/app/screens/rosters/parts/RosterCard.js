@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {getAffiliationColor} from 'server/domain/artColors';
 import {ColorDot} from 'app/components/ColorDot';
 import {Icon} from 'app/components/Icon';
 import {Panel} from 'app/components/Panel';
 import {Text} from 'app/components/Text';
 import {Touchable} from 'app/components/Touchable';
 import {createStylesHook} from 'app/theme/createStylesHook';
+import {getAffiliationColor} from 'server/domain/artColors';
 import {describeRoster, getRosterTitle} from '../describeRoster';
 import {PortraitStrip} from './PortraitStrip';
 

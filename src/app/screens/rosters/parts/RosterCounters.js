@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {ROSTER_SECTIONS} from 'server/domain/rosterFormats';
 import {Meter} from 'app/components/Meter';
 import {Span} from 'app/components/Span';
 import {Text} from 'app/components/Text';
@@ -8,6 +7,7 @@ import {Touchable} from 'app/components/Touchable';
 import {useContentWidth} from 'app/hooks/useContentWidth';
 import {createStylesHook} from 'app/theme/createStylesHook';
 import {RADIUS} from 'app/theme/tokens';
+import {ROSTER_SECTIONS} from 'server/domain/rosterFormats';
 
 /** The screen width that fits the four labels at the default text size. */
 const MIN_CONTENT_WIDTH = 320;

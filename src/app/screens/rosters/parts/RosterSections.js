@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {ROSTER_SECTIONS} from 'server/domain/rosterFormats';
 import {Panel} from 'app/components/Panel';
 import {Section} from 'app/components/Section';
+import {ROSTER_SECTIONS} from 'server/domain/rosterFormats';
 import {RosterItemRow} from './RosterItemRow';
 
 /** The cards of a resolved roster, read-only. `onOpenEntry` receives an entry and all of the roster's entries. */

@@ -3,8 +3,6 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
-import {getEntryReference} from 'core/roster/entryReferences';
-import {findMatchingPassage} from 'core/search/findMatchingPassage';
 import {Artwork} from 'app/components/art/Artwork';
 import {CheckMark} from 'app/components/CheckMark';
 import {Icon} from 'app/components/Icon';
@@ -16,6 +14,8 @@ import {selectCatalog} from 'app/store/catalogSlice';
 import {selectIsItemMissing} from 'app/store/rosterSelectors';
 import {createStylesHook} from 'app/theme/createStylesHook';
 import {GAP, RADIUS} from 'app/theme/tokens';
+import {getEntryReference} from 'core/roster/entryReferences';
+import {findMatchingPassage} from 'core/search/findMatchingPassage';
 import {describeItem} from '../describeItem';
 import {ROSTER_ARTWORK_SIZE} from '../parts/RosterItemRow';
 

@@ -3,10 +3,6 @@ import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
-import {removeFilters} from 'core/browse/filters';
-import {sortEntries} from 'core/browse/sortEntries';
-import {ENTRY_TYPE_BY_SECTION, listSectionEntries} from 'core/roster/entryReferences';
-import {searchEntries} from 'core/search/searchEntries';
 import {EmptyState} from 'app/components/EmptyState';
 import {FilterBar} from 'app/components/filters/FilterBar';
 import {useFilteredItems} from 'app/components/filters/useFilteredItems';
@@ -16,6 +12,10 @@ import {SearchField} from 'app/components/SearchField';
 import {selectCatalog} from 'app/store/catalogSlice';
 import {selectCustomEntries} from 'app/store/customCardSelectors';
 import {SCREEN_MARGIN} from 'app/theme/tokens';
+import {removeFilters} from 'core/browse/filters';
+import {sortEntries} from 'core/browse/sortEntries';
+import {ENTRY_TYPE_BY_SECTION, listSectionEntries} from 'core/roster/entryReferences';
+import {searchEntries} from 'core/search/searchEntries';
 import {PickerList} from './PickerList';
 
 /** The section already fixes a crisis's card type. */

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import QRCodeSvg from 'react-native-qrcode-svg';
+import {RayBurst} from 'app/components/art/RayBurst';
 import {Skeleton} from 'app/components/Skeleton';
 import {SkeletonBlock} from 'app/components/SkeletonBlock';
-import {RayBurst} from 'app/components/art/RayBurst';
 import {useTheme} from 'app/theme/ThemeProvider';
 import {RADIUS} from 'app/theme/tokens';
 

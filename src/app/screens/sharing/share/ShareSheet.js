@@ -1,6 +1,6 @@
+import noop from 'lodash/noop';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
-import noop from 'lodash/noop';
 import {useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';

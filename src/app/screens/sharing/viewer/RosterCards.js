@@ -1,7 +1,7 @@
 import Layers from 'lucide-react-native/icons/layers';
 import {useTranslation} from 'react-i18next';
-import {EmptyState} from 'app/components/EmptyState';
 import {MissingItemsSection} from 'app/components/collection/MissingItemsSection';
+import {EmptyState} from 'app/components/EmptyState';
 import {RosterSections} from 'app/screens/rosters/parts/RosterSections';
 
 export function RosterCards({roster, onOpenEntry}) {
