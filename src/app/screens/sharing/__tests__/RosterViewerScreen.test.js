@@ -86,6 +86,18 @@ describe('RosterViewerScreen', () => {
         expect(await screen.findByText('Stormcaller')).toBeOnTheScreen();
     });
 
+    it('repeats a failed roster request and a failed first catalog download with one Retry', async () => {
+        const handleRequest = jest.fn().mockRejectedValueOnce(TIMEOUT_ERROR).mockResolvedValue(buildSharedRoster());
+        const {store, services, pressButton} = await renderViewer({tables: undefined, handleRequest});
+        await act(() => store.dispatch(syncCatalog()));
+        await screen.findByText('Couldn’t load this roster');
+        services.api.handlers['GET /catalog'] = () => buildCatalogUpdate(buildRosterTables());
+
+        await pressButton('Retry');
+
+        expect(await screen.findByText('Stormcaller')).toBeOnTheScreen();
+    });
+
     it('syncs the catalog for a roster that was saved against a newer one', async () => {
         const api = createFakeApi({
             'GET /r/{slug}': () => buildSharedRoster({content: {catalogVersion: 2, tacticCardIds: ['tactic-smoke-screen']}}),

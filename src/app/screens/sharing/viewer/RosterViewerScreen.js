@@ -1,6 +1,6 @@
 import Unlink from 'lucide-react-native/icons/unlink';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 import {CatalogGate} from 'app/components/CatalogGate';
 import {EmptyState} from 'app/components/EmptyState';
 import {Screen} from 'app/components/Screen';
@@ -8,6 +8,7 @@ import {ScreenScrollView} from 'app/components/ScreenScrollView';
 import {StackHeader} from 'app/components/StackHeader';
 import {selectHasCatalog} from 'app/store/catalogSlice';
 import {useGetSharedRosterQuery} from 'app/store/sharedRostersApi';
+import {syncCatalog} from 'app/sync/syncCatalog';
 import {ART_COLORS} from 'server/domain/artColors';
 import {LoadFailure} from '../LoadFailure';
 import {RosterViewSkeleton} from './RosterViewSkeleton';
@@ -16,11 +17,20 @@ import {SharedRoster} from './SharedRoster';
 /** Loads the roster of a share link. On a fresh install it also waits for the first catalog download. */
 export function RosterViewerScreen({slug, onBack, ...linkProps}) {
     const {t} = useTranslation('sharing');
+    const dispatch = useDispatch();
     const hasCatalog = useSelector(selectHasCatalog);
     const {currentData: sharedRoster, error, isError, refetch} = useGetSharedRosterQuery(slug);
 
     if (sharedRoster && hasCatalog) {
         return <SharedRoster sharedRoster={sharedRoster} hasRefreshFailed={isError} onRefresh={refetch} onBack={onBack} {...linkProps} />;
+    }
+
+    /** On a fresh install the first catalog download fails together with the roster request, so one Retry repeats both. */
+    function handleRetry() {
+        refetch();
+        if (!hasCatalog) {
+            dispatch(syncCatalog());
+        }
     }
 
     function renderRequestState() {
@@ -35,7 +45,7 @@ export function RosterViewerScreen({slug, onBack, ...linkProps}) {
                 />
             );
         }
-        return isError ? <LoadFailure keyPrefix="viewer" error={error} onRetry={refetch} /> : <RosterViewSkeleton />;
+        return isError ? <LoadFailure keyPrefix="viewer" error={error} onRetry={handleRetry} /> : <RosterViewSkeleton />;
     }
 
     return (
