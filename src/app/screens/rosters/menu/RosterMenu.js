@@ -14,6 +14,7 @@ import {ShareSheet} from 'app/screens/sharing/share/ShareSheet';
 import {VISIBILITY_ACTION_NAMES, VisibilityDialog} from 'app/screens/sharing/share/VisibilityDialog';
 import {selectCatalog} from 'app/store/catalogSlice';
 import {selectResolvedRoster} from 'app/store/rosterSelectors';
+import {selectSessionId} from 'app/store/sessionSlice';
 import {describeInvalidity, getRosterTitle} from '../describeRoster';
 import {ExportSheet} from '../export/ExportSheet';
 import {DeleteRosterDialog} from './DeleteRosterDialog';
@@ -25,6 +26,7 @@ import {useDuplicateRoster} from './useDuplicateRoster';
 export function RosterMenu({workingCopy, isOpen, onClose, onOpenRoster, onPlanSquad, onSave, onBeforeDelete}) {
     const {t} = useTranslation('rosters');
     const catalog = useSelector(selectCatalog);
+    const sessionId = useSelector(selectSessionId);
     const roster = useSelector((state) => selectResolvedRoster(state, workingCopy.content));
     const duplicateRoster = useDuplicateRoster(onOpenRoster);
     const [overlayName, setOverlayName] = useState(null);
@@ -89,7 +91,10 @@ export function RosterMenu({workingCopy, isOpen, onClose, onOpenRoster, onPlanSq
                     onStopSharing={() => setOverlayName('stopSharing')}
                 />
             )}
-            {record && VISIBILITY_ACTION_NAMES.includes(overlayName) && <VisibilityDialog actionName={overlayName} record={record} onClose={closeOverlay} />}
+            {/* The key clears the dialog's 401 error after a new sign-in. */}
+            {record && VISIBILITY_ACTION_NAMES.includes(overlayName) && (
+                <VisibilityDialog key={sessionId} actionName={overlayName} record={record} onClose={closeOverlay} />
+            )}
             {record && <RevertRosterDialog record={record} isOpen={overlayName === 'revert'} onClose={closeOverlay} />}
             <DeleteRosterDialog workingCopy={workingCopy} isOpen={overlayName === 'delete'} onClose={closeOverlay} onBeforeDelete={onBeforeDelete} />
         </>
