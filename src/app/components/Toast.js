@@ -53,7 +53,8 @@ const useStyles = createStylesHook(({colors, isDark}) => ({
         paddingHorizontal: 14,
         borderRadius: RADIUS.panel,
         borderWidth: 1,
-        borderColor: colors.border,
+        // Stronger than a panel's border, or a toast over a list looks like one of its rows.
+        borderColor: applyOpacity(colors.textSecondary, 0.6),
         backgroundColor: isDark ? colors.surfaceRaised : colors.surface,
         boxShadow: `0 6px 24px ${applyOpacity(colors.scrim, isDark ? 0.6 : 0.25)}`,
         flexDirection: 'row',

@@ -55,7 +55,9 @@ export function CustomCardsScreen({onBack, onCreateCard, onEditCard}) {
         }
         if (firstPullStatus === 'failed') {
             const retryAction = {label: t('common:retry'), icon: RefreshCw, onPress: () => dispatch(syncUserData())};
-            return <EmptyState icon={CloudAlert} title={t('list.failedTitle')} message={t('list.failedMessage')} action={retryAction} />;
+            return (
+                <EmptyState icon={CloudAlert} color={ART_COLORS.orange} title={t('list.failedTitle')} message={t('list.failedMessage')} action={retryAction} />
+            );
         }
         const action = {label: t('list.emptyAction'), icon: Plus, onPress: onCreateCard};
         return <EmptyState icon={PencilRuler} color={ART_COLORS.orange} title={t('list.emptyTitle')} message={t('list.emptyMessage')} action={action} />;
