@@ -11,7 +11,7 @@ export function SectionHeader({title, detail, action, style}) {
                 {title}
             </Text>
             {Boolean(detail) && (
-                <Text variant="caption" color="textSecondary" maxScale={1.5}>
+                <Text variant="caption" color="textSecondary" maxScale={1.5} style={styles.detail}>
                     {detail}
                 </Text>
             )}
@@ -23,6 +23,7 @@ export function SectionHeader({title, detail, action, style}) {
 const styles = StyleSheet.create({
     header: {paddingTop: 4, paddingBottom: 8, flexDirection: 'row', alignItems: 'center', gap: GAP},
     title: {flex: 1},
+    detail: {maxWidth: '60%', textAlign: 'right'},
     // The 44-point target overlaps the gaps around the header instead of making it taller.
     action: {marginVertical: -13},
 });

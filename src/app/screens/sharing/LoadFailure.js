@@ -9,16 +9,25 @@ import {ART_COLORS} from 'server/domain/artColors';
 import {describeRequestError} from './describeRequestError';
 
 /** The offline or error state of a query without data. `keyPrefix` selects the strings: `published` or `viewer`. */
-export function LoadFailure({keyPrefix, error, onRetry}) {
+export function LoadFailure({keyPrefix, isCompact, error, onRetry}) {
     const {t} = useTranslation('sharing');
     const isOnline = useSelector(selectIsOnline);
     const action = {label: t('common:retry'), icon: RefreshCw, onPress: () => onRetry()};
 
     if (!isOnline) {
-        return <EmptyState icon={CloudOff} title={t(`${keyPrefix}.offlineTitle`)} message={t(`${keyPrefix}.offlineMessage`)} action={action} />;
+        return (
+            <EmptyState
+                isCompact={isCompact}
+                icon={CloudOff}
+                title={t(`${keyPrefix}.offlineTitle`)}
+                message={t(`${keyPrefix}.offlineMessage`)}
+                action={action}
+            />
+        );
     }
     return (
         <EmptyState
+            isCompact={isCompact}
             icon={CloudAlert}
             color={ART_COLORS.orange}
             title={t(`${keyPrefix}.failedTitle`)}

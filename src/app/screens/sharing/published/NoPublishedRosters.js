@@ -14,14 +14,15 @@ export function NoPublishedRosters({search: {query, error, isFetching, refetch},
         return <RosterListSkeleton />;
     }
     if (error) {
-        return <LoadFailure keyPrefix="published" error={error} onRetry={refetch} />;
+        return <LoadFailure isCompact keyPrefix="published" error={error} onRetry={refetch} />;
     }
     if (query !== '') {
         const clearAction = {label: t('published.noMatchesAction'), onPress: onClearSearch};
-        return <EmptyState icon={SearchX} title={t('published.noMatchesTitle')} message={t('published.noMatchesMessage')} action={clearAction} />;
+        return <EmptyState isCompact icon={SearchX} title={t('published.noMatchesTitle')} message={t('published.noMatchesMessage')} action={clearAction} />;
     }
     return (
         <EmptyState
+            isCompact
             icon={Globe}
             color={ART_COLORS.violet}
             title={t('published.emptyTitle')}
