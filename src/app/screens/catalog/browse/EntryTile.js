@@ -14,11 +14,6 @@ import {GAP, RADIUS} from 'app/theme/tokens';
 
 const ART_ASPECT_RATIO = 1.35;
 
-/** A tile's subtitle wraps, and "11 cards" must stay on one line. */
-function preventBreakAfterNumber(text) {
-    return text.replace(/(\d) /g, '$1\u00a0');
-}
-
 export function EntryTile({entry, width, onPress}) {
     const {t} = useTranslation();
     const styles = useStyles();
@@ -44,7 +39,7 @@ export function EntryTile({entry, width, onPress}) {
                 </View>
                 <View style={styles.subtitleLine}>
                     <Text variant="caption" color="textSecondary" numberOfLines={3} style={styles.subtitle}>
-                        {preventBreakAfterNumber(describeEntry(entry, catalog, t))}
+                        {describeEntry(entry, catalog, t)}
                     </Text>
                     <OwnedMark entry={entry} />
                 </View>
