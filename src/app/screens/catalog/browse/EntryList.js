@@ -1,5 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
-import {useCallback, useMemo, useState} from 'react';
+import {useCallback, useImperativeHandle, useMemo, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {EntryRow} from 'app/components/EntryRow';
 import {PanelItem} from 'app/components/PanelItem';
@@ -19,9 +19,15 @@ export function EntryList({listRef, groups, columnCount, header, initialAnchorKe
     const headerIndexes = useMemo(() => items.flatMap(({type}, index) => (type === 'header' ? [index] : [])), [items]);
     const [initialIndex] = useState(() => items.findIndex(({keys}) => keys.includes(initialAnchorKey)));
 
+    // A scroll event can arrive after this list unmounts, when `listRef` already holds the next segment's list.
+    const ownListRef = useRef(null);
+    useImperativeHandle(listRef, () => ownListRef.current);
+
     function reportAnchor() {
-        const index = listRef.current?.getFirstVisibleIndex();
-        onAnchorChange(index > 0 ? items[index]?.keys[0] : null);
+        if (ownListRef.current) {
+            const index = ownListRef.current.getFirstVisibleIndex();
+            onAnchorChange(index > 0 ? items[index]?.keys[0] : null);
+        }
     }
 
     const renderItem = useCallback(
@@ -45,7 +51,7 @@ export function EntryList({listRef, groups, columnCount, header, initialAnchorKe
 
     return (
         <FlashList
-            ref={listRef}
+            ref={ownListRef}
             data={items}
             renderItem={renderItem}
             keyExtractor={getItemKey}
