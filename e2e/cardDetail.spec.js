@@ -1,4 +1,4 @@
-import {dragAcrossScreen, getGlossarySheet, getHeading, goBack, openSearchResult, publishErrata} from './support/cards';
+import {dragAcrossScreen, getGlossarySheet, getHeading, openSearchResult, publishErrata} from './support/cards';
 import {expect, test} from './support/fixtures';
 
 function getSectionRow(page, sectionTitle, name) {
@@ -28,7 +28,7 @@ test('a nested term opens in the sheet, and the first term still leads to its ru
 
     await getGlossarySheet(page).getByRole('link', {name: 'Condition'}).click();
     await expect(getHeading(page, 'Condition')).toBeVisible();
-    await goBack(page);
+    await device.goBack();
     await device.getButton('Read the rule').click();
 
     await expect(getGlossarySheet(page)).toBeHidden();
@@ -73,7 +73,7 @@ test('new errata is marked until the player has opened the card', async ({device
     await device.getButton(/Stormcaller Updated/).click();
     await device.getButton('Updated since you last looked').click();
     await expect(device.getText('New', {exact: true})).toBeInViewport();
-    await goBack(page);
+    await device.goBack();
 
     await expect(device.getText('You’re all caught up')).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import {openSegment, searchCatalog} from './support/catalog';
 import {getBoxSetCheckbox, getQuantityStepper, markBoxSet, openItemType} from './support/collection';
 import {expect, test} from './support/fixtures';
-import {createRoster, goBack, importRoster} from './support/rosters';
+import {createRoster, importRoster} from './support/rosters';
 import {completeSignIn, signIn, waitUntilSynced} from './support/signIn';
 
 async function launchSignedIn(device, server) {
@@ -121,7 +121,7 @@ test('owning the suggested box set completes a roster', async ({device, page, se
 
     await device.getButton(/Adds Big Foundry/).click();
     await page.getByRole('checkbox', {name: 'Owned', exact: true}).click();
-    await goBack(device);
+    await device.goBack();
 
     await expect(device.getText('You own everything here')).toBeVisible();
 });

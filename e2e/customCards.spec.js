@@ -1,7 +1,7 @@
 import {searchCatalog} from './support/catalog';
 import {createCustomCard, getCardNameField, openCustomCards} from './support/collection';
 import {expect, test} from './support/fixtures';
-import {createRoster, getPickerRow, getRosterCard, goBack, pickCard} from './support/rosters';
+import {createRoster, getPickerRow, getRosterCard, pickCard} from './support/rosters';
 import {completeSignIn, getSignInScreen, SAMPLE_EMAIL, signIn, waitUntilSynced} from './support/signIn';
 
 const pressSave = (device) => device.getButton('Save', {exact: true}).click();
@@ -30,7 +30,7 @@ test('acceptance check 10: a custom card needs a name, is listed, and joins a ro
     await pressSave(device);
     await expect(device.getButton('Tin Jackal Custom')).toBeVisible();
 
-    await goBack(device);
+    await device.goBack();
     await createRoster(device, 'Heavy metal');
     await device.getButton('Add characters').click();
     await pickCard(device, 'Tin Jackal');
@@ -62,7 +62,7 @@ test('a custom card made offline is found by search on a second device', async (
     await createCustomCard(device, 'Tin Jackal');
     await expect(device.getText('Saved on this phone · will sync')).toBeVisible();
     await device.goOnline();
-    await goBack(device);
+    await device.goBack();
     await waitUntilSynced(device);
 
     const secondDevice = await addDevice();
@@ -116,7 +116,7 @@ test('leaving the editor asks before it discards changes', async ({device, serve
     await openSampleCard(device, server);
     await getCardNameField(device).fill('Brass Jackal');
 
-    await goBack(device);
+    await device.goBack();
     await device.getButton('Discard changes').click();
 
     await expect(device.getButton('Tin Jackal Custom Iron Syndicate')).toBeVisible();
@@ -131,7 +131,7 @@ test('deleting a custom card names its roster, which keeps a flagged slot', asyn
 
     await expect(device.getButton('Paper Moth')).toBeVisible();
     await expect(device.getButton('Tin Jackal')).toBeHidden();
-    await goBack(device);
+    await device.goBack();
     await device.openTab('Rosters');
     await getRosterCard(device, 'Heavy metal').click();
     await expect(device.getText('Deleted', {exact: true})).toBeVisible();

@@ -10,7 +10,6 @@ import {
     getPickerRow,
     getRosterCard,
     getRosterNameField,
-    goBack,
     importRoster,
     openRosterMenu,
     pickCard,
@@ -90,7 +89,7 @@ test("a guest's Save from the prompt completes after sign-in", async ({device, s
     await device.launch();
     await createRoster(device, 'Sky patrol');
 
-    await goBack(device);
+    await device.goBack();
     await device.getButton('Save').click();
     await completeSignIn(device, server);
 
@@ -104,7 +103,7 @@ test('discarding changes restores the saved roster', async ({device, server}) =>
     await saveRoster(device);
     await getRosterNameField(device).fill('Renamed');
 
-    await goBack(device);
+    await device.goBack();
     await device.getButton('Discard changes').click();
 
     await expect(getRosterCard(device, 'Sky patrol')).toContainText('Private');
@@ -114,7 +113,7 @@ test('leaving a blank roster leaves no draft', async ({device}) => {
     await device.launch();
     await createRoster(device, '');
 
-    await goBack(device);
+    await device.goBack();
 
     await expect(device.getText('No rosters yet')).toBeVisible();
 });
@@ -141,7 +140,7 @@ test('opening a card from the picker keeps the selection', async ({device}) => {
 
     await device.getButton('Open Stormcaller').click();
     await expect(device.getText('In your rosters')).toBeVisible();
-    await goBack(device);
+    await device.goBack();
 
     await expect(getPickerRow(device, 'Stormcaller')).toBeChecked();
 });
@@ -149,7 +148,7 @@ test('opening a card from the picker keeps the selection', async ({device}) => {
 test('Card Detail adds a card to a roster', async ({device, page}) => {
     await device.launch();
     await importRoster(device, 'Sky patrol', ['Stormcaller']);
-    await goBack(device);
+    await device.goBack();
     await device.openTab('Catalog');
     await searchCatalog(page, 'Contrail');
     await page.getByTestId('search-result').first().click();
@@ -176,7 +175,7 @@ test('going back from the import review keeps the text', async ({device, page}) 
     await device.launch();
     await reviewRosterText(device, 'Stormcaller\nporchlight');
 
-    await goBack(device);
+    await device.goBack();
 
     await expect(page.getByRole('textbox')).toHaveValue('Stormcaller\nporchlight');
 });

@@ -1,6 +1,6 @@
 import {openCustomCards} from './support/collection';
 import {expect, test} from './support/fixtures';
-import {chooseRosterAction, getRosterCard, getRosterNameField, goBack, importRoster} from './support/rosters';
+import {chooseRosterAction, getRosterCard, getRosterNameField, importRoster} from './support/rosters';
 import {chooseListAction, closeSheet, confirmVisibility, fetchPublishedUrl, openPublished, readShareUrl, receiveLink, searchPublished} from './support/sharing';
 import {completeSignIn, SAMPLE_EMAIL, signIn, waitUntilSynced} from './support/signIn';
 
@@ -106,7 +106,7 @@ test('a roster with a custom card opens signed out and is copied whole into anot
     await guestDevice.openLink(await shareSampleRoster(device, server));
     await guestDevice.getButton('Tin Jackal Custom').click();
     await expect(guestDevice.getText('Scrap Bite')).toBeVisible();
-    await goBack(guestDevice);
+    await guestDevice.goBack();
 
     await guestDevice.getButton('Copy to my rosters').click();
     await completeSignIn(guestDevice, server);
@@ -125,7 +125,7 @@ test('Back from a viewer that a link launched lands on the tabs', async ({device
     await device.openLink(await fetchPublishedUrl(server, 'League night'));
     await expect(device.getText('by Skybound')).toBeVisible();
 
-    await goBack(device);
+    await device.goBack();
 
     await expect(page.getByRole('tab', {name: 'Catalog'})).toBeVisible();
 });
@@ -139,7 +139,7 @@ test('a link opens above an open menu and keeps the unsaved roster below it', as
 
     await expect(page.getByRole('dialog')).toBeHidden();
     await expect(device.getText('by Skybound')).toBeVisible();
-    await goBack(device);
+    await device.goBack();
     await expect(getRosterNameField(device)).toHaveValue('Sky patrol');
 });
 

@@ -1,4 +1,4 @@
-import {getGlossarySheet, goBack, openSearchResult, publishErrata} from '../support/cards';
+import {getGlossarySheet, openSearchResult, publishErrata} from '../support/cards';
 import {scrollList} from '../support/catalog';
 import {expect, test} from './fixtures';
 
@@ -13,7 +13,7 @@ test('card detail, the glossary sheet and related screens', async ({device, page
     await captureScreen('cards-glossary-nested');
     await device.getButton(/cards mention/).click();
     await captureScreen('cards-term-mentions');
-    await goBack(page);
+    await device.goBack();
 
     await scrollList(page, 9000);
     await captureScreen('cards-stat-end');
@@ -26,7 +26,7 @@ test('card detail, the glossary sheet and related screens', async ({device, page
     await captureScreen('cards-affiliation');
     await page.getByRole('checkbox', {name: 'Owned only'}).click();
     await captureScreen('cards-affiliation-none-owned');
-    await goBack(page);
+    await device.goBack();
     await page.getByRole('group', {name: 'Comes in'}).getByRole('button').first().click();
     await captureScreen('cards-box-set');
 });
@@ -46,7 +46,7 @@ test('card layouts', async ({device, page, captureScreen}) => {
         crisis: 'Ion Storm Hits the Grid',
     };
     for (const [layout, cardName] of Object.entries(cardNamesByLayout)) {
-        await goBack(page);
+        await device.goBack();
         await openSearchResult(page, cardName);
         await captureScreen(`cards-${layout}`);
     }
@@ -68,10 +68,10 @@ test('changed, malformed and retired cards', async ({device, page, server, captu
     await device.returnToForeground();
     await expect(device.getText('Card retired')).toBeVisible();
     await captureScreen('cards-retired');
-    await goBack(page);
+    await device.goBack();
     await captureScreen('cards-what-changed-empty');
 
-    await goBack(page);
+    await device.goBack();
     await openSearchResult(page, 'Kestrel');
     await server.query("UPDATE cards SET stats = '{}' WHERE id = 'stat-kestrel'");
     await device.returnToForeground();

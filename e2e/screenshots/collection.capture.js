@@ -1,6 +1,6 @@
 import {scrollList} from '../support/catalog';
 import {getBoxSetCheckbox, openItemType} from '../support/collection';
-import {getRosterCard, goBack} from '../support/rosters';
+import {getRosterCard} from '../support/rosters';
 import {completeSignIn, SAMPLE_EMAIL, signIn} from '../support/signIn';
 import {expect, test} from './fixtures';
 
@@ -36,7 +36,7 @@ test('collection of a player', async ({device, page, server, captureScreen}) => 
 
     await device.getButton('Progress by affiliation').click();
     await captureScreen('collection-affiliations');
-    await goBack(device);
+    await device.goBack();
 
     await openItemType(device, 'Miniatures');
     await scrollList(page, 420);
@@ -50,7 +50,7 @@ test('collection of a player', async ({device, page, server, captureScreen}) => 
     await device.getButton(/^Stormcaller/).click();
     await expect(page.getByRole('alert')).toBeHidden();
     await captureScreen('collection-owned-control');
-    await goBack(device);
+    await device.goBack();
 
     await page.getByRole('searchbox').fill('zzzz');
     await captureScreen('collection-no-matches');
@@ -59,7 +59,7 @@ test('collection of a player', async ({device, page, server, captureScreen}) => 
     await getRosterCard(device, 'Heavy metal').click();
     await device.getButton('Tin Jackal Custom').click();
     await captureScreen('custom-detail');
-    await goBack(device);
+    await device.goBack();
     await page.getByRole('heading', {name: 'Your collection'}).evaluate((heading) => heading.scrollIntoView());
     await captureScreen('collection-missing-items');
 });

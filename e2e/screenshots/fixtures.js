@@ -5,7 +5,8 @@ import {findAccessibilityProblems} from './findAccessibilityProblems';
 
 export {expect};
 
-const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
+const {CATALOG_FILE} = process.env;
+const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots', CATALOG_FILE ? path.parse(CATALOG_FILE).name : '');
 
 /** Runs in the page. Resolves when animations and image loads have stopped changing it. A skeleton never stops, so it gets a short timeout. */
 async function waitUntilSettled() {
@@ -24,7 +25,7 @@ async function waitUntilSettled() {
 }
 
 export const test = baseTest.extend({
-    catalogFile: [process.env.CATALOG_FILE && JSON.parse(readFileSync(process.env.CATALOG_FILE, 'utf8')), {option: true}],
+    catalogFile: [CATALOG_FILE && JSON.parse(readFileSync(CATALOG_FILE, 'utf8')), {option: true}],
 
     /** `captureScreen(name)` writes screenshots/PROJECT/NAME-dark.png and NAME-light.png, and checks the screen's controls. */
     async captureScreen({page: defaultPage}, provide, {project}) {

@@ -3,8 +3,8 @@ const baseConfig = require('../../playwright.config');
 
 module.exports = defineConfig(baseConfig, {
     testDir: '.',
-    // The other capture files name cards and accounts of the sample game.
-    testMatch: process.env.CATALOG_FILE ? 'anyCatalog.capture.js' : '*.capture.js',
+    // The captures in anyCatalog/ read their card names from the database. The others name cards and accounts of the sample game.
+    testMatch: process.env.CATALOG_FILE ? 'anyCatalog/*.capture.js' : '*.capture.js',
     globalSetup: '../support/globalSetup.js',
     use: {deviceScaleFactor: 2, safeAreaInsets: {top: 47, bottom: 34}},
     projects: [

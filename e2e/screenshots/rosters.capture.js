@@ -5,7 +5,6 @@ import {
     chooseRosterAction,
     getRosterCard,
     getRosterNameField,
-    goBack,
     importRoster,
     openRosterMenu,
     pickCard,
@@ -75,7 +74,7 @@ test('building a roster', async ({device, page, captureScreen}) => {
     await openRosterMenu(device);
     await captureScreen('rosters-menu-invalid');
     await closeOverlay(page);
-    await goBack(device);
+    await device.goBack();
     await captureScreen('rosters-editor-unsaved');
 });
 
@@ -90,7 +89,7 @@ test('saved rosters', async ({device, page, server, captureScreen}) => {
     await page.getByRole('tab', {name: 'Tournament'}).click();
     await captureScreen('rosters-export-tournament');
     await closeOverlay(page);
-    await goBack(device);
+    await device.goBack();
 
     await server.query(`delete from cards where id = 'tactic-masked-ball'`);
     await device.returnToForeground();
@@ -120,7 +119,7 @@ test('importing a roster', async ({device, page, captureScreen}) => {
     await page.getByRole('radio', {name: 'Odessa'}).click();
     await scrollToElement(device.getText('Close matches'));
     await captureScreen('rosters-import-close-matches');
-    await goBack(device);
+    await device.goBack();
     await captureScreen('rosters-import-text');
     await page.getByRole('textbox').fill('See you at eight?');
     await device.getButton('Review').click();

@@ -16,10 +16,6 @@ export async function openSearchResult(page, name) {
     await expect(getHeading(page, name).first()).toBeVisible();
 }
 
-export async function goBack(page) {
-    await page.getByRole('button', {name: 'Back', exact: true}).click();
-}
-
 /** Drags by `offset` through the center of the screen. */
 export async function dragAcrossScreen(page, {x = 0, y = 0}) {
     const {width, height} = page.viewportSize();

@@ -52,6 +52,8 @@ export async function createDevice(page, {previewUrl, apiUrl, fontScale, safeAre
 
         openTab: (name) => tabBar.getByRole('tab', {name}).click(),
 
+        goBack: () => page.getByRole('button', {name: 'Back', exact: true}).click(),
+
         async goOffline() {
             await page.route(`${apiUrl}/**`, (route) => route.abort('internetdisconnected'));
             await setNetworkState('offline');

@@ -91,7 +91,3 @@ export async function chooseRosterAction(device, actionName) {
     const menu = await openRosterMenu(device);
     await menu.getByRole('button', {name: new RegExp(`^${actionName}`)}).click();
 }
-
-export function goBack(device) {
-    return device.getButton('Back', {exact: true}).click();
-}

@@ -1,5 +1,5 @@
 import {expect} from '@playwright/test';
-import {createRoster, getRosterCard, getRosterNameField, goBack, saveRoster} from './rosters';
+import {createRoster, getRosterCard, getRosterNameField, saveRoster} from './rosters';
 import {signIn} from './signIn';
 
 export const LOCAL_FOOTNOTE = 'Saved on this phone · will sync';
@@ -26,6 +26,6 @@ export async function renameRoster(device, name, newName) {
 
 async function saveAndCloseRoster(device, name) {
     await saveRoster(device);
-    await goBack(device);
+    await device.goBack();
     await expect(getRosterCard(device, name)).toBeVisible();
 }
