@@ -66,7 +66,7 @@ test('swiping pages through the list that the card came from and stops at its st
     await expect(getHeading(page, 'Apogee')).toBeInViewport({ratio: 1});
 });
 
-test('new errata is marked until the player has opened the card', async ({device, page, server}) => {
+test('new errata is marked until the player has opened the card', async ({device, server}) => {
     await publishErrata(device, server);
     await device.getButton('What changed').click();
 
