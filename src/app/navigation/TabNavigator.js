@@ -1,5 +1,5 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
-import {AccountTab} from './routes/accountRoutes';
+import {AccountTab} from './routes/account/AccountTab';
 import {CatalogTab} from './routes/catalogRoutes';
 import {CollectionTab} from './routes/collectionRoutes';
 import {RostersTab} from './routes/rosterRoutes';

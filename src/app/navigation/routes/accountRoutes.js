@@ -1,24 +1,5 @@
-import {useScrollToTop} from '@react-navigation/native';
-import {useRef} from 'react';
-import {AccountScreen} from 'app/screens/account/AccountScreen';
-import {useLinks} from '../useLinks';
 import {CreditsRoute} from './account/CreditsRoute';
 import {PrivacyRoute} from './account/PrivacyRoute';
-
-export function AccountTab({navigation}) {
-    const links = useLinks();
-    const scrollRef = useRef(null);
-    useScrollToTop(scrollRef);
-
-    return (
-        <AccountScreen
-            scrollRef={scrollRef}
-            onOpenWhatChanged={links.openWhatChanged}
-            onOpenPrivacy={() => navigation.navigate('Privacy')}
-            onOpenCredits={() => navigation.navigate('Credits')}
-        />
-    );
-}
 
 export const ACCOUNT_ROUTES = [
     {name: 'Privacy', component: PrivacyRoute},
