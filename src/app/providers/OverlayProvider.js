@@ -7,6 +7,9 @@ export const OVERLAY_HOST_NAME = 'overlays';
 /** Holds `registerOverlay()`, which returns the function that unregisters the overlay. */
 export const OverlayContext = createContext(null);
 
+/** Holds the number of open sheets and dialogs. */
+export const OverlayCountContext = createContext(0);
+
 /** Hosts sheets and dialogs above the screens, and hides the screens from screen readers while one is open. */
 export function OverlayProvider({children}) {
     const [overlayCount, setOverlayCount] = useState(0);
@@ -20,7 +23,7 @@ export function OverlayProvider({children}) {
         <OverlayContext value={registerOverlay}>
             <PortalProvider shouldAddRootHost={false}>
                 <View aria-hidden={overlayCount > 0} collapsable={false} style={styles.screens}>
-                    {children}
+                    <OverlayCountContext value={overlayCount}>{children}</OverlayCountContext>
                 </View>
                 <PortalHost name={OVERLAY_HOST_NAME} />
             </PortalProvider>
