@@ -9,10 +9,10 @@ const CAP_HEIGHT_RATIO = 0.7;
 const SIDE_BEARING_RATIO = 0.07;
 
 /**
- * A game symbol inside a Text of the given `variant` or `fontSize`. An unknown symbol is shown as its word.
+ * A game symbol inside a Text of the given `variant`. An unknown symbol is shown as its word.
  * A phone's screen reader skips a view inside a Text, so that Text needs an `aria-label` with the symbol's word in it.
  */
-export function GameSymbol({name, variant = 'body', fontSize, isStruckThrough = false}) {
+export function GameSymbol({name, variant = 'body', isStruckThrough = false}) {
     const styles = useStyles();
     const {getTextStyle} = useTheme();
     const {fontScale} = useWindowDimensions();
@@ -22,7 +22,7 @@ export function GameSymbol({name, variant = 'body', fontSize, isStruckThrough = 
     }
 
     // An inline view stands on the baseline. It is as tall as a capital, so it never moves the line, and the icon overflows it evenly.
-    const size = fontSize ?? getTextStyle(variant).fontSize;
+    const size = getTextStyle(variant).fontSize;
     const sideBearing = size * SIDE_BEARING_RATIO;
     const capHeight = size * CAP_HEIGHT_RATIO;
     // Android multiplies the space that it reserves for an inline view by the system's font scale.

@@ -6,30 +6,25 @@ import {Chip} from 'app/components/Chip';
 import {OwnedControl} from 'app/components/collection/OwnedControl';
 import {EmptyState} from 'app/components/EmptyState';
 import {EntryDetailView} from 'app/components/entryDetail/EntryDetailView';
-import {EntrySection} from 'app/components/entryDetail/EntrySection';
 import {NotFoundView} from 'app/components/entryDetail/NotFoundView';
-import {NoOwnedMatches} from 'app/components/filters/NoOwnedMatches';
-import {OwnedOnlyChip} from 'app/components/filters/OwnedOnlyChip';
-import {useOwnedFilter} from 'app/components/filters/useOwnedFilter';
 import {Screen} from 'app/components/Screen';
 import {ScreenFooter} from 'app/components/ScreenFooter';
 import {selectCatalog} from 'app/store/catalogSlice';
 import {getEntry} from 'core/catalog/entries';
 import {getBoxSetContents} from 'core/catalog/relatedEntries';
+import {ContentSections} from './ContentSections';
 
 export function BoxSetDetailScreen({boxSetId, onBack, onOpenEntry}) {
     const {t} = useTranslation('cards');
     const catalog = useSelector(selectCatalog);
-    const {isOwnedOnly, isEntryListed, toggleOwnedOnly} = useOwnedFilter();
     const entry = getEntry(catalog, 'boxSet', boxSetId);
 
     if (!entry) {
         return <NotFoundView itemType="boxSet" onBack={onBack} />;
     }
 
-    const entriesByType = getBoxSetContents(catalog, entry.row);
-    const allEntries = Object.values(entriesByType).flat();
-    const hasEntries = allEntries.length > 0;
+    const sections = Object.entries(getBoxSetContents(catalog, entry.row)).map(([entryType, entries]) => ({title: t(`related.${entryType}`), entries}));
+    const emptyState = <EmptyState icon={PackageOpen} color={entry.color} title={t('boxSet.emptyTitle')} message={t('boxSet.emptyMessage')} isCompact />;
 
     return (
         <Screen hasTopInset={false}>
@@ -38,12 +33,7 @@ export function BoxSetDetailScreen({boxSetId, onBack, onOpenEntry}) {
                 subtitle={t('common:entry.types.boxSet')}
                 chips={Boolean(entry.row.sku) && <Chip label={entry.row.sku} icon={Barcode} isOnArt />}
                 onBack={onBack}>
-                {hasEntries && <OwnedOnlyChip isChecked={isOwnedOnly} onPress={toggleOwnedOnly} />}
-                {Object.entries(entriesByType).map(([entryType, entries]) => (
-                    <EntrySection key={entryType} title={t(`related.${entryType}`)} entries={entries.filter(isEntryListed)} onOpenEntry={onOpenEntry} />
-                ))}
-                {hasEntries && !allEntries.some(isEntryListed) && <NoOwnedMatches hiddenCount={allEntries.length} onRemoveFilter={toggleOwnedOnly} />}
-                {!hasEntries && <EmptyState icon={PackageOpen} color={entry.color} title={t('boxSet.emptyTitle')} message={t('boxSet.emptyMessage')} />}
+                <ContentSections sections={sections} emptyState={emptyState} onOpenEntry={onOpenEntry} />
             </EntryDetailView>
             <ScreenFooter>
                 <OwnedControl entry={entry} />

@@ -12,6 +12,14 @@ import {MarkdownStep} from './MarkdownStep';
 import {MarkdownTable} from './MarkdownTable';
 import {MarkdownText} from './MarkdownText';
 
+function renderList(node, children) {
+    return (
+        <MarkdownStack key={node.key} role="list">
+            {children}
+        </MarkdownStack>
+    );
+}
+
 /** One rule for each node type of `parseRulesDocument`. A rule receives the node, its rendered children and its ancestors, nearest first. */
 const RENDER_RULES = {
     body: (_node, children) => children,
@@ -23,16 +31,8 @@ const RENDER_RULES = {
             {children}
         </MarkdownQuote>
     ),
-    bullet_list: (node, children) => (
-        <MarkdownStack key={node.key} role="list">
-            {children}
-        </MarkdownStack>
-    ),
-    ordered_list: (node, children) => (
-        <MarkdownStack key={node.key} role="list">
-            {children}
-        </MarkdownStack>
-    ),
+    bullet_list: renderList,
+    ordered_list: renderList,
     list_item: (node, children, ancestors) => (
         <MarkdownListItem key={node.key} number={node.number} ancestors={ancestors}>
             {children}
