@@ -1,7 +1,7 @@
 export const UNAFFILIATED_NAME = 'Unaffiliated';
 
-// Categories also classify entries for BattleScribe's own validation. Those have these names, or the form "Group - Member".
-const STRUCTURAL_CATEGORY_NAMES = ['Character', 'Characters', 'Grunts', UNAFFILIATED_NAME];
+// Categories also classify characters for BattleScribe's own validation. Those have these names, or the form "Group - Member".
+const STRUCTURAL_CATEGORY_NAMES = ['Character', UNAFFILIATED_NAME];
 const LEADERSHIP_AFFILIATION_PATTERN = /\(Affiliation: ?(.+)\)$/i;
 
 /** Returns the categories that can be affiliations. `buildAffiliations` keeps those that the catalog uses. */

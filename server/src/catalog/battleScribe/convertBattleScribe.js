@@ -1,3 +1,5 @@
+import groupBy from 'lodash/groupBy.js';
+import partition from 'lodash/partition.js';
 import {findCardStatsProblems} from '../../../domain/cardStats.js';
 import {CatalogError} from '../CatalogError.js';
 import {mapTables} from '../contentTables.js';
@@ -9,7 +11,7 @@ import {convertCharacter, convertCompanion, isCompanion} from './convertCharacte
 import {convertConditions} from './convertConditions.js';
 import {STAT_PROFILE_TYPE} from './convertForms.js';
 import {convertRosterForce, isRosterForce} from './convertRosterForce.js';
-import {buildKeywordTerms} from './keywords.js';
+import {extractKeywords} from './extractKeywords.js';
 import {readGameData} from './readGameData.js';
 
 // A converter takes an entry and a context, and returns rows by table name. It throws a CatalogError to skip the entry.
@@ -65,13 +67,14 @@ function convertEach(entries, convert, context, report) {
 
 function buildCatalogFile(conversions, candidateAffiliations) {
     const rows = collectRows(conversions);
-    const cardIdsByCharacterId = new Map(rows.characters.map(({id}) => [id, []]));
-    rows.cards.forEach(({id, characterId}) => cardIdsByCharacterId.get(characterId)?.push(id));
+    const {cards, glossaryTerms: keywordTerms} = extractKeywords(rows.cards);
+    const cardsByCharacterId = groupBy(cards, 'characterId');
     return {
         ...rows,
         affiliations: buildAffiliations(candidateAffiliations, rows),
-        characters: rows.characters.map((character) => ({...character, cardIds: cardIdsByCharacterId.get(character.id)})),
-        glossaryTerms: [...rows.glossaryTerms, ...buildKeywordTerms(conversions.flatMap(({keywordUses = []}) => keywordUses))],
+        characters: rows.characters.map((character) => ({...character, cardIds: cardsByCharacterId[character.id].map(({id}) => id)})),
+        cards,
+        glossaryTerms: [...rows.glossaryTerms, ...keywordTerms],
     };
 }
 
@@ -85,8 +88,7 @@ function buildCatalogFile(conversions, candidateAffiliations) {
 export function convertBattleScribe(files) {
     const {categories, entries, forces} = readGameData(files);
     const affiliations = listCandidateAffiliations(categories);
-    const companionEntries = entries.filter((entry) => hasStatProfile(entry) && isCompanion(entry));
-    const otherEntries = entries.filter((entry) => !companionEntries.includes(entry));
+    const [companionEntries, otherEntries] = partition(entries, (entry) => hasStatProfile(entry) && isCompanion(entry));
     const report = {skippedEntries: [], warnings: []};
 
     // Companions refer to converted characters, and forces to converted cards.

@@ -36,7 +36,6 @@ export function convertCharacter(entry, {affiliations, reportWarning}) {
         characters: [{id, name, alterEgo, cardIds: cards.map((card) => card.id), affiliationIds, threat: entry.cost}],
         cards,
         miniatures: [{id: `miniature-${entry.id}`, name, characterIds: [id]}],
-        keywordUses: forms.flatMap((form) => form.keywordUses),
     };
 }
 
@@ -58,6 +57,5 @@ export function convertCompanion(entry, {characters, reportWarning}) {
     const forms = convertForms(entry, reportWarning);
     return {
         cards: parents.flatMap((parent) => buildStatCards(forms, {id: `${parent.cardIds[0]}-${entry.id}`, name, characterId: parent.id, threat: null})),
-        keywordUses: forms.flatMap((form) => form.keywordUses),
     };
 }

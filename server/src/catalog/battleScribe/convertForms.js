@@ -2,7 +2,6 @@ import {SIDE_NAMES} from '../../../domain/cardStats.js';
 import {convertAbility} from './convertAbility.js';
 import {convertInteger, expandAbbreviation} from './convertText.js';
 import {convertToTitleCase} from './convertToTitleCase.js';
-import {parseKeyword} from './keywords.js';
 
 export const STAT_PROFILE_TYPE = 'Character';
 
@@ -27,7 +26,7 @@ function extractFormName(profile, formNames) {
     return formName ? {...profile, name, formName} : profile;
 }
 
-function convertSide({side = 'healthy', values}, keywordAbilities) {
+function convertSide({side = 'healthy', values}) {
     return {
         side,
         stamina: convertInteger(values.Stamina),
@@ -36,13 +35,11 @@ function convertSide({side = 'healthy', values}, keywordAbilities) {
         physicalDefense: convertInteger(values['Physical Defense']),
         energyDefense: convertInteger(values['Energy Defense']),
         mysticDefense: convertInteger(values['Mystic Defense']),
-        keywords: keywordAbilities.filter((ability) => (ability.side ?? side) === side).map((ability) => parseKeyword(ability).keyword),
+        keywords: [],
     };
 }
 
 function convertForm(statProfiles, abilityProfiles, reportWarning) {
-    const abilities = abilityProfiles.flatMap((profile) => convertAbility(profile, reportWarning) ?? []);
-    const keywordAbilities = abilities.filter(parseKeyword);
     const sortedProfiles = statProfiles.toSorted((first, second) => SIDE_NAMES.indexOf(first.side) - SIDE_NAMES.indexOf(second.side));
     const [{id, name, side}] = sortedProfiles;
     return {
@@ -50,10 +47,9 @@ function convertForm(statProfiles, abilityProfiles, reportWarning) {
         name: convertToTitleCase(name),
         hasStandaloneName: !side,
         stats: {
-            sides: sortedProfiles.map((profile) => convertSide(profile, keywordAbilities)),
-            abilities: abilities.filter((ability) => !keywordAbilities.includes(ability)),
+            sides: sortedProfiles.map(convertSide),
+            abilities: abilityProfiles.flatMap((profile) => convertAbility(profile, reportWarning) ?? []),
         },
-        keywordUses: keywordAbilities.map(parseKeyword),
     };
 }
 

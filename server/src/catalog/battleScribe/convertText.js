@@ -22,7 +22,7 @@ const SYMBOL_NAMES_BY_ABBREVIATION = new Map([
 const BULLET_PATTERN = /^-(?!\d) */;
 /** The first line of an ability that a card grants: a symbol, then an uppercase name. */
 const ABILITY_HEADING_PATTERN = /^(\{\w+\} )(\p{Lu}[^\p{Ll}{]+?)(?= \{| - |$)/u;
-/** Optional die results, then a capitalized label of at most four words and a colon: `{wild} Sap Power:`. */
+/** Optional die results, then a capitalized label of at most four words and a colon: `{wild} Static Cling:`. */
 const LABEL_PATTERN = /^((?:\{\w+\},? )*)(\p{Lu}[^\s:{]*(?: [^\s:{]+){0,3}):/u;
 
 /** Returns the catalog's name for a symbol, speed or damage type. A value that is not an abbreviation is only lowercased. */

@@ -17,7 +17,7 @@ function isInsidePhrase(title, word, offset) {
 }
 
 function isMinorWord(title, word, offset) {
-    // At either end of a compound the word is not minor: compare "the A-Team" and "Built-In Radar" with "Man-at-Arms".
+    // At either end of a compound the word is not minor: compare "the A-Frame" and "Built-In Radar" with "Man-at-Arms".
     const isCompoundEdge = (title[offset - 1] === '-') !== (title[offset + word.length] === '-');
     return MINOR_WORDS.has(word.toLowerCase()) && isInsidePhrase(title, word, offset) && !isCompoundEdge;
 }

@@ -45,17 +45,20 @@ describe('a character entry', () => {
         ]);
     });
 
-    it('takes affiliations from its categories, and leads the one that its leadership names', () => {
+    it('takes affiliations from its categories', () => {
         const categoryNames = ['Character', 'Skywatch', 'Skywatch - Reserves', 'Night Market'];
+
+        expect(convertEntries(buildCharacterXml({categoryNames})).characters[0].affiliationIds).toEqual(['affiliation-skywatch', 'affiliation-night-market']);
+    });
+
+    it('leads the affiliation that its leadership names', () => {
+        const categoryNames = ['Skywatch', 'Night Market'];
         const abilityProfiles = [buildProfileXml('Leadership', 'ON MY WING (AFFILIATION: SKYWATCH)', {'Special Rules': 'Allies add 1 die.'})];
 
-        expect(convertEntries(buildCharacterXml({categoryNames, abilityProfiles}))).toMatchObject({
-            characters: [{affiliationIds: ['affiliation-skywatch', 'affiliation-night-market']}],
-            affiliations: [
-                {name: 'Skywatch', leaderIds: ['character-stormcaller']},
-                {name: 'Night Market', leaderIds: []},
-            ],
-        });
+        expect(convertEntries(buildCharacterXml({categoryNames, abilityProfiles})).affiliations).toMatchObject([
+            {name: 'Skywatch', leaderIds: ['character-stormcaller']},
+            {name: 'Night Market', leaderIds: []},
+        ]);
     });
 });
 
@@ -66,6 +69,12 @@ describe('a companion entry', () => {
         const {characters} = convertEntries(...names.map((name, index) => buildCharacterXml({name, id: index})));
 
         expect(characters.map(({cardIds}) => cardIds)).toEqual([['stat-1'], ['stat-2', 'stat-2-0'], ['stat-3', 'stat-3-0']]);
+    });
+
+    it('does not turn its category into an affiliation', () => {
+        const companion = buildCharacterXml({name: 'KITE DRONES [STORMCALLER]', categoryNames: ['Sidekicks']});
+
+        expect(convertEntries(buildCharacterXml(), companion).affiliations).toEqual([]);
     });
 });
 
@@ -98,23 +107,5 @@ describe('an ability profile', () => {
         ['its text in the wrong characteristic', 'Innate Superpowers', {Type: 'Add 1 die.', 'Special Rules': ''}],
     ])('is converted when it has %s', (_description, typeName, values) => {
         expect(convertAbilities(buildProfileXml(typeName, 'WEATHER EYE', values))).toEqual([{name: 'Weather Eye', type: 'innate', text: 'Add 1 die.'}]);
-    });
-
-    it('becomes a keyword of the sides that have it', () => {
-        const abilityProfiles = [buildInnateProfileXml('WALLCRAWLER'), buildInnateProfileXml('IMMUNITY [ SHOCK, STUN] - Injured')];
-
-        expect(convertEntries(buildCharacterXml({abilityProfiles})).cards[0].stats).toMatchObject({
-            sides: [{keywords: ['Wall Crawler']}, {keywords: ['Wall Crawler', 'Immunity [Shock, Stun]']}],
-            abilities: [],
-        });
-    });
-
-    it('gives the glossary the most frequent definition of a keyword', () => {
-        const texts = ['Ignores everything.', 'Ignores [SHOCK].', 'Ignores [SHOCK] or [STUN].'];
-        const entries = texts.map((text, index) => buildCharacterXml({id: index, abilityProfiles: [buildInnateProfileXml('IMMUNITY [SHOCK]', text)]}));
-
-        expect(convertEntries(...entries).glossaryTerms).toEqual([
-            {id: 'term-immunity', term: 'Immunity', body: 'Ignores [X].\nX is shown in brackets on the card.'},
-        ]);
     });
 });

@@ -10,6 +10,7 @@ const CATEGORY_NAMES = [
     'Skywatch',
     'Skywatch - Reserves',
     'Night Market',
+    'Sidekicks',
 ];
 
 function createId(name) {
