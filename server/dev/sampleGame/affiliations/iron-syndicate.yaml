@@ -81,7 +81,7 @@ characters:
         text: After an enemy ends an Advance within range 2, Blackdamp may Advance Short.
       - name: No Naked Flames
         type: innate
-        text: When Blackdamp gains Burn, he and every character within range 2 suffer 1 {damage}. He then loses Burn.
+        text: When Blackdamp gains Burn, he and every other character within range 2 suffer 1 {damage}. He then loses Burn.
 
   - id: mr-rivet
     name: Mr. Rivet

@@ -203,4 +203,4 @@ tactics:
     emblem: public-speaker
     text: |-
       **Captain Zenith** spends an action. Each ally in his Line of Sight loses Dread and gains 1 {power}.
-      Injured allies have heard it before, and gain 2 {power} anyway.
+      Injured allies needed to hear it, and gain 2 {power} instead.

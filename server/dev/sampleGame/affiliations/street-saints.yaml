@@ -43,7 +43,7 @@ characters:
           Gain 1 {power}, or 2 {power} if she Contests a Site.
           {wild} Push the target Short.
       - name: I Can See You, Young Man
-        attack: {damageType: mystic, range: A3, strength: 4, cost: 4}
+        attack: {damageType: mystic, range: A4, strength: 4, cost: 4}
         text: Stealth does not protect against this attack. Every target becomes Marked.
       - name: Walk You Home
         type: active

@@ -75,7 +75,7 @@
   exportCode: '90080301'
   emblem: circle-forest
   setup: Put one Grove Site at C3. Add Groves at A3 and E3 when round 2 starts, and at C1 and C5 when round 4 starts.
-  scoring: In the Cleanup Phase, score 1 Victory Point for each Grove that you Control, or 2 for the Grove nearest your opponent’s edge from round 4.
+  scoring: In the Cleanup Phase, score 1 Victory Point for each Grove that you Control. From round 4, the Grove nearest your opponent’s edge is worth 2.
   text: After scoring, each character that Contests a Grove takes a {physical} Test. It Heals 1 if it succeeds and gains Snare if it fails.
 
 - id: crisis-vault-breach-downtown
@@ -96,7 +96,7 @@
   emblem: penguin
   setup: Put five Penguin Prizes at A3, B3, C3, D3 and E3.
   scoring: In the Cleanup Phase, score 1 Victory Point for each Penguin that your squad Carries.
-  text: After scoring, roll a die for each carried Penguin. On {blank} it wriggles free and is Dropped. On {failure} it bites for 1 {damage} first.
+  text: After scoring, roll a die for each carried Penguin. On {blank}, it wriggles free and is Dropped. On {failure}, it bites for 1 {damage} and is Dropped.
 
 - id: crisis-meteorite-in-the-reservoir
   name: Meteorite in the Reservoir
@@ -115,7 +115,7 @@
   exportCode: '90040302'
   emblem: banging-gavel
   setup: Put two Witness Prizes at A3 and E3. One is a decoy, but nobody knows which.
-  scoring: In the Cleanup Phase, score 1 Victory Point for each Witness that your squad Carries, or 3 once only one is left.
+  scoring: In the Cleanup Phase, score 1 Victory Point for each Witness that your squad Carries, or 3 if it is the only Witness left.
   text: When round 4 starts, the player with Initiative rolls a die. On {critical}, {wild} or {hit}, remove the Witness that began at A3. Otherwise remove the other.
 
 - id: crisis-overdue-books-bite-back
@@ -136,7 +136,7 @@
   emblem: time-bomb
   setup: Put four Parcel Prizes at A3, B3, D3 and E3.
   scoring: In the Cleanup Phase, score 1 Victory Point for each Parcel that your squad Carries, or 2 if the carrier is wholly in your opponent’s half.
-  text: After scoring in rounds 3 and 5, every Parcel goes off. Its carrier and each character within range 1 suffer 2 {damage}. Return the Parcels to their starting points.
+  text: After scoring in rounds 3 and 5, every Parcel goes off. Its carrier and each other character within range 1 suffer 2 {damage}. Return the Parcels to their starting points.
 
 - id: crisis-something-hatched-at-the-docks
   name: Something Hatched at the Docks
@@ -156,4 +156,4 @@
   emblem: brain
   setup: Put three Jar Prizes at C2, C3 and C4. A squad cannot pick up the Jar nearest its own edge until an enemy has Dropped it.
   scoring: In the Cleanup Phase, score 1 Victory Point for each Jar that your squad Carries, and 1 more if it Carries the most.
-  text: The Mayor has advice. A carrier may Reroll 1 defense die in each roll, but cannot have Stealth.
+  text: The Mayor has loud advice. A carrier may Reroll 1 defense die in each roll, but cannot have Cover.

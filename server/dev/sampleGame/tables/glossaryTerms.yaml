@@ -98,7 +98,7 @@
   term: Contest
   aliases: [contests, contesting]
   rulesLink: objectives#sites
-  body: A character counts toward Control of a Site while it is within range 1 of it, unless it is Downed or has Dread.
+  body: A character counts toward Control of a Site while it is within range 1 of it, unless it is Downed, is a Companion or has Dread.
 - id: term-control
   term: Control
   aliases: [controls]
@@ -196,7 +196,7 @@
   body: A standard rule that a card lists by name alone, such as Flight or Armored. Each side of a card has its own list.
 - id: term-lasting
   term: Lasting
-  rulesLink: terrain#hazards
+  rulesLink: terrain#clearing-hazards
   body: A Hazard of this kind is not cleared in the Cleanup Phase. It stays until an effect removes it.
 - id: term-leader
   term: Leader
@@ -255,7 +255,7 @@
   term: Reroll
   aliases: [rerolls, rerolled]
   rulesLink: core-concepts#rerolls-and-changes
-  body: Roll the die again and keep the new face. Each player may do this to a given die only once.
+  body: Roll the die again and keep the new face. Each player may do this to a given die only once, and never to a {failure}.
 - id: term-roster
   term: Roster
   aliases: [rosters]
@@ -295,7 +295,7 @@
   term: Squad
   aliases: [squads]
   rulesLink: setting-up#squads
-  body: The characters, and up to 5 Tactic Cards, that you pick from your Roster for one game. Their total {threat} must fit the Threat Limit.
+  body: The characters, and up to 5 Tactic Cards, that you pick from your Roster for one game. The characters’ total {threat} must fit the Threat Limit.
 - id: term-stamina
   term: Stamina
   rulesLink: characters#damage
