@@ -9,6 +9,9 @@ Converts a BattleScribe game system and catalogue to a catalog file, and lists t
 
   --output FILE  The catalog file to write`;
 
+const EXPORT_CODE_NOTICE = `BattleScribe data has no export codes, and the virtual tabletop reads only those. Until editors add them (docs/editing.md),
+a roster exported to it loads no cards. Import this file without --replace to keep the codes that they have added.`;
+
 function printRowCounts({characters, cards, affiliations, glossaryTerms, miniatures, rosterFormats}) {
     const countCards = (kindPrefix) => cards.filter(({kind}) => kind.startsWith(kindPrefix)).length;
     const countsByLabel = {
@@ -47,7 +50,7 @@ async function runConversion({values, positionals}) {
     printRowCounts(catalogFile);
     printByReason('Skipped', skippedEntries);
     printByReason('Warning', warnings);
-    console.log(`\nWrote ${outputPath}`);
+    console.log(`\nWrote ${outputPath}\n\n${EXPORT_CODE_NOTICE}`);
 }
 
 await runCommand({usage: USAGE, options: {output: {type: 'string'}}, requiredOptions: ['output'], positionalCount: 2, run: runConversion});

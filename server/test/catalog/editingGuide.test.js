@@ -13,6 +13,7 @@ const EXPECTED_CHANGES_BY_HEADING = {
     'Add a card': {cards: [{id: 'tactic-crosswind'}], boxSets: [{cardIds: expect.arrayContaining(['tactic-crosswind'])}]},
     'Add a character': {characters: [{id: 'updraft'}], cards: [{id: 'stat-updraft'}]},
     'Publish errata': {cards: [{stats: {sides: [{stamina: 7}, {side: 'injured'}]}}], errata: [{cardId: 'stat-stormcaller'}]},
+    'Set export codes': {cards: [{exportCode: '00990101'}, {exportCode: '00990201'}]},
     'Retire a card': {deletedRows: expect.arrayContaining([expect.objectContaining({id: 'tactic-air-cover'})])},
     'Edit a rule': {rulesDocs: [{bodyMarkdown: expect.stringContaining('## Point blank')}], glossaryTerms: [{term: 'Point Blank'}]},
     'Change a format': {rosterFormats: [{maxRestrictedCount: 1, bannedCardIds: expect.arrayContaining(['tactic-air-cover'])}]},

@@ -4,7 +4,8 @@ import {describe, expect, it} from 'vitest';
 import {convertBattleScribe} from '../../../src/catalog/battleScribe/convertBattleScribe.js';
 import {findCatalogProblems} from '../../../src/catalog/check/findCatalogProblems.js';
 import {parseCatalogFile} from '../../../src/catalog/file/parseCatalogFile.js';
-import {buildCharacterXml, buildDataFiles, buildInnateProfileXml, buildTacticXml} from '../support/battleScribeXml.js';
+import {planImport} from '../../../src/catalog/file/planImport.js';
+import {buildCharacterXml, buildDataFiles, buildEntryXml, buildInnateProfileXml, buildProfileXml, buildTacticXml} from '../support/battleScribeXml.js';
 import {createTemporaryDirectory, runScript} from '../support/runScript.js';
 
 const [GAME_SYSTEM, CATALOGUE] = buildDataFiles([
@@ -12,6 +13,7 @@ const [GAME_SYSTEM, CATALOGUE] = buildDataFiles([
     buildCharacterXml({name: 'KITE DRONES [STORMCALLER]'}),
     buildTacticXml({values: {Affiliation: 'Night Market', Rules: 'Pay 2 {PWR}.\nReveal a {KITE} token.'}}),
     buildTacticXml({name: 'TAXI', values: {Type: 'Sometimes'}}),
+    buildEntryXml({name: 'Conditions', profiles: [buildProfileXml('Special Conditions', 'SOAKED', {'Special Rules': 'Lose 1 {PWR}.'})]}),
 ]);
 
 function convertCatalogueText(text) {
@@ -59,6 +61,22 @@ describe('convertBattleScribe', () => {
     });
 });
 
+describe('importing a conversion again', () => {
+    it.each([
+        ['cards', {exportCode: '90010101', imagePath: 'cards/stormcaller.jpg'}],
+        ['affiliations', {color: '#2563d9'}],
+        ['glossaryTerms', {aliases: ['Drenched'], rulesLink: 'conditions'}],
+    ])('keeps what editors added to %s: %j', (table, editedFields) => {
+        const {catalogFile} = convertBattleScribe([GAME_SYSTEM, CATALOGUE]);
+        const storedTables = parseCatalogFile(catalogFile);
+        Object.assign(storedTables[table][0], editedFields);
+
+        const {diffsByTable} = planImport(storedTables, catalogFile, false);
+
+        expect(diffsByTable[table].unchanged[0]).toMatchObject(editedFields);
+    });
+});
+
 describe('catalog:convert', () => {
     async function runConversion(options) {
         const directory = await createTemporaryDirectory({'My Game.gst': GAME_SYSTEM.text, 'My Cards.cat': `\ufeff${CATALOGUE.text}`});
@@ -77,6 +95,10 @@ describe('catalog:convert', () => {
         const {stdout} = await runConversion(['--output', 'game.json']);
 
         expect(stdout).toContain('Skipped (1): stats.timing must be one of active, reactive, either, received "sometimes"\n  TAXI\n');
+    });
+
+    it('says that the result has no export codes', async () => {
+        expect((await runConversion(['--output', 'game.json'])).stdout).toContain('BattleScribe data has no export codes');
     });
 
     it('requires --output', async () => {
