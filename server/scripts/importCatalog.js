@@ -27,10 +27,13 @@ function printSummary(diffsByTable) {
     console.log();
 }
 
+function describeRow(table, row, changedFields) {
+    const description = `${table} "${row.id}": ${row.name ?? row.title ?? row.term ?? row.summary}`;
+    return changedFields ? `${description} [${changedFields.join(', ')}]` : description;
+}
+
 function describeRows(diffsByTable, column) {
-    return Object.entries(diffsByTable).flatMap(([table, diff]) =>
-        diff[column].map((row) => `${table} "${row.id}": ${row.name ?? row.title ?? row.term ?? row.summary}`),
-    );
+    return Object.entries(diffsByTable).flatMap(([table, diff]) => diff[column].map((row) => describeRow(table, row, diff.changedFieldsById.get(row.id))));
 }
 
 function printAffectedRows(diffsByTable, maxRowCount) {
@@ -52,10 +55,9 @@ function describeOutcome({version, diffsByTable}, isDryRun) {
 }
 
 async function runImport({values, positionals}) {
-    // Without the `--` separator, npm consumes --dry-run itself and reports it only through this variable.
-    const isDryRun = values['dry-run'] || process.env.npm_config_dry_run === 'true';
+    const {replace: shouldReplace, 'dry-run': isDryRun} = values;
     const catalogFile = await readJsonFile(resolveArgumentPath(positionals[0]));
-    const result = await runWithDatabase((database) => importCatalog(database, catalogFile, {shouldReplace: values.replace, isDryRun}));
+    const result = await runWithDatabase((database) => importCatalog(database, catalogFile, {shouldReplace, isDryRun}));
 
     printAffectedRows(result.diffsByTable, isDryRun ? Infinity : MAX_LISTED_ROW_COUNT);
     printSummary(result.diffsByTable);

@@ -25,7 +25,15 @@ export function printWarnings(warnings) {
     }
 }
 
+// Without the `--` separator, npm takes --dry-run as its own option, and --replace as short for --replace-registry-host with the next option as its value.
+function hasNpmConsumedOption() {
+    return process.env.npm_config_dry_run === 'true' || /^(true$|--)/.test(process.env.npm_config_replace_registry_host);
+}
+
 function parseArguments({options = {}, positionalCount = 0, requiredOptions = []}) {
+    if (hasNpmConsumedOption()) {
+        throw new Error('npm consumed --replace or --dry-run. Put "--" before the arguments.');
+    }
     const {values, positionals} = parseArgs({options: {...options, help: {type: 'boolean', short: 'h'}}, allowPositionals: true});
     const missingOption = requiredOptions.find((name) => !values[name]);
     if (!values.help && missingOption) {

@@ -28,11 +28,20 @@ describe('catalog:import', () => {
         expect((await runImport({options: ['--replace']})).stdout).toContain('Removed:\n  affiliations "skywatch": Skywatch\n');
     });
 
+    it('names the fields that it changes', async () => {
+        expect((await runImport({card: buildTacticCard()})).stdout).toContain('cards "tactic-air-cover": Air Cover [text, restrictionAffiliationIds]\n');
+    });
+
+    it('changes nothing with --dry-run', async () => {
+        expect((await runImport({options: ['--dry-run']})).stdout).toContain('Dry run: 1 change not applied. The catalog stays at version 1.');
+    });
+
     it.each([
-        ['--dry-run', {options: ['--dry-run']}],
-        ['a --dry-run that npm consumed', {environment: {npm_config_dry_run: 'true'}}],
-    ])('changes nothing with %s', async (_description, settings) => {
-        expect((await runImport(settings)).stdout).toContain('Dry run: 1 change not applied. The catalog stays at version 1.');
+        ['--dry-run', {npm_config_dry_run: 'true'}],
+        ['--replace', {npm_config_replace_registry_host: 'true'}],
+        ['--replace --dry-run', {npm_config_replace_registry_host: '--dry-run'}],
+    ])('refuses to run when npm has consumed %s', async (_description, environment) => {
+        expect(await runImport({environment})).toMatchObject({exitCode: 2, stderr: expect.stringContaining('Put "--" before the arguments')});
     });
 
     it('names the table, id and field of an error', async () => {

@@ -14,21 +14,28 @@ function assertHasEveryTable(catalogFile) {
     }
 }
 
+function listChangedFields(row, storedRow) {
+    return Object.keys(row).filter((field) => !isDeepStrictEqual(row[field], storedRow[field]));
+}
+
 function diffTable(storedRows, fileRows, shouldReplace) {
     const storedRowsById = new Map(storedRows.map((row) => [row.id, row]));
     const fileIds = new Set(fileRows.map(({id}) => id));
     const absentRows = storedRows.filter(({id}) => !fileIds.has(id));
     const diff = {added: [], changed: [], unchanged: [], removed: shouldReplace ? absentRows : [], kept: shouldReplace ? [] : absentRows};
+    const changedFieldsById = new Map();
     for (const row of fileRows) {
-        if (!storedRowsById.has(row.id)) {
+        const storedRow = storedRowsById.get(row.id);
+        if (!storedRow) {
             diff.added.push(row);
-        } else if (isDeepStrictEqual(row, storedRowsById.get(row.id))) {
+        } else if (isDeepStrictEqual(row, storedRow)) {
             diff.unchanged.push(row);
         } else {
             diff.changed.push(row);
+            changedFieldsById.set(row.id, listChangedFields(row, storedRow));
         }
     }
-    return diff;
+    return {...diff, changedFieldsById};
 }
 
 // A mistake that an editor left in the database must not block an unrelated import.
@@ -40,6 +47,7 @@ function findNewProblems(storedTables, resultingTables) {
 
 /**
  * Sorts each table's rows into `added`, `changed`, `unchanged`, `removed` and `kept` (stored, absent from the file and not removed).
+ * `changedFieldsById` names the fields that differ in each changed row.
  *
  * @throws {CatalogError} If the file is invalid, or the resulting catalog would have an error that the stored one does not have.
  */
