@@ -1,7 +1,7 @@
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
+import {findAccessibilityProblems} from '../support/findAccessibilityProblems';
 import {test as baseTest, expect} from '../support/fixtures';
-import {findAccessibilityProblems} from './findAccessibilityProblems';
 
 export {expect};
 
