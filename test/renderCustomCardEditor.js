@@ -3,13 +3,14 @@ import {CustomCardEditorScreen} from 'app/screens/customCards/editor/CustomCardE
 import {selectCustomCard} from 'app/store/recordSelectors';
 import {buildCollectionTables} from './builders/collection';
 import {buildCustomCard} from './builders/customCard';
+import {createFakeLeaveGuard} from './fakes/createFakeLeaveGuard';
 import {renderWithProviders} from './renderWithProviders';
 
 export const CUSTOM_CARD_ID = buildCustomCard().id;
 
 /** Renders the editor of the card `CUSTOM_CARD_ID`, which is new unless `account` holds it. A null `account` is a guest. */
 export async function renderCustomCardEditor({account = {}, services, sourceCardId} = {}) {
-    const leaveGuard = {setIsEnabled: jest.fn(), isLeavePending: false, cancelLeave: jest.fn(), leave: jest.fn()};
+    const leaveGuard = createFakeLeaveGuard();
     const editor = <CustomCardEditorScreen customCardId={CUSTOM_CARD_ID} sourceCardId={sourceCardId} leaveGuard={leaveGuard} />;
     const rendered = await renderWithProviders(editor, {tables: buildCollectionTables(), account, services});
 
