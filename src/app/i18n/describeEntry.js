@@ -2,9 +2,9 @@ import difference from 'lodash/difference';
 import {getDistinguishingAlterEgo} from 'core/catalog/getDistinguishingAlterEgo';
 import {getRowsByIds} from 'core/catalog/getRowsByIds';
 
-/** Joins the parts of a subtitle, leaving out empty ones. */
+/** Joins the parts of a subtitle, leaving out empty ones. The non-breaking space keeps a wrapped line from starting with the separator. */
 export function joinDetails(details) {
-    return details.filter(Boolean).join(' · ');
+    return details.filter(Boolean).join('\u00a0· ');
 }
 
 /** Returns an entry's one-line subtitle, such as "Leads Skywatch · Far Orbit". */
