@@ -1,4 +1,5 @@
 import noop from 'lodash/noop';
+import once from 'lodash/once';
 import {ApiError} from 'core/api/ApiError';
 
 /**
@@ -6,8 +7,8 @@ import {ApiError} from 'core/api/ApiError';
  * The stored tokens name their user, so they are never sent on behalf of another one.
  */
 export function createSessionClient({api, crashReporter, secureStore}) {
-    /** A copy of the SecureStore value, which is slow to read. Undefined until the first read. */
-    let currentTokens;
+    /** A copy of the SecureStore value, which is slow to read. */
+    let currentTokens = null;
     const refreshesByTokens = new WeakMap();
 
     /** Android can lose the key of a keystore entry. An unreadable entry counts as none, so that a new sign-in replaces it. */
@@ -20,21 +21,17 @@ export function createSessionClient({api, crashReporter, secureStore}) {
         }
     }
 
-    async function loadTokens() {
-        if (currentTokens === undefined) {
-            const storedTokens = await readStoredTokens();
-            // A sign-in or sign-out during the read has the newer value.
-            currentTokens = currentTokens === undefined ? storedTokens : currentTokens;
-        }
-        return currentTokens;
-    }
+    const loadTokens = once(async () => {
+        const storedTokens = await readStoredTokens();
+        // A sign-in before the end of the read has the newer value.
+        currentTokens ??= storedTokens;
+    });
 
-    async function getTokens(userId) {
-        const tokens = await loadTokens();
-        if (tokens?.userId !== userId) {
+    function getTokens(userId) {
+        if (currentTokens?.userId !== userId) {
             throw new ApiError({code: 'unauthorized', status: 401, message: `SecureStore has no tokens for user ${userId}`});
         }
-        return tokens;
+        return currentTokens;
     }
 
     async function setTokens(tokens) {
@@ -62,7 +59,8 @@ export function createSessionClient({api, crashReporter, secureStore}) {
         /** A rejection with status 401 means that the user must sign in again. */
         async request(userId, method, path, options) {
             const sendRequest = ({sessionToken}) => api.request(method, path, {...options, sessionToken});
-            const tokens = await getTokens(userId);
+            await loadTokens();
+            const tokens = getTokens(userId);
             try {
                 return await sendRequest(tokens);
             } catch (error) {
@@ -70,7 +68,7 @@ export function createSessionClient({api, crashReporter, secureStore}) {
                     throw error;
                 }
                 await refreshTokens(tokens);
-                return sendRequest(await getTokens(userId));
+                return sendRequest(getTokens(userId));
             }
         },
 
@@ -78,11 +76,11 @@ export function createSessionClient({api, crashReporter, secureStore}) {
 
         /** Erases the tokens. The server is asked to revoke them without waiting for it: if it is unreachable, they expire unused. */
         async revokeTokens() {
-            const tokens = await loadTokens();
-            currentTokens = null;
-            if (tokens) {
-                api.request('POST', '/auth/sign-out', {body: {refreshToken: tokens.refreshToken}}).catch(noop);
+            await loadTokens();
+            if (currentTokens) {
+                api.request('POST', '/auth/sign-out', {body: {refreshToken: currentTokens.refreshToken}}).catch(noop);
             }
+            currentTokens = null;
             await secureStore.clearTokens();
         },
     };

@@ -74,9 +74,12 @@ function isRejection({status}) {
 export async function pullRecords({userId, dispatch, getState}, recordType) {
     let page;
     do {
-        const since = selectRecordTable(getState(), recordType).cursor ?? 0;
-        page = await dispatch(requestWithSession('GET', PATHS[recordType], {params: {query: {since}}}));
-        dispatch(applyPulledPage({userId, recordType, records: page.records, cursor: page.cursor}));
+        const {cursor} = selectRecordTable(getState(), recordType);
+        page = await dispatch(requestWithSession('GET', PATHS[recordType], {params: {query: {since: cursor ?? 0}}}));
+        // Applying an empty page would copy the table and re-render every list of its records.
+        if (page.records.length > 0 || cursor === null) {
+            dispatch(applyPulledPage({userId, recordType, records: page.records, cursor: page.cursor}));
+        }
     } while (page.hasMore);
 }
 

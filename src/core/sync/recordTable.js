@@ -35,9 +35,11 @@ export function mergeServerRecords(table, serverRecords) {
  * follows that content to `savedId`, which is the conflict copy if the write lost. A pending deletion applies to both.
  */
 export function applyPushResponse(table, id, {savedId, savedRevision, record, conflictCopy}) {
-    mergeServerRecords(table, [record, conflictCopy].filter(Boolean));
-
     const {inFlightMutation, pendingMutation} = table.statesById[id];
+    // The saved revision holds the sent content. Reusing that object spares a deep comparison.
+    const hasSentContent = savedId === id && savedRevision === record.contentRevision;
+    mergeServerRecords(table, [hasSentContent ? {...record, content: inFlightMutation.content} : record, conflictCopy].filter(Boolean));
+
     const pendingDeletion = pendingMutation?.content === null ? pendingMutation : null;
     updateRecordState(table, id, (recordState) => ({...recordState, inFlightMutation: null, pendingMutation: pendingDeletion}));
     if (pendingMutation) {
