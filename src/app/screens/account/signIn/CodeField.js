@@ -34,7 +34,6 @@ export function CodeField({code, hasError, onChange}) {
                 value={code}
                 autoFocus
                 autoComplete="one-time-code"
-                caretHidden
                 inputMode="numeric"
                 keyboardAppearance={isDark ? 'dark' : 'light'}
                 onChangeText={(text) => onChange(parseCodeInput(text, code))}
