@@ -1,6 +1,7 @@
 import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import orderBy from 'lodash/orderBy';
 import {createRecord} from 'core/sync/createRecord';
+import {canStartMutation} from 'core/sync/recordState';
 import {CUSTOM_CARD, OWNED_ITEM, RECORD_TYPES, ROSTER} from 'core/sync/recordTypes';
 import {selectRecordTable} from './recordsSlice';
 
@@ -51,3 +52,9 @@ export const selectUnsyncedChanges = createSelector(
     RECORD_TYPES.map((recordType) => selectorsByType[recordType].selectUnsynced),
     (...changesByType) => changesByType.flat(),
 );
+
+/** Returns whether a push would send a request. */
+export function selectHasSendableChanges(state) {
+    const isSendable = (recordState) => recordState.inFlightMutation !== null || canStartMutation(recordState);
+    return RECORD_TYPES.some((recordType) => Object.values(selectRecordTable(state, recordType).statesById).some(isSendable));
+}

@@ -4,7 +4,7 @@ import {applyPushResults, selectRecordTable} from './recordsSlice';
 import {selectIsSignedIn, signedIn, signedOut} from './sessionSlice';
 
 /** The progress of user data sync in the current launch. `conflicts` holds those that the player has not been told about. */
-const initialState = {isSyncing: false, errorCode: null, failureCount: 0, conflicts: []};
+const initialState = {isSyncing: false, failureCount: 0, conflicts: []};
 
 const syncStatusSlice = createSlice({
     name: 'syncStatus',
@@ -14,9 +14,8 @@ const syncStatusSlice = createSlice({
             state.isSyncing = true;
         },
         syncSucceeded: (state) => ({...initialState, conflicts: state.conflicts}),
-        syncFailed(state, {payload: errorCode}) {
+        syncFailed(state) {
             state.isSyncing = false;
-            state.errorCode = errorCode;
             state.failureCount += 1;
         },
         clearConflicts(state) {
@@ -37,7 +36,7 @@ export const syncStatusReducer = syncStatusSlice.reducer;
 export const {syncStarted, syncSucceeded, syncFailed, clearConflicts} = syncStatusSlice.actions;
 
 export const selectIsSyncing = (state) => state.syncStatus.isSyncing;
-export const selectSyncErrorCode = (state) => state.syncStatus.errorCode;
+export const selectHasSyncFailed = (state) => state.syncStatus.failureCount > 0;
 export const selectSyncFailureCount = (state) => state.syncStatus.failureCount;
 export const selectConflicts = (state) => state.syncStatus.conflicts;
 

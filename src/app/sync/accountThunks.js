@@ -1,36 +1,13 @@
-import {addListener} from '@reduxjs/toolkit';
 import {saveGuestCustomCardDrafts} from 'app/store/customCardThunks';
 import {saveGuestRosterDrafts} from 'app/store/rosterThunks';
-import {selectIsSignedIn, selectUserId, setCodeRequest, setUser, signedIn, signedOut} from 'app/store/sessionSlice';
-import {closeSignInPrompt, openSignInPrompt, selectSignInPrompt} from 'app/store/signInPromptSlice';
+import {selectUserId, setCodeRequest, setUser, signedIn, signedOut} from 'app/store/sessionSlice';
 import {requestWithSession} from './requestWithSession';
+import {retryAfterSignIn} from './signInPromptThunks';
+import {signOut} from './signOut';
+import {syncUserData} from './syncThunks';
 
 /** An email needs time to arrive, and a new code would invalidate the one on its way. */
 const MIN_RESEND_DELAY_SECONDS = 30;
-
-/** Asks a guest to sign in, and resolves with whether a user is signed in afterwards. A repeated call, as from a double tap, resolves with false. */
-export const requireSignIn =
-    ({notice} = {}) =>
-    async (dispatch, getState) => {
-        if (selectIsSignedIn(getState())) {
-            return true;
-        }
-        if (selectSignInPrompt(getState()).isOpen) {
-            return false;
-        }
-        dispatch(openSignInPrompt(notice));
-        await dispatch(waitForAction(closeSignInPrompt));
-        return selectIsSignedIn(getState());
-    };
-
-const waitForAction = (actionCreator) => (dispatch) =>
-    new Promise((resolve) => {
-        function handleAction(_action, {unsubscribe}) {
-            unsubscribe();
-            resolve();
-        }
-        dispatch(addListener({actionCreator, effect: handleAction}));
-    });
 
 export const requestSignInCode =
     (email) =>
@@ -62,19 +39,20 @@ export const verifySignInCode =
     };
 
 export const updateDisplayName = (displayName) => async (dispatch) => {
-    dispatch(setUser(await dispatch(requestWithSession('PATCH', '/account', {body: {displayName}}))));
+    const user = await dispatch(retryAfterSignIn(requestWithSession('PATCH', '/account', {body: {displayName}})));
+    dispatch(setUser(user));
 };
-
-/** Removes the user's data and tokens from the device. It works offline and never rejects: the user is signed out either way. */
-export const signOut =
-    () =>
-    async (dispatch, _getState, {services, sessionClient, flushStorage}) => {
-        dispatch(signedOut());
-        await Promise.all([flushStorage(), sessionClient.revokeTokens()]).catch(services.crashReporter.reportError);
-    };
 
 /** Clears local data only after the server has confirmed the deletion. */
 export const deleteAccount = () => async (dispatch) => {
-    await dispatch(requestWithSession('DELETE', '/account'));
+    try {
+        await dispatch(retryAfterSignIn(requestWithSession('DELETE', '/account')));
+    } catch (error) {
+        if (error.status === null) {
+            // No response arrived, so the account may be deleted. Sync retries until the server answers, and detects that.
+            dispatch(syncUserData());
+        }
+        throw error;
+    }
     await dispatch(signOut());
 };

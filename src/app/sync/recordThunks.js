@@ -1,10 +1,11 @@
-import {selectRecord, selectRecords, selectRoster} from 'app/store/recordSelectors';
+import {selectHasSendableChanges, selectRecord, selectRecords, selectRoster} from 'app/store/recordSelectors';
 import {editRecord, storeServerRecord} from 'app/store/recordsSlice';
-import {selectUserId, sessionExpired} from 'app/store/sessionSlice';
+import {selectUserId} from 'app/store/sessionSlice';
 import {ApiError} from 'core/api/ApiError';
 import {RecordLimitError} from 'core/sync/RecordLimitError';
 import {RECORD_LIMITS, ROSTER} from 'core/sync/recordTypes';
 import {requestWithSession} from './requestWithSession';
+import {retryAfterSignIn} from './signInPromptThunks';
 import {pushUserData} from './syncThunks';
 
 /**
@@ -30,15 +31,16 @@ export const deleteRecord =
     };
 
 /** Calls a share or publish route once the server has the roster's latest content, and resolves with the updated record. */
-export const requestRosterAction = (method, path, rosterId) => async (dispatch, getState) => {
+export const requestRosterAction = (method, path, rosterId) => retryAfterSignIn(sendRosterAction(method, path, rosterId));
+
+const sendRosterAction = (method, path, rosterId) => async (dispatch, getState) => {
     const userId = selectUserId(getState());
-    const {error} = await dispatch(pushUserData());
-    if (error?.status === 401) {
-        // A skipped sync does not prompt, but this action is the player's own.
-        dispatch(sessionExpired());
-    }
-    if (error) {
-        throw error;
+    // A push waits for a running sync, which takes several round trips.
+    if (selectHasSendableChanges(getState())) {
+        const {error} = await dispatch(pushUserData());
+        if (error) {
+            throw error;
+        }
     }
     const rejection = selectRoster(getState(), rosterId)?.rejection;
     if (rejection) {

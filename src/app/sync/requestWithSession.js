@@ -1,8 +1,11 @@
 import {selectSessionId, selectUserId, sessionExpired} from 'app/store/sessionSlice';
+import {closeSignInPrompt, setSessionEndReason} from 'app/store/signInPromptSlice';
 import {ApiError} from 'core/api/ApiError';
+import {signOut} from './signOut';
 
 /**
- * Calls the API as the signed-in user. A 401 that a refresh cannot resolve marks the session as expired and clears nothing.
+ * Calls the API as the signed-in user. A 401 that a refresh cannot resolve marks the session as expired and clears nothing,
+ * unless the server reports that the account is deleted.
  * A response that arrives after its session has ended is discarded, so that no caller can store it in another account.
  */
 export const requestWithSession =
@@ -15,12 +18,21 @@ export const requestWithSession =
             return response;
         } catch (error) {
             assertSameSession(getState(), sessionId);
-            if (error.status === 401 && sessionId !== null) {
+            if (error.code === 'account_deleted') {
+                await dispatch(clearDeletedAccount());
+            } else if (error.status === 401 && sessionId !== null) {
                 dispatch(sessionExpired());
             }
             throw error;
         }
     };
+
+const clearDeletedAccount = () => async (dispatch) => {
+    // The last step of sign-in shows the user.
+    dispatch(closeSignInPrompt());
+    await dispatch(signOut());
+    dispatch(setSessionEndReason('deleted'));
+};
 
 export function assertSameSession(state, sessionId) {
     if (selectSessionId(state) !== sessionId) {

@@ -1,6 +1,7 @@
+import {selectHasSendableChanges} from 'app/store/recordSelectors';
 import {selectIsSessionExpired, selectSessionId, selectUserId, setLastSyncedAt} from 'app/store/sessionSlice';
 import {selectIsOnline} from 'app/store/statusSlice';
-import {selectSyncErrorCode, syncFailed, syncStarted, syncSucceeded} from 'app/store/syncStatusSlice';
+import {selectHasSyncFailed, syncFailed, syncStarted, syncSucceeded} from 'app/store/syncStatusSlice';
 import {ApiError} from 'core/api/ApiError';
 import {RECORD_TYPES} from 'core/sync/recordTypes';
 import {pullRecords, pullUser, pushRecords} from './recordTransfer';
@@ -22,10 +23,10 @@ const runSync =
     ({isPullRequested}) =>
     async (dispatch, getState, {services}) => {
         const sessionId = selectSessionId(getState());
-        if (sessionId === null) {
+        const isPullNeeded = isPullRequested || selectHasSyncFailed(getState());
+        if (sessionId === null || !(isPullNeeded || selectHasSendableChanges(getState()))) {
             return {error: null};
         }
-        const isPullNeeded = isPullRequested || selectSyncErrorCode(getState()) !== null;
 
         dispatch(syncStarted());
         try {
@@ -37,7 +38,7 @@ const runSync =
                 services.crashReporter.reportError(error);
             }
             if (selectSessionId(getState()) === sessionId) {
-                dispatch(syncFailed(error instanceof ApiError ? error.code : 'device_error'));
+                dispatch(syncFailed());
             }
             return {error};
         }

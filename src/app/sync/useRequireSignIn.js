@@ -1,6 +1,6 @@
 import {useCallback} from 'react';
 import {useDispatch} from 'react-redux';
-import {requireSignIn} from 'app/sync/accountThunks';
+import {requireSignIn} from './signInPromptThunks';
 
 /** @returns {(options?: {notice: string}) => Promise<boolean>} */
 export function useRequireSignIn() {

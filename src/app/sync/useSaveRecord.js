@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {useShowToast} from 'app/providers/ToastProvider';
 import {RecordLimitError} from 'core/sync/RecordLimitError';
-import {requireSignIn} from './accountThunks';
 import {saveRecord} from './recordThunks';
+import {requireSignIn} from './signInPromptThunks';
 
 /**
  * Returns a function that takes the arguments of the `saveRecord` thunk and a `signInNotice`. It asks a guest to sign in first.

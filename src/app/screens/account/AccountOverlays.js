@@ -1,13 +1,11 @@
-import {ConflictDialog} from './ConflictDialog';
-import {SessionExpiredDialog} from './SessionExpiredDialog';
 import {SignInOverlay} from './signIn/SignInOverlay';
+import {SyncNotice} from './sync/SyncNotice';
 
 /** The prompts that can appear over any screen. */
 export function AccountOverlays() {
     return (
         <>
-            <ConflictDialog />
-            <SessionExpiredDialog />
+            <SyncNotice />
             <SignInOverlay />
         </>
     );

@@ -3,19 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Button} from 'app/components/Button';
 import {TextField} from 'app/components/TextField';
-import {useRequest} from 'app/hooks/useRequest';
-import {useShowToast} from 'app/providers/ToastProvider';
-import {deleteAccount} from 'app/sync/accountThunks';
 import {RequestError} from './RequestError';
 
-export function DeleteAccountForm() {
+export function DeleteAccountForm({isPending, error, onDelete}) {
     const {t} = useTranslation('account');
-    const showToast = useShowToast();
-    const {isPending, error, sendRequest} = useRequest();
     const [text, setText] = useState('');
     const keyword = t('deletion.keyword');
-
-    const handleDelete = () => sendRequest(deleteAccount(), {onSuccess: () => showToast({message: t('deletion.done')})});
 
     return (
         <>
@@ -34,7 +27,7 @@ export function DeleteAccountForm() {
                 isDisabled={text.trim().toUpperCase() !== keyword}
                 isLoading={isPending}
                 style={styles.button}
-                onPress={handleDelete}
+                onPress={onDelete}
             />
         </>
     );

@@ -1,10 +1,12 @@
+import {setImmediate as waitForMicrotasks} from 'node:timers/promises';
 import {selectRosters} from 'app/store/recordSelectors';
 import {selectIsSignedIn, sessionExpired} from 'app/store/sessionSlice';
-import {selectSignInPrompt} from 'app/store/signInPromptSlice';
+import {selectSessionEndReason} from 'app/store/signInPromptSlice';
 import {buildUser} from 'test/builders/userData';
 import {createTestStore} from 'test/createTestStore';
-import {createSignedInStore, getRequests, saveRosterName} from 'test/syncHelpers';
-import {deleteAccount, requestSignInCode, signOut, verifySignInCode} from '../accountThunks';
+import {createErrorHandler, createSignedInStore, getRequests, saveRosterName} from 'test/syncHelpers';
+import {deleteAccount, requestSignInCode, verifySignInCode} from '../accountThunks';
+import {signOut} from '../signOut';
 
 async function signInWithCode({store, services}, user) {
     services.api.handlers['POST /auth/request-code'] = () => ({expiresInSeconds: 600, resendAfterSeconds: 30});
@@ -88,7 +90,7 @@ describe('deleteAccount', () => {
 
         await store.dispatch(deleteAccount());
 
-        expect(selectSignInPrompt(store.getState()).hasExpiryNotice).toBe(false);
+        expect(selectSessionEndReason(store.getState())).toBeNull();
     });
 
     it('keeps local data when the server is unreachable', async () => {
@@ -97,5 +99,20 @@ describe('deleteAccount', () => {
         await expect(store.dispatch(deleteAccount())).rejects.toMatchObject({code: 'unreachable'});
 
         expect(selectRosters(store.getState())).toHaveLength(1);
+    });
+
+    it('signs out without a retry when the account was deleted but the response was lost', async () => {
+        const {store} = await createSignedInStore({
+            handlers: {
+                'DELETE /account': createErrorHandler('timeout'),
+                'GET /custom-cards': createErrorHandler('unauthorized', 401),
+                'POST /auth/refresh': createErrorHandler('account_deleted', 401),
+            },
+        });
+
+        await expect(store.dispatch(deleteAccount())).rejects.toMatchObject({code: 'timeout'});
+        await waitForMicrotasks();
+
+        expect(selectIsSignedIn(store.getState())).toBe(false);
     });
 });

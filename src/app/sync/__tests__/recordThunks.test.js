@@ -8,8 +8,9 @@ import {createTestStore} from 'test/createTestStore';
 import {createFakeKeyValueStore} from 'test/fakes/createFakeKeyValueStore';
 import {createFakeServices} from 'test/fakes/createFakeServices';
 import {signInTestUser} from 'test/signInTestUser';
-import {createErrorHandler, createSignedInStore, saveRosterName} from 'test/syncHelpers';
+import {createDeferredHandler, createErrorHandler, createSignedInStore, saveRosterName} from 'test/syncHelpers';
 import {deleteRecord, requestRosterAction} from '../recordThunks';
+import {syncUserData} from '../syncThunks';
 
 const ROSTERS_AT_LIMIT = range(MAX_ROSTER_COUNT).map((index) => ({id: `roster-${index}`}));
 
@@ -97,6 +98,15 @@ describe('requestRosterAction', () => {
         await store.dispatch(shareRoster());
 
         expect(api.request.mock.calls.map(([, path]) => path)).toEqual(['/rosters', '/rosters/{id}/share']);
+    });
+
+    it('does not wait for a running pull when nothing is unsynced', async () => {
+        const pull = createDeferredHandler();
+        const {store} = await createSignedInStore({handlers: {...handlers, 'GET /rosters': pull.handleRequest}, rosters: [{id: 'roster-1'}]});
+        store.dispatch(syncUserData());
+        await pull.received;
+
+        await expect(store.dispatch(shareRoster())).resolves.toMatchObject({visibility: 'link'});
     });
 
     it('stores the returned roster', async () => {

@@ -4,8 +4,8 @@ import {buildUser} from 'test/builders/userData';
 import {createTestStore, flushStore} from 'test/createTestStore';
 import {signInTestUser} from 'test/signInTestUser';
 import {createDeferredHandler, createErrorHandler, createSignedInStore, getRequests, saveRosterName} from 'test/syncHelpers';
-import {signOut} from '../accountThunks';
 import {requestWithSession} from '../requestWithSession';
+import {signOut} from '../signOut';
 import {syncUserData} from '../syncThunks';
 
 const NEW_TOKENS = {sessionToken: 'new-session', refreshToken: 'new-refresh'};
@@ -68,6 +68,15 @@ describe('requestWithSession', () => {
 
         expect(selectIsSessionExpired(store.getState())).toBe(true);
         expect(selectRoster(store.getState(), 'roster-1').syncState).toBe('local');
+    });
+
+    it("removes the user's records from storage when the account is deleted", async () => {
+        const {store, services} = await createStoreWithExpiredToken({'POST /auth/refresh': createErrorHandler('account_deleted', 401)});
+        await saveRosterName(store, 'roster-1', 'Sky patrol');
+
+        await expect(store.dispatch(getAccount())).rejects.toMatchObject({code: 'account_deleted'});
+
+        expect(JSON.stringify(await services.storage.getItem('rosterRecords'))).not.toContain('Sky patrol');
     });
 
     it('keeps the session when the refresh times out', async () => {

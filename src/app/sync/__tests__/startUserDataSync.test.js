@@ -1,13 +1,13 @@
 import {selectRoster} from 'app/store/recordSelectors';
 import {sessionExpired} from 'app/store/sessionSlice';
-import {selectSignInPrompt} from 'app/store/signInPromptSlice';
+import {selectSessionEndReason} from 'app/store/signInPromptSlice';
 import {setIsOnline} from 'app/store/statusSlice';
 import {OWNED_ITEM} from 'core/sync/recordTypes';
 import {createTestStore, flushStore} from 'test/createTestStore';
 import {signInTestUser} from 'test/signInTestUser';
 import {createErrorHandler, createSignedInStore, getRequests, saveRosterName} from 'test/syncHelpers';
-import {signOut} from '../accountThunks';
 import {saveRecord} from '../recordThunks';
+import {signOut} from '../signOut';
 import {PUSH_DELAY_MS, startUserDataSync} from '../startUserDataSync';
 
 /** Resolves after the launch sync, whose requests are cleared from the fake API. */
@@ -107,7 +107,7 @@ describe('startUserDataSync', () => {
 
         restartedStore.dispatch(startUserDataSync());
 
-        expect(selectSignInPrompt(restartedStore.getState()).hasExpiryNotice).toBe(true);
+        expect(selectSessionEndReason(restartedStore.getState())).toBe('expired');
     });
 
     it('gives the crash reporter the user id alone, until sign-out', async () => {

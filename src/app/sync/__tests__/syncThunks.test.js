@@ -1,14 +1,15 @@
 import {selectRoster, selectRosters} from 'app/store/recordSelectors';
 import {selectRecordTable} from 'app/store/recordsSlice';
-import {selectUser} from 'app/store/sessionSlice';
+import {selectLastSyncedAt, selectUser} from 'app/store/sessionSlice';
 import {setIsOnline} from 'app/store/statusSlice';
 import {selectConflicts} from 'app/store/syncStatusSlice';
 import {CUSTOM_CARD, ROSTER} from 'core/sync/recordTypes';
 import {buildPushResponse, buildServerRecord, buildUser} from 'test/builders/userData';
 import {signInTestUser} from 'test/signInTestUser';
 import {createDeferredHandler, createErrorHandler, createSignedInStore, getRequests, saveRosterName} from 'test/syncHelpers';
-import {signOut, updateDisplayName} from '../accountThunks';
+import {updateDisplayName} from '../accountThunks';
 import {saveRecord} from '../recordThunks';
+import {signOut} from '../signOut';
 import {pushUserData, syncUserData} from '../syncThunks';
 
 describe('syncUserData', () => {
@@ -105,6 +106,23 @@ describe('syncUserData', () => {
         await store.dispatch(syncUserData());
 
         expect(selectRosters(store.getState())).toHaveLength(3);
+    });
+
+    it('keeps the identity of the roster list when there is nothing to pull', async () => {
+        const {store} = await createSignedInStore({rosters: [{id: 'roster-1'}]});
+        const rosters = selectRosters(store.getState());
+
+        await store.dispatch(syncUserData());
+
+        expect(selectRosters(store.getState())).toBe(rosters);
+    });
+
+    it('records no sync time for a push that sent no request', async () => {
+        const {store} = await createSignedInStore();
+
+        await store.dispatch(pushUserData());
+
+        expect(selectLastSyncedAt(store.getState())).toBeNull();
     });
 
     it('records a conflict for the notice', async () => {

@@ -7,9 +7,11 @@ import {buildPushResponse, buildServerRecord} from 'test/builders/userData';
 import {createFakeServices} from 'test/fakes/createFakeServices';
 import {createFakeSyncApi} from 'test/fakes/createFakeSyncApi';
 import {renderWithProviders} from 'test/renderWithProviders';
-import {createErrorHandler, saveRosterName} from 'test/syncHelpers';
+import {createDeferredHandler, createErrorHandler, saveRosterName} from 'test/syncHelpers';
 import {AccountOverlays} from '../AccountOverlays';
 import {AccountScreen} from '../AccountScreen';
+
+const refuseToken = createErrorHandler('unauthorized', 401);
 
 async function renderAccount(handlers) {
     const element = (
@@ -49,6 +51,12 @@ describe('sync status', () => {
         expect(screen.getByText('1 change is only on this phone')).toBeOnTheScreen();
     });
 
+    it('names the delay when the server limits requests', async () => {
+        await renderAfterSyncingEdit({'PUT /rosters': createErrorHandler('rate_limited', 429, {retryAfterSeconds: 20})});
+
+        expect(screen.getByText('Too many requests. Try again in 20 seconds.')).toBeOnTheScreen();
+    });
+
     it('lists a refused record with the reason', async () => {
         await renderAfterSyncingEdit(rejectingHandlers);
 
@@ -73,7 +81,9 @@ describe('sync status', () => {
 
         expect(selectRoster(store.getState(), 'roster-1').content.name).toBe('Synced');
     });
+});
 
+describe('sync notices', () => {
     it('says that both versions of a conflict were kept', async () => {
         const conflictCopy = buildServerRecord({id: 'copy', content: {name: 'Night watch (conflict copy)'}});
 
@@ -83,12 +93,28 @@ describe('sync status', () => {
     });
 
     it('prompts for the same address when the session expires', async () => {
-        const refuseToken = createErrorHandler('unauthorized', 401);
         const {pressButton} = await renderAfterSyncingEdit({'PUT /rosters': refuseToken, 'POST /auth/refresh': refuseToken});
 
         await pressButton('Sign in');
 
         expect(screen.getByText(/send a 6-digit code to player@example.com/)).toBeOnTheScreen();
+    });
+
+    it('waits with the expiry prompt until the open dialog closes', async () => {
+        const {store, pressButton} = await renderAccount();
+        await pressButton('Edit display name');
+
+        await act(async () => store.dispatch(sessionExpired()));
+        expect(screen.queryByText('Sign in to keep syncing', {includeHiddenElements: true})).not.toBeOnTheScreen();
+        await pressButton('Cancel');
+
+        expect(screen.getByText('Sign in to keep syncing')).toBeOnTheScreen();
+    });
+
+    it('says that the account was deleted', async () => {
+        await renderAfterSyncingEdit({'PUT /rosters': refuseToken, 'POST /auth/refresh': createErrorHandler('account_deleted', 401)});
+
+        expect(screen.getByText('Your account was deleted')).toBeOnTheScreen();
     });
 });
 
@@ -167,5 +193,15 @@ describe('account deletion', () => {
         await pressButton('Delete everything');
 
         expect(selectIsSignedIn(store.getState())).toBe(isSignedIn);
+    });
+
+    it('offers no Cancel once the request is sent', async () => {
+        const {user, pressButton} = await renderAccount({'DELETE /account': createDeferredHandler().handleRequest});
+        await pressButton('Delete my account and data');
+        await user.paste(screen.getByLabelText('Type “DELETE” to confirm'), 'DELETE');
+
+        await pressButton('Delete everything');
+
+        expect(screen.getByRole('button', {name: 'Cancel'})).toBeDisabled();
     });
 });

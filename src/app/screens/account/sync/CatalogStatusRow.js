@@ -1,14 +1,13 @@
 import {format} from 'date-fns/format';
 import Layers from 'lucide-react-native/icons/layers';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {IconTile} from 'app/components/IconTile';
 import {ListRow} from 'app/components/ListRow';
-import {TextButton} from 'app/components/TextButton';
 import {selectCatalogSnapshot} from 'app/store/catalogSlice';
 import {selectCatalogSyncStatus, selectIsOnline} from 'app/store/statusSlice';
 import {syncCatalog} from 'app/sync/syncCatalog';
+import {StatusRow} from './StatusRow';
 
 export function CatalogStatusRow({onOpenWhatChanged}) {
     const {t} = useTranslation('account');
@@ -16,12 +15,11 @@ export function CatalogStatusRow({onOpenWhatChanged}) {
     const snapshot = useSelector(selectCatalogSnapshot);
     const syncStatus = useSelector(selectCatalogSyncStatus);
     const isOnline = useSelector(selectIsOnline);
-    const tile = <IconTile icon={Layers} />;
 
     if (snapshot) {
         return (
             <ListRow
-                leading={tile}
+                leading={<IconTile icon={Layers} />}
                 title={t(`catalog.${isOnline ? syncStatus : 'offline'}`)}
                 subtitle={t('catalog.lastUpdate', {date: format(snapshot.publishedAt, 'd\u00a0MMM\u00a0yyyy')})}
                 hasChevron
@@ -30,18 +28,15 @@ export function CatalogStatusRow({onOpenWhatChanged}) {
         );
     }
     if (syncStatus === 'syncing') {
-        return <ListRow leading={tile} title={t('common:firstSync.downloading')} />;
+        return <StatusRow title={t('common:firstSync.downloading')} />;
     }
+    const retryAction = {label: t('common:retry'), onPress: () => dispatch(syncCatalog())};
     return (
-        <ListRow
-            leading={tile}
+        <StatusRow
+            icon={Layers}
             title={t('catalog.missing')}
-            subtitle={t('catalog.missingMessage')}
-            trailingControl={<TextButton label={t('common:retry')} onPress={() => dispatch(syncCatalog())} style={styles.action} />}
+            subtitle={t(isOnline ? 'catalog.downloadFailed' : 'catalog.downloadOffline')}
+            action={retryAction}
         />
     );
 }
-
-const styles = StyleSheet.create({
-    action: {paddingRight: 10},
-});

@@ -1,20 +1,19 @@
 import {useTranslation} from 'react-i18next';
-import {useDispatch, useSelector} from 'react-redux';
+import {useDispatch} from 'react-redux';
 import {Button} from 'app/components/Button';
 import {Dialog} from 'app/components/Dialog';
-import {clearConflicts, selectConflicts} from 'app/store/syncStatusSlice';
+import {clearConflicts} from 'app/store/syncStatusSlice';
 
-export function ConflictDialog() {
+export function ConflictDialog({conflicts}) {
     const {t} = useTranslation('account');
     const dispatch = useDispatch();
-    const conflicts = useSelector(selectConflicts);
 
     const describeConflict = ({recordType, copyName, isOriginalDeleted}) => t(`conflict.${isOriginalDeleted ? 'deleted' : 'edited'}.${recordType}`, {copyName});
     const handleClose = () => dispatch(clearConflicts());
 
     return (
         <Dialog
-            isOpen={conflicts.length > 0}
+            isOpen
             title={t(conflicts.every((conflict) => conflict.isOriginalDeleted) ? 'conflict.deleted.title' : 'conflict.edited.title')}
             message={conflicts.map(describeConflict).join('\n\n')}
             onClose={handleClose}>
