@@ -2,7 +2,7 @@ import {getRosterFormat, getSectionLimits, ROSTER_SECTIONS} from 'server/domain/
 import {getReferenceKey, listRosterReferences} from 'server/domain/rosterReferences';
 import {isRestricted, validateRoster} from 'server/domain/rosterValidation';
 import {getReferenceEntry} from './entryReferences';
-import {getCardIdsUpdatedSince} from './updatedCards';
+import {findUpdatedCardId} from './findUpdatedCardId';
 
 const UNAVAILABLE_CODES = ['card_retired', 'card_unknown', 'custom_card_deleted'];
 
@@ -24,7 +24,6 @@ const UNAVAILABLE_CODES = ['card_retired', 'card_unknown', 'custom_card_deleted'
 export function resolveRoster(content, catalog, customEntriesById) {
     const {status, problems} = validateRoster(content, catalog, customEntriesById);
     const format = getRosterFormat(content.formatId, catalog);
-    const updatedCardIds = getCardIdsUpdatedSince(content.catalogVersion, catalog);
     const references = listRosterReferences(content, catalog);
     const referenceKeys = references.map(getReferenceKey);
 
@@ -39,7 +38,7 @@ export function resolveRoster(content, catalog, customEntriesById) {
             problem,
             isAvailable: !UNAVAILABLE_CODES.includes(problem?.code),
             isRestricted: isRestricted(reference, format, catalog),
-            updatedCardId: entry.cards.find(({id}) => updatedCardIds.has(id))?.id ?? null,
+            updatedCardId: findUpdatedCardId(entry, content.catalogVersion, catalog),
         };
     });
     const sections = Object.fromEntries(ROSTER_SECTIONS.map((section) => [section, items.filter(({reference}) => reference.section === section)]));

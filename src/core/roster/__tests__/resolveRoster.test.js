@@ -48,8 +48,8 @@ describe('resolveRoster', () => {
     it.each([
         [1, 'stat-stormcaller'],
         [2, null],
-    ])('compares catalogVersion %i with errata of version 2', (catalogVersion, expectedCardId) => {
-        const {sections} = resolveContent({catalogVersion}, {version: 3, errata: [buildErrata({version: 2})]});
+    ])('compares catalogVersion %i with the latest errata, of version 2', (catalogVersion, expectedCardId) => {
+        const {sections} = resolveContent({catalogVersion}, {version: 3, errata: [buildErrata({version: 2}), buildErrata({id: 'earlier', version: 1})]});
 
         expect(sections.characters[0].updatedCardId).toBe(expectedCardId);
     });
