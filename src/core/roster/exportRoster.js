@@ -33,7 +33,7 @@ function formatTournamentLine(item, catalog) {
  * @typedef {object} RosterExport
  * @property {string} text
  * @property {?string} rosterCode The export codes joined by commas, if the format has one and every listed card has a code.
- * @property {string[]} omittedNames The custom cards that the format leaves out.
+ * @property {string[]} omittedNames The cards that the other program does not receive: custom cards, and for the tabletop any card without a code.
  */
 
 /**
@@ -42,7 +42,8 @@ function formatTournamentLine(item, catalog) {
  */
 export function exportForTabletop(roster, catalog) {
     const lines = [normalizeName(roster.name), ...roster.items.map((item) => formatTabletopLine(item, catalog))];
-    return {text: lines.join('\n'), rosterCode: null, omittedNames: []};
+    const uncodedItems = roster.items.filter(({entry}) => getExportCode(entry) === null);
+    return {text: lines.join('\n'), rosterCode: null, omittedNames: uncodedItems.map(({entry}) => entry.name)};
 }
 
 /**

@@ -38,7 +38,7 @@ export function describeProblem(problem, roster, catalog, t) {
     const formatCardCount = (cardCount) => t(`rosters:cardCount.${section}`, {count: cardCount});
 
     if (reference) {
-        return t('rosters:problems.card', {name: getName(reference), problem: describeCardProblem(problem, roster.format, catalog, t)});
+        return joinDetails([getName(reference), describeCardProblem(problem, roster.format, catalog, t)]);
     }
     switch (code) {
         case 'too_few_crises':

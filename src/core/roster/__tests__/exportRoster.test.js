@@ -37,6 +37,10 @@ describe('exportForTabletop', () => {
         expect(exportContent(exportForTabletop, {}, buildTablesWithoutTacticCodes()).text).toContain('\nAir Cover\n');
     });
 
+    it('names the cards that have no code', () => {
+        expect(exportContent(exportForTabletop, {}, buildTablesWithoutTacticCodes()).omittedNames).toEqual(['Tin Jackal', 'Air Cover']);
+    });
+
     it('appends the alter ego to a shared name', () => {
         expect(exportContent(exportForTabletop, {characterRefs: buildCharacterRefs(['vigil-heir'])}).text).toContain('\nVigil (Noor Haddad) [00100111]\n');
     });

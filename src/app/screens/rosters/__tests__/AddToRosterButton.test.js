@@ -34,7 +34,7 @@ describe('AddToRosterButton', () => {
 
         await addToRoster(/League night/);
 
-        await screen.findByText('Added to League night');
+        await screen.findByText('Added to “League night”');
         expect(selectWorkingCopy(store.getState(), ROSTER_ID).record.content.characterRefs).toEqual(buildCharacterRefs(['stormcaller', 'elan']));
     });
 
@@ -48,8 +48,8 @@ describe('AddToRosterButton', () => {
     });
 
     it.each([
-        ['private', 'Added to League night. Call the Hunt: Requires affiliation Wildkin'],
-        ['public', 'Added to League night. It’s invalid, so it’s hidden from Published until you fix it.'],
+        ['private', 'Added to “League night”. Call the Hunt · Requires affiliation Wildkin'],
+        ['public', 'Added to “League night”. It’s invalid, so it’s hidden from Published until you fix it.'],
     ])('warns when the card invalidates a %s roster', async (visibility, expectedMessage) => {
         const {addToRoster} = await renderCardActions('tactic-call-the-hunt', {entryType: 'tactic', visibility});
 

@@ -85,7 +85,7 @@ describe('the roster menu', () => {
     it('disables Export with the reason', async () => {
         await renderMenu({content: {affiliationId: null}});
 
-        expect(await screen.findByRole('button', {name: 'Export', disabled: true})).toHaveTextContent(/Air Cover: Requires affiliation Skywatch/);
+        expect(await screen.findByRole('button', {name: 'Export', disabled: true})).toHaveTextContent(/Air Cover · Requires affiliation Skywatch/);
     });
 
     it('saves a duplicate as a private roster', async () => {
@@ -144,6 +144,14 @@ describe('the export sheet', () => {
         await pressButton('Copy code');
 
         expect(services.clipboard.setText).toHaveBeenCalledWith('00100101,00100201,00100301,00100302,00100303,00100401,00100402,00100403');
+    });
+
+    it('names the card that the virtual tabletop cannot load', async () => {
+        const {pressButton} = await renderMenu({content: {characterRefs: [{id: 'custom-1', custom: true}]}});
+
+        await pressButton(/^Export/);
+
+        expect(await screen.findByText('Tin Jackal has no code, so the tabletop won’t load it.')).toBeOnTheScreen();
     });
 
     it('names the custom card that the tournament format omits', async () => {

@@ -17,6 +17,10 @@ import {ExportPreview} from './ExportPreview';
 
 const EXPORTERS = {tabletop: exportForTabletop, tournament: exportForTournament};
 
+function describeOmission(exportFormat, names, t) {
+    return t(`export.omitted.${exportFormat}`, {count: names.length, name: names[0], otherCount: names.length - 1, names: names.join(', ')});
+}
+
 /** `roster` is a resolved roster. A sync can invalidate it while the sheet is open, and the sheet then shows the reason. */
 export function ExportSheet({roster, isOpen, onClose}) {
     const {t} = useTranslation('rosters');
@@ -52,7 +56,7 @@ export function ExportSheet({roster, isOpen, onClose}) {
             headerAction={rosterCode && <TextButton label={t('export.copyCode')} onPress={copyRosterCode} />}
             footer={<ExportActions title={name} text={text} />}>
             <SegmentedControl label={t('export.format')} options={formatOptions} value={exportFormat} onChange={setExportFormat} />
-            {omittedNames.length > 0 && <Banner icon={Info} message={t('export.omitted', {count: omittedNames.length, names: omittedNames.join(', ')})} />}
+            {omittedNames.length > 0 && <Banner icon={Info} message={describeOmission(exportFormat, omittedNames, t)} />}
             <ExportPreview key={exportFormat} text={text} />
         </Sheet>
     );

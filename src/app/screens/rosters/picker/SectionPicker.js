@@ -47,13 +47,7 @@ export function SectionPicker({section, ...listProps}) {
     return (
         <>
             <View style={styles.controls}>
-                <SearchField
-                    value={queryText}
-                    onChangeText={setQueryText}
-                    placeholder={t(`picker.search.${section}`)}
-
-                    style={styles.searchField}
-                />
+                <SearchField value={queryText} onChangeText={setQueryText} placeholder={t(`picker.search.${section}`)} style={styles.searchField} />
                 <FilterBar
                     entryType={entryType}
                     facets={entryType === 'crisis' ? CRISIS_FACETS : undefined}
