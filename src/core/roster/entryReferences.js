@@ -13,6 +13,11 @@ export function getEntryReference(entry) {
     return {section: getEntrySection(entry), id: entry.id, isCustom: Boolean(entry.isCustom)};
 }
 
+/** Returns the catalog entries that a roster can hold. */
+export function listRosterEntries({entriesByType}) {
+    return [...entriesByType.character, ...entriesByType.tactic, ...entriesByType.crisis];
+}
+
 /** Returns the catalog entries that a roster can hold in `section`. */
 export function listSectionEntries(section, catalog) {
     return catalog.entriesByType[ENTRY_TYPE_BY_SECTION[section]].filter((entry) => getEntrySection(entry) === section);

@@ -1,26 +1,24 @@
+import maxBy from 'lodash/maxBy';
+import minBy from 'lodash/minBy';
+import sumBy from 'lodash/sumBy';
 import {CLASSIC_FORMAT} from 'server/domain/rosterFormats';
 import {validateRoster} from 'server/domain/rosterValidation';
 
-const TACTIC_WEIGHT = 100;
-const LEADER_WEIGHT = 0.5;
+const TACTIC_SCORE = 100;
+const MEMBER_SCORE = 1;
+/** A leader decides between affiliations with equally many members. */
+const LEADER_SCORE = 1.5;
 
-/** Returns the affiliation that the most tactics require, else the one that more than half of the characters share, else null. */
-export function inferAffiliationId(entries) {
-    const scoresById = new Map();
-    let characterCount = 0;
-    entries.forEach(({type, affiliationIds, ledAffiliationIds}) => {
-        characterCount += type === 'character' ? 1 : 0;
-        affiliationIds.forEach((id) => {
-            const characterWeight = ledAffiliationIds.includes(id) ? 1 + LEADER_WEIGHT : 1;
-            scoresById.set(id, (scoresById.get(id) ?? 0) + (type === 'tactic' ? TACTIC_WEIGHT : characterWeight));
-        });
-    });
+/** Returns the affiliation that the most tactics require, else the one that most of the characters share, else null. */
+export function inferAffiliationId(characters, tactics) {
+    const scoresById = new Map([[null, characters.length / 2]]);
+    const addScore = (id, score) => scoresById.set(id, (scoresById.get(id) ?? 0) + score);
 
-    let best = {id: null, score: characterCount / 2};
-    scoresById.forEach((score, id) => {
-        best = score > best.score ? {id, score} : best;
-    });
-    return best.id;
+    characters.forEach(({affiliationIds, ledAffiliationIds}) =>
+        affiliationIds.forEach((id) => addScore(id, ledAffiliationIds.includes(id) ? LEADER_SCORE : MEMBER_SCORE)),
+    );
+    tactics.forEach(({affiliationIds}) => affiliationIds.forEach((id) => addScore(id, TACTIC_SCORE)));
+    return maxBy([...scoresById.keys()], (id) => scoresById.get(id));
 }
 
 /** Card counts identify a format better than its card lists do: a roster with a banned card is still meant for that format. */
@@ -36,9 +34,6 @@ function getProblemCost({code, count, limit}) {
 
 /** Returns the id of the format that `content` is closest to. Classic wins a tie. */
 export function inferFormatId(content, catalog, customEntriesById) {
-    const formatIds = [CLASSIC_FORMAT, ...catalog.rosterFormats].map(({id}) => id);
-    const costs = formatIds.map((formatId) =>
-        validateRoster({...content, formatId}, catalog, customEntriesById).problems.reduce((cost, problem) => cost + getProblemCost(problem), 0),
-    );
-    return formatIds[costs.indexOf(Math.min(...costs))];
+    const getFormatCost = ({id}) => sumBy(validateRoster({...content, formatId: id}, catalog, customEntriesById).problems, getProblemCost);
+    return minBy([CLASSIC_FORMAT, ...catalog.rosterFormats], getFormatCost).id;
 }

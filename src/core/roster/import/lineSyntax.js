@@ -10,8 +10,9 @@ const LIST_MARKER = /^\W{0,4}(?:\d{1,2}(?: ?x)?[.):\s]|[a-z][.)\]]\s)/i;
 /** A threat value, a quantity, a label, or capital letters such as the "R" of a restricted card. */
 const TRAILING_ANNOTATION =
     /[\s,:;|"([–—-]{1,4}(?:[Tt]?(\d{1,2})(?:pts?)?|x\d|[A-Z]{1,2}|[Tt]hreat|[Pp]ts|[Pp]oints|[Ll]eader|[Rr]estricted)[\s)\]|*_.,;"]{0,4}$/;
-const PARENTHESIZED_NUMBER = /\(\d+\)$/;
+const PARENTHESIZED_THREAT = /\(\d{1,2}\)$/;
 
+const MAX_NAME_TEXT_LENGTH = 160;
 const MAX_HEADING_LENGTH = 40;
 const HEADINGS = [
     {pattern: /^(characters?|heroes|models)( cards?)?$/, sections: ['characters']},
@@ -20,6 +21,10 @@ const HEADINGS = [
     {pattern: /^extract(ion)?s?( cris[ie]s)?( cards?)?$/, sections: ['extract']},
     {pattern: /^cris[ie]s( cards?)?$/, sections: ['secure', 'extract']},
 ];
+
+export function hasLetter(text) {
+    return /[a-z]/i.test(text);
+}
 
 export function splitLines(text) {
     return text
@@ -38,17 +43,33 @@ export function parseHeading(text) {
 }
 
 /**
+ * @typedef {object} NameReading
+ * @property {string} nameText
+ * @property {string[]} words The normalized words of `nameText`.
+ * @property {string} compactName `words` without spaces.
+ * @property {?number} threat
+ */
+function createReading(nameText, threat) {
+    const words = splitWords(nameText);
+    return {nameText, words, compactName: words.join(''), threat};
+}
+
+/**
  * Removes the list marker and the trailing annotations of `text` one at a time, because each may be part of the name.
- * @returns {{nameText: string, threat: ?number}[]} The readings of `text`. The last is the shortest.
+ * @returns {NameReading[]} The last is the shortest. Text longer than MAX_NAME_TEXT_LENGTH has none.
  */
 export function listNameReadings(text) {
-    const readings = [{nameText: text, threat: null}];
-    for (let match = TRAILING_ANNOTATION.exec(text); match; match = TRAILING_ANNOTATION.exec(text.slice(0, match.index))) {
-        readings.push({nameText: text.slice(0, match.index), threat: match[1] ? Number(match[1]) : readings[readings.length - 1].threat});
+    if (text.length > MAX_NAME_TEXT_LENGTH) {
+        return [];
     }
     // "Drone (2)" is Drone with threat 2, not the character "Drone 2".
-    if (readings.length > 1 && PARENTHESIZED_NUMBER.test(text)) {
-        readings.shift();
+    const readings = PARENTHESIZED_THREAT.test(text) ? [] : [createReading(text, null)];
+    let threat = null;
+    for (let match = TRAILING_ANNOTATION.exec(text); match; match = TRAILING_ANNOTATION.exec(text.slice(0, match.index))) {
+        threat = match[1] ? Number(match[1]) : threat;
+        readings.push(createReading(text.slice(0, match.index), threat));
     }
-    return LIST_MARKER.test(text) ? readings.flatMap((reading) => [reading, {...reading, nameText: reading.nameText.replace(LIST_MARKER, '')}]) : readings;
+    return LIST_MARKER.test(text)
+        ? readings.flatMap((reading) => [reading, createReading(reading.nameText.replace(LIST_MARKER, ''), reading.threat)])
+        : readings;
 }

@@ -1,7 +1,7 @@
 import {createMatchedItem, createSkippedItem} from './importItems';
-import {parseHeading} from './lineSyntax';
-import {createApproximateSearch, findExactEntries} from './matchCardName';
-import {hasCode, readCodes} from './readCodes';
+import {hasLetter, parseHeading} from './lineSyntax';
+import {createNameMatcher, findExactEntries} from './matchCardName';
+import {CODE_LENGTH, hasCode, readCodes} from './readCodes';
 import {hasCustomLabel, readNames} from './readNames';
 
 /**
@@ -28,12 +28,14 @@ function readSingleCode(text, codeItem, sections, getNameIndex) {
     const [codeEntry] = codeItem.candidates;
     const nameEntries = findExactEntries(text.replace(codeItem.sourceText, ''), sections, getNameIndex());
     if (nameEntries.length === 0) {
-        return [codeItem, ...listUncodedNames(text, [codeItem], sections, getNameIndex)];
+        // Beside words that name no card, a short number is more likely a date than a code without its leading zeros.
+        const item = codeItem.sourceText.length < CODE_LENGTH && hasLetter(text) ? createSkippedItem(codeItem.sourceText, 'partial_code') : codeItem;
+        return [item, ...listUncodedNames(text, [item], sections, getNameIndex)];
     }
     return [nameEntries.includes(codeEntry) ? codeItem : createMatchedItem(text, codeEntry ? [codeEntry] : nameEntries, false)];
 }
 
-function readLine(text, sections, {entriesByCode, getNameIndex, customEntries, findApproximateEntries}) {
+function readLine(text, sections, {entriesByCode, getNameIndex, customEntries, matchName}) {
     const codeItems = hasCustomLabel(text) ? [] : readCodes(text, entriesByCode);
     if (codeItems.length === 1) {
         return {text, kind: 'cardCode', sections, items: readSingleCode(text, codeItems[0], sections, getNameIndex)};
@@ -54,14 +56,14 @@ function readLine(text, sections, {entriesByCode, getNameIndex, customEntries, f
     // A heading may share its line with the names: "Tactics: Air Cover, Downlink".
     const colonIndex = text.indexOf(':');
     const inlineSections = colonIndex === -1 ? null : parseHeading(text.slice(0, colonIndex));
-    const context = {sections: inlineSections ?? sections, nameIndex: getNameIndex(), customEntries, findApproximateEntries};
+    const context = {sections: inlineSections ?? sections, nameIndex: getNameIndex(), customEntries, matchName};
     const items = readNames(inlineSections ? text.slice(colonIndex + 1).trim() : text, context);
     return {text, kind: inlineSections ? 'heading' : 'names', sections: context.sections, items};
 }
 
 /** @returns {ImportLine[]} */
 export function readLines(lineTexts, importIndex, customEntries) {
-    const lookups = {...importIndex, customEntries, findApproximateEntries: createApproximateSearch()};
+    const lookups = {...importIndex, customEntries, matchName: createNameMatcher()};
     let sections = null;
     return lineTexts.map((lineText) => {
         const line = readLine(lineText, sections, lookups);

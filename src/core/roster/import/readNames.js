@@ -1,6 +1,6 @@
 import compact from 'lodash/compact';
+import {splitWords} from 'core/search/normalizeText';
 import {CUSTOM_LABEL} from '../exportRoster';
-import {getCompactName} from './importIndex';
 import {createMatchedItem, createSkippedItem} from './importItems';
 import {listNameReadings} from './lineSyntax';
 import {findExactEntries} from './matchCardName';
@@ -10,7 +10,7 @@ const CONJUNCTIONS = /\s(?:and|[&+])\s/i;
 
 /** The name of a custom card may have no letters. */
 function getComparableName(name) {
-    return getCompactName(name) || name.trim();
+    return splitWords(name).join('') || name.trim();
 }
 
 export function hasCustomLabel(text) {
@@ -23,16 +23,12 @@ function readCustomName(text, customEntries) {
     return entries ? createMatchedItem(text, entries, true) : createSkippedItem(text, 'unknown_custom_card');
 }
 
-function readName(text, {sections, nameIndex, customEntries, findApproximateEntries}) {
+function readName(text, {sections, nameIndex, customEntries, matchName}) {
     if (hasCustomLabel(text)) {
         return readCustomName(text, customEntries);
     }
-    const exactEntries = findExactEntries(text, sections, nameIndex);
-    if (exactEntries.length > 0) {
-        return createMatchedItem(text, exactEntries, true);
-    }
-    const approximateEntries = findApproximateEntries(text, sections, nameIndex);
-    return approximateEntries.length > 0 ? createMatchedItem(text, approximateEntries, false) : createSkippedItem(text, 'unknown_name');
+    const {entries, isExact} = matchName(text, sections, nameIndex);
+    return entries.length > 0 ? createMatchedItem(text, entries, isExact) : createSkippedItem(text, 'unknown_name');
 }
 
 /** A conjunction also occurs inside names, so it splits `text` only into whole names. */
@@ -57,7 +53,7 @@ function splitSegments(line, isName) {
 
 /**
  * Returns one item for each card name in `line`.
- * @param context `{sections, nameIndex, customEntries, findApproximateEntries}`, where `sections` is that of the preceding heading, or null.
+ * @param context `{sections, nameIndex, customEntries, matchName}`, where `sections` is that of the preceding heading, or null.
  */
 export function readNames(line, context) {
     const isName = (text) => findExactEntries(text, context.sections, context.nameIndex).length > 0;

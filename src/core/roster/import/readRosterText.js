@@ -4,6 +4,7 @@ import {getImportIndex} from './importIndex';
 import {createSkippedItem} from './importItems';
 import {splitLines} from './lineSyntax';
 import {readLines} from './readLines';
+import {repairText} from './repairText';
 import {hasTitleLine, parseTitle} from './rosterTitle';
 
 /**
@@ -45,7 +46,7 @@ function sortCandidates(items) {
  */
 export function readRosterText(text, catalog, customEntries) {
     const importIndex = getImportIndex(catalog);
-    const lineTexts = splitLines(text);
+    const lineTexts = splitLines(repairText(text));
     const lines = readLines(lineTexts, importIndex, customEntries);
     const hasTitle = hasTitleLine(lines);
     // The other lines are read again, because a title such as "Tactics" must not act as their heading.

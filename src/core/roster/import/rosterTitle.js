@@ -1,8 +1,9 @@
 import {countCodePoints, MAX_ROSTER_NAME_LENGTH, truncateCodePoints} from 'server/domain/limits';
 import {isCertainMatch} from './importItems';
+import {hasLetter} from './lineSyntax';
 
 const TABLETOP_LINE = /\[\d{8}\]$/;
-const LETTER = /[a-z]/i;
+const LINK = /^<?\w+:\/\//;
 const TITLE_PREFIX = /^(?:#+ |(?:roster |list )?name: *)/i;
 const BOLD_MARKERS = /^\*\*|\*\*$/g;
 
@@ -26,14 +27,14 @@ function isTitleWithDate(line, otherLines) {
         return false;
     }
     if (hasExportLayout(otherLines)) {
-        return items.length === 1 || (LETTER.test(text) && countCodePoints(text) <= MAX_ROSTER_NAME_LENGTH);
+        return items.length === 1 || (hasLetter(text) && countCodePoints(text) <= MAX_ROSTER_NAME_LENGTH);
     }
-    return items.length === 1 && LETTER.test(text) && listCandidates(line).length === 0;
+    return items.length === 1 && hasLetter(text) && listCandidates(line).length === 0;
 }
 
 /** Returns whether the first line is the roster's name. A roster may be named after a card, so the layout decides before the name does. */
 export function hasTitleLine([firstLine, ...otherLines]) {
-    if (otherLines.length === 0) {
+    if (otherLines.length === 0 || LINK.test(firstLine.text)) {
         return false;
     }
     const hasCard = listCandidates(firstLine).length > 0;

@@ -82,6 +82,28 @@ describe('RosterImportScreen', () => {
         expect(getImportedContent().characterRefs).toEqual(buildCharacterRefs(['stormcaller', 'vigil-heir']));
     });
 
+    it('imports the card that the player finds for an unknown name', async () => {
+        const {user, getImportedContent} = await reviewText('Stormcaller\nGrandpa\nÉlan');
+
+        await user.press(screen.getByRole('button', {name: /Grandpa/}));
+        await user.paste(await screen.findByLabelText('Search cards'), 'fang');
+        await user.press(screen.getByRole('button', {name: /Old Fang/}));
+        await user.press(await screen.findByRole('button', {name: 'Import 3 cards'}));
+
+        expect(getImportedContent().characterRefs).toEqual(buildCharacterRefs(['stormcaller', 'old-fang', 'elan']));
+    });
+
+    it.each([
+        ['00100102,00100101', 'Stormcaller’s Skywatch'],
+        ['00100104,00100103', 'K’Tharr’s roster'],
+    ])('names the untitled roster %s %j', async (text, expectedName) => {
+        const {user, getImportedContent} = await reviewText(text);
+
+        await user.press(screen.getByRole('button', {name: 'Import 2 cards'}));
+
+        expect(getImportedContent().name).toBe(expectedName);
+    });
+
     it('omits a close match that is unchecked', async () => {
         const {user, getImportedContent} = await reviewText('Stormcaller\nOld Fnag');
 

@@ -10,7 +10,7 @@ import {Text} from 'app/components/Text';
 import {selectWorkingCopies} from 'app/store/rosterSelectors';
 import {hasReference} from 'core/roster/editRoster';
 import {getEntryReference} from 'core/roster/entryReferences';
-import {PagedPanel} from './PagedPanel';
+import {PagedPanel} from '../parts/PagedPanel';
 import {RosterRow} from './RosterRow';
 import {useAddToRoster} from './useAddToRoster';
 
@@ -65,7 +65,7 @@ export function AddToRosterButton({entry, onOpenRoster, style}) {
                 {workingCopies.length > 0 ? (
                     <PagedPanel items={workingCopies} renderRow={renderRow} />
                 ) : (
-                    <Text color="textSecondary">{t('cardDetail.noRosters', {name: entry.name})}</Text>
+                    <Text color="textSecondary">{t('cardDetail.noRosters')}</Text>
                 )}
             </Sheet>
         </>

@@ -5,7 +5,7 @@ import {selectWorkingCopies} from 'app/store/rosterSelectors';
 import {hasReference} from 'core/roster/editRoster';
 import {getEntryReference} from 'core/roster/entryReferences';
 import {describeRoster} from '../describeRoster';
-import {PagedPanel} from './PagedPanel';
+import {PagedPanel} from '../parts/PagedPanel';
 import {RosterRow} from './RosterRow';
 
 const INITIAL_ROW_COUNT = 4;

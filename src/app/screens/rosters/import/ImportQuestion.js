@@ -19,22 +19,22 @@ function describeCandidate(entry, catalog, t) {
     return joinDetails([typeLabel, entry.row.alterEgo !== entry.name && entry.row.alterEgo]);
 }
 
-/** Asks which of an item's candidates a line means. `choice` is an entry key, null for none, or undefined while unanswered. */
+/** Asks which of an item's candidates a line means. `choice` is an entry, null for none, or undefined while unanswered. */
 export function ImportQuestion({item, choice, onChoose}) {
     const {t} = useTranslation('rosters');
     const catalog = useSelector(selectCatalog);
     const question = t('import.question', {text: item.sourceText});
 
-    const getRadioProps = (value, threat = null) => ({
+    const getRadioProps = (entry) => ({
         role: 'radio',
-        'aria-checked': choice === value,
+        'aria-checked': choice === entry,
         trailing: (
             <>
-                {threat !== null && <ThreatBadge threat={threat} />}
-                <CheckMark isRound isChecked={choice === value} />
+                {entry !== null && entry.threat !== null && <ThreatBadge threat={entry.threat} />}
+                <CheckMark isRound isChecked={choice === entry} />
             </>
         ),
-        onPress: () => onChoose(value),
+        onPress: () => onChoose(entry),
     });
 
     return (
@@ -49,7 +49,7 @@ export function ImportQuestion({item, choice, onChoose}) {
                     artworkSize={ROSTER_ARTWORK_SIZE}
                     subtitle={describeCandidate(entry, catalog, t)}
                     subtitleLineCount={4}
-                    {...getRadioProps(entry.key, entry.threat)}
+                    {...getRadioProps(entry)}
                 />
             ))}
             <ListRow leading={<IconTile icon={Ban} color="textSecondary" />} title={t('import.leaveOut')} {...getRadioProps(null)} />

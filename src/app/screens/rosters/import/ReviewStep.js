@@ -18,6 +18,7 @@ import {RosterCard} from '../parts/RosterCard';
 import {RosterSections} from '../parts/RosterSections';
 import {RosterStatusBadge} from '../parts/RosterStatusBadge';
 import {SkippedItems} from './SkippedItems';
+import {suggestRosterName} from './suggestRosterName';
 import {UncertainItems} from './UncertainItems';
 
 /** `onImport` receives the roster's content and its card count. */
@@ -26,13 +27,11 @@ export function ReviewStep({text, onEditText, onImport, onOpenEntry}) {
     const catalog = useSelector(selectCatalog);
     const customEntries = useSelector(selectCustomEntries);
     // The text is read once, because `choices` refers to its items by index.
-    const [parsedText] = useState(() => {
-        const {name, items} = readRosterText(text, catalog, customEntries);
-        return {name: name || t('import.defaultName'), items};
-    });
+    const [parsedText] = useState(() => readRosterText(text, catalog, customEntries));
     const [choices, setChoices] = useState({});
     const {content, skippedItems, unansweredCount} = useMemo(() => buildImportedRoster(parsedText, choices, catalog), [parsedText, choices, catalog]);
     const roster = useSelector((state) => selectResolvedRoster(state, content));
+    const name = content.name || suggestRosterName(roster, t);
     const cardCount = roster.items.length;
 
     if (parsedText.items.every(({skipReason}) => skipReason)) {
@@ -52,12 +51,12 @@ export function ReviewStep({text, onEditText, onImport, onOpenEntry}) {
         <>
             <ScreenScrollView>
                 <RosterCard
-                    roster={roster}
+                    roster={{...roster, name}}
                     badges={<RosterStatusBadge roster={roster} />}
                     footnote={{icon: Scale, text: t('import.closestFormat', {format: roster.format.name})}}
                 />
-                <SkippedItems skippedItems={skippedItems} />
                 <UncertainItems items={parsedText.items} choices={choices} onChoose={(index, choice) => setChoices({...choices, [index]: choice})} />
+                <SkippedItems skippedItems={skippedItems.filter(({skipReason}) => skipReason !== 'unknown_name')} />
                 <RosterSections roster={roster} onOpenEntry={onOpenEntry} />
             </ScreenScrollView>
             <ScreenFooter>
@@ -69,7 +68,7 @@ export function ReviewStep({text, onEditText, onImport, onOpenEntry}) {
                 <Button
                     label={t('import.submit', {count: cardCount})}
                     isDisabled={unansweredCount > 0 || cardCount === 0}
-                    onPress={() => onImport(content, cardCount)}
+                    onPress={() => onImport({...content, name}, cardCount)}
                 />
             </ScreenFooter>
         </>

@@ -1,43 +1,31 @@
 import {useTranslation} from 'react-i18next';
-import {CheckMark} from 'app/components/CheckMark';
-import {EntryRow} from 'app/components/EntryRow';
 import {Panel} from 'app/components/Panel';
 import {Section} from 'app/components/Section';
-import {ROSTER_ARTWORK_SIZE} from '../parts/RosterItemRow';
 import {ImportQuestion} from './ImportQuestion';
+import {MatchRow} from './MatchRow';
+import {UnknownNames} from './UnknownNames';
 
-/** The lines that fit several cards, as questions, and then those that fit one card approximately, as checkboxes. */
+/** What the player decides: the lines that fit several cards, then those that fit none, then the close matches. */
 export function UncertainItems({items, choices, onChoose}) {
     const {t} = useTranslation('rosters');
-    const uncertainItems = items.map((item, index) => ({...item, index})).filter(({isCertain}) => !isCertain);
-    const ambiguousItems = uncertainItems.filter(({candidates}) => candidates.length > 1);
-    const approximateItems = uncertainItems.filter(({candidates}) => candidates.length === 1);
+    const indexedItems = items.map((item, index) => ({...item, index}));
+    const ambiguousItems = indexedItems.filter(({candidates}) => candidates.length > 1);
+    const unknownItems = indexedItems.filter(({skipReason}) => skipReason === 'unknown_name');
+    const closeItems = indexedItems.filter(({candidates, isCertain}) => candidates.length === 1 && !isCertain);
 
-    function renderApproximateItem({index, sourceText, candidates: [entry]}) {
-        const isChecked = choices[index] !== null;
-        return (
-            <EntryRow
-                key={index}
-                entry={entry}
-                artworkSize={ROSTER_ARTWORK_SIZE}
-                subtitle={t('import.source', {text: sourceText})}
-                subtitleLineCount={6}
-                role="checkbox"
-                aria-checked={isChecked}
-                trailing={<CheckMark isChecked={isChecked} />}
-                onPress={() => onChoose(index, isChecked ? null : entry.key)}
-            />
-        );
-    }
+    const renderCloseItem = ({index, sourceText, candidates: [entry]}) => (
+        <MatchRow key={index} entry={entry} sourceText={sourceText} isChecked={choices[index] !== null} onChoose={(choice) => onChoose(index, choice)} />
+    );
 
     return (
         <>
             {ambiguousItems.map((item) => (
                 <ImportQuestion key={item.index} item={item} choice={choices[item.index]} onChoose={(choice) => onChoose(item.index, choice)} />
             ))}
-            {approximateItems.length > 0 && (
+            {unknownItems.length > 0 && <UnknownNames items={unknownItems} choices={choices} onChoose={onChoose} />}
+            {closeItems.length > 0 && (
                 <Section title={t('import.confirm')} detail={t('import.confirmHint')}>
-                    <Panel>{approximateItems.map(renderApproximateItem)}</Panel>
+                    <Panel>{closeItems.map(renderCloseItem)}</Panel>
                 </Section>
             )}
         </>

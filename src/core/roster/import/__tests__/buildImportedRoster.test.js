@@ -1,11 +1,13 @@
+import mapValues from 'lodash/mapValues';
 import range from 'lodash/range';
 import {buildCatalog, buildRosterFormat, buildTacticCard} from 'test/builders/catalog';
 import {buildCharacterRefs, buildRosterTables} from 'test/builders/roster';
 import {buildImportedRoster} from '../buildImportedRoster';
 import {readRosterText} from '../readRosterText';
 
-function importText(text, {choices = {}, tables} = {}) {
+function importText(text, {chosenKeys = {}, tables} = {}) {
     const catalog = buildCatalog(buildRosterTables(tables));
+    const choices = mapValues(chosenKeys, (key) => catalog.entriesByKey.get(key) ?? null);
     return buildImportedRoster(readRosterText(text, catalog, []), choices, catalog);
 }
 
@@ -28,13 +30,20 @@ describe('buildImportedRoster', () => {
     });
 
     it('imports the chosen candidate at its position', () => {
-        const {content} = importText('Vigil\nStormcaller', {choices: {0: 'character:vigil-heir'}});
+        const {content} = importText('Vigil\nStormcaller', {chosenKeys: {0: 'character:vigil-heir'}});
 
         expect(content.characterRefs).toEqual(buildCharacterRefs(['vigil-heir', 'stormcaller']));
     });
 
-    it('omits an approximate match that the player rejected', () => {
-        expect(importText('Stormcaler', {choices: {0: null}})).toMatchObject({content: {characterRefs: []}, unansweredCount: 0});
+    it('imports the card that the player chose for an unknown name', () => {
+        expect(importText('Stormcaller\nGrandpa', {chosenKeys: {1: 'character:old-fang'}})).toMatchObject({
+            content: {characterRefs: buildCharacterRefs(['stormcaller', 'old-fang'])},
+            skippedItems: [],
+        });
+    });
+
+    it('omits a close match that the player rejected', () => {
+        expect(importText('Stormcaler', {chosenKeys: {0: null}})).toMatchObject({content: {characterRefs: []}, unansweredCount: 0});
     });
 
     it("keeps characters beyond the format's limit", () => {

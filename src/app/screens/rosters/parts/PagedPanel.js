@@ -5,7 +5,7 @@ import {TextButton} from 'app/components/TextButton';
 
 const PAGE_SIZE = 25;
 
-/** A Panel that reveals its rows a page at a time, because a player may have 1,000 rosters and it lies inside another scroll view. */
+/** A Panel that reveals its rows a page at a time, for up to thousands of rows inside another scroll view, where a list cannot virtualize. */
 export function PagedPanel({items, initialCount = PAGE_SIZE, renderRow}) {
     const {t} = useTranslation('rosters');
     const [visibleCount, setVisibleCount] = useState(initialCount);
@@ -13,7 +13,7 @@ export function PagedPanel({items, initialCount = PAGE_SIZE, renderRow}) {
     return (
         <Panel>
             {items.slice(0, visibleCount).map(renderRow)}
-            {items.length > visibleCount && <TextButton label={t('cardDetail.showMore')} onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />}
+            {items.length > visibleCount && <TextButton label={t('showMore')} onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />}
         </Panel>
     );
 }
