@@ -16,7 +16,8 @@ import {getLatestUpdatedAt} from './snapshot';
  * @property {?string} imagePath
  * @property {string} color
  * @property {?number} threat
- * @property {string[]} affiliationIds For a tactic, the affiliations that it is restricted to.
+ * @property {object[]} affiliations For a tactic, the affiliations that it is restricted to.
+ * @property {string[]} affiliationIds
  * @property {string[]} ledAffiliationIds
  * @property {string} updatedAt
  * @property {object} row
@@ -40,6 +41,7 @@ export function createEntry(type, row, fields) {
         imagePath: row.imagePath ?? null,
         color: NO_AFFILIATION_COLOR,
         threat: row.threat ?? null,
+        affiliations: [],
         affiliationIds: [],
         ledAffiliationIds: [],
         updatedAt: row.updatedAt,
@@ -48,10 +50,10 @@ export function createEntry(type, row, fields) {
     };
 }
 
-/** Returns the `affiliationIds` and `color` of an entry. */
+/** Returns the `affiliations`, `affiliationIds` and `color` of an entry. */
 export function getAffiliationFields(affiliationIds, {affiliationsById}) {
     const affiliations = getRowsByIds(affiliationsById, affiliationIds);
-    return {affiliationIds: affiliations.map(({id}) => id), color: getAffiliationColor(affiliations[0])};
+    return {affiliations, affiliationIds: affiliations.map(({id}) => id), color: getAffiliationColor(affiliations[0])};
 }
 
 export function createCharacterEntry(character, tables) {

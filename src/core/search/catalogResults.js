@@ -3,16 +3,21 @@ import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import {createEntryPredicate} from 'core/browse/filters';
 import {ENTRY_TYPES} from 'core/catalog/entries';
+import {NameMatch} from './matchNames';
 import {Rank} from './ranks';
 
 const RESULT_KINDS = [...ENTRY_TYPES, 'affiliation', 'rules', 'term', 'errata'];
-const SECTION_NAMES = ['names', 'typos', 'cardText', 'rules', 'errata', 'products'];
+const SECTION_NAMES = ['names', 'typos', 'tags', 'cardText', 'rules', 'errata', 'products'];
 
-/** Cards come first: a rules heading does not outrank an ability name, nor a product name a phrase in card text. */
-const MIN_RANK_BY_SECTION = {rules: Rank.LABEL_INFIX, products: Rank.PHRASE};
+/** Cards come first: a rules heading does not outrank an ability name, nor the name of a product or of an errata's card a phrase in card text. */
+const MIN_RANK_BY_SECTION = {rules: Rank.LABEL_INFIX, errata: Rank.PHRASE, products: Rank.PHRASE};
 
 /** A miniature repeats the name of its character, so products have their own section whatever they match. */
-const SECTION_BY_TYPE = {miniature: 'products', boxSet: 'products', errata: 'errata', rules: 'rules', cheatsheet: 'rules'};
+const SECTION_BY_TYPE = {miniature: 'products', boxSet: 'products', errata: 'errata', rules: 'rules', cheatsheet: 'rules', term: 'rules'};
+const SECTION_BY_MATCH_TYPE = {name: 'names', alias: 'names', typo: 'typos', tag: 'tags', label: 'cardText', text: 'cardText'};
+
+const EXACT_RANKS = [Rank.NAME, Rank.ALIAS];
+const ABBREVIATION_RANKS = [Rank.NAME + NameMatch.PREFIX, Rank.INITIALS];
 
 /** Applies entry filters to search results. Errata follow their card; an item that has no entry satisfies no filter. */
 export function filterResults(results, filters, isEntryOwned) {
@@ -33,23 +38,19 @@ export function countResultsByKind(results) {
     return RESULT_KINDS.filter((kind) => kind in countsByKind).map((kind) => ({kind, count: countsByKind[kind]}));
 }
 
-/** A glossary term is listed with the names only when the query is exactly that term. */
-function getSectionName({item, matchType, rank}) {
-    if (item.type in SECTION_BY_TYPE) {
-        return SECTION_BY_TYPE[item.type];
-    }
-    if (item.type === 'term') {
-        return rank === Rank.NAME || rank === Rank.ALIAS ? 'names' : 'rules';
-    }
-    if (matchType === 'label' || matchType === 'text') {
-        return 'cardText';
-    }
-    return matchType === 'typo' ? 'typos' : 'names';
+function getSectionName({item, matchType}) {
+    return SECTION_BY_TYPE[item.type] ?? SECTION_BY_MATCH_TYPE[matchType];
+}
+
+/** A glossary term is listed with the names when the query is exactly that term, or when it abbreviates that term and names no card. */
+function isNamedTerm({item, rank}, hasCardName) {
+    return item.type === 'term' && (EXACT_RANKS.includes(rank) || (!hasCardName && ABBREVIATION_RANKS.includes(rank)));
 }
 
 /** Groups ranked results into `{name, results}` sections, ordered by their best result. */
 export function groupResults(results) {
-    const resultsBySection = groupBy(results, getSectionName);
+    const hasCardName = results.some((result) => getSectionName(result) === 'names');
+    const resultsBySection = groupBy(results, (result) => (isNamedTerm(result, hasCardName) ? 'names' : getSectionName(result)));
     const sections = SECTION_NAMES.filter((name) => name in resultsBySection).map((name) => ({name, results: resultsBySection[name]}));
     return sortBy(sections, (section) => Math.max(section.results[0].rank, MIN_RANK_BY_SECTION[section.name] ?? 0));
 }

@@ -1,4 +1,5 @@
 import orderBy from 'lodash/orderBy';
+import {sortEntries} from 'core/browse/sortEntries';
 import {getCardEntry} from 'core/catalog/cardEntries';
 import {createSearchIndex} from './createSearchIndex';
 import {getEntrySearchFields} from './entryPassages';
@@ -20,13 +21,14 @@ export function getCatalogSearchFields(item) {
         case 'affiliation':
             return {name: item.affiliation.name};
         case 'errata':
-            return {texts: [item.entry.name, item.errata.summary, item.errata.text]};
+            return {name: item.entry.name, tags: [['errata']], texts: [item.errata.summary, item.errata.text]};
         default:
             return getEntrySearchFields(item);
     }
 }
 
-/** Indexes the entries of every segment, the affiliations and the errata. The rules and the glossary have their own index. */
+/** Indexes the entries of every segment by name, the affiliations and the errata. The rules and the glossary have their own index. */
 export function createCatalogIndex(catalog) {
-    return [...indexEntries(catalog.entries), ...createSearchIndex([...listAffiliationItems(catalog), ...listErrataItems(catalog)], getCatalogSearchFields)];
+    const entries = Object.values(catalog.entriesByType).flatMap((segmentEntries) => sortEntries(segmentEntries));
+    return [...indexEntries(entries), ...createSearchIndex([...listAffiliationItems(catalog), ...listErrataItems(catalog)], getCatalogSearchFields)];
 }

@@ -1,6 +1,8 @@
 import castArray from 'lodash/castArray';
+import {indexInitials} from './indexInitials';
+import {indexTags} from './indexTags';
 import {indexNames} from './matchNames';
-import {normalizeText} from './normalizeText';
+import {normalizeText, splitWords} from './normalizeText';
 
 /**
  * The searchable text of an item, from the highest rank to the lowest. Empty and null strings are skipped.
@@ -9,18 +11,22 @@ import {normalizeText} from './normalizeText';
  * @property {string|string[]} [name] One name, or several of equal rank.
  * @property {Array<?string>} [aliases] Other names, such as an alter ego.
  * @property {Array<?string>} [labels] Names of the item's parts, such as abilities and keywords.
+ * @property {string[][]} [tags] Categories that the item shares with others, such as its type. Each is a list of the texts that name it.
  * @property {Array<?string>} [texts]
  */
 
 /** Returns the element of a search index that stands for `item`. */
 export function createSearchRecord(item, fields) {
-    const names = indexNames(castArray(fields.name));
+    const nameTexts = castArray(fields.name).filter(Boolean);
+    const names = indexNames(nameTexts);
     const aliases = indexNames(fields.aliases ?? []);
     const labels = indexNames(fields.labels ?? []);
-    const compactText = names.compact + aliases.compact + labels.compact;
+    const initials = nameTexts.map((name) => indexInitials(splitWords(name))).join('');
+    const tags = indexTags(fields.tags ?? []);
+    const compactText = names.compact + aliases.compact + labels.compact + (initials + tags).replaceAll(' ', '|');
     // One string holds every field, so that one scan rejects a record. From `spacedOffset` on, spaces separate its words.
     const content = [compactText, names.spaced, aliases.spaced, labels.spaced, '| ', normalizeText((fields.texts ?? []).join(' '))].join('');
-    return {item, names, aliases, labels, content, spacedOffset: compactText.length};
+    return {item, names, aliases, labels, initials, tags, content, spacedOffset: compactText.length};
 }
 
 /**

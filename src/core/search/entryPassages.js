@@ -1,4 +1,5 @@
 import uniq from 'lodash/uniq';
+import {listEntryTags} from './listEntryTags';
 
 /**
  * One searchable part of an entry: a name, an alter ego, an ability, a keyword or a paragraph.
@@ -38,15 +39,16 @@ function getTitles(passages, field) {
 }
 
 /** @returns {import('./createSearchIndex').SearchFields} */
-export function getPassageFields(passages) {
+export function getPassageFields(passages, tags) {
     return {
         name: getTitles(passages, 'name'),
         aliases: getTitles(passages, 'alias'),
         labels: getTitles(passages, 'label'),
+        tags,
         texts: passages.map(({text}) => text),
     };
 }
 
 export function getEntrySearchFields(entry) {
-    return getPassageFields(listEntryPassages(entry));
+    return getPassageFields(listEntryPassages(entry), listEntryTags(entry));
 }

@@ -2,42 +2,55 @@ import {findCandidates} from './findCandidates';
 import {matchNames, matchTerms, NameMatch} from './matchNames';
 import {Rank} from './ranks';
 
-/** Of two matching names, the shorter is the closer to the query. */
-function createNameResult(item, names, rank, matchType = 'name') {
-    return {item, matchType, rank, distance: names.compact.indexOf('|', 1)};
+function createResult(item, matchType, rank, distance = 0) {
+    return {item, matchType, rank, distance};
 }
 
-function matchNameFields({item, names, aliases, labels}, query) {
+/** Of two matching names, the shorter is the closer to the query. */
+function createNameResult(item, names, rank, matchType = 'name') {
+    return createResult(item, matchType, rank, names.compact.indexOf('|', 1));
+}
+
+function matchNameFields({item, names, aliases, labels, initials}, query) {
     const nameMatch = matchNames(names, query);
     if (nameMatch < NameMatch.INFIX) {
         return createNameResult(item, names, Rank.NAME + nameMatch);
     }
     const aliasMatch = matchNames(aliases, query);
     if (aliasMatch < NameMatch.INFIX) {
-        return {item, matchType: 'alias', rank: Rank.ALIAS + aliasMatch, distance: 0};
+        return createResult(item, 'alias', Rank.ALIAS + aliasMatch);
+    }
+    if (query.terms.length === 1 && initials.includes(query.terms[0].wholeWord)) {
+        return createResult(item, 'name', Rank.INITIALS);
     }
     const labelMatch = matchNames(labels, query);
     if (nameMatch === NameMatch.INFIX) {
         return createNameResult(item, names, labelMatch < NameMatch.INFIX ? Rank.LABEL + labelMatch : Rank.NAME_INFIX);
     }
     if (labelMatch < NameMatch.INFIX) {
-        return {item, matchType: 'label', rank: Rank.LABEL + labelMatch, distance: 0};
+        return createResult(item, 'label', Rank.LABEL + labelMatch);
     }
     if (aliasMatch === NameMatch.INFIX) {
-        return {item, matchType: 'alias', rank: Rank.ALIAS_INFIX, distance: 0};
+        return createResult(item, 'alias', Rank.ALIAS_INFIX);
     }
-    return labelMatch === NameMatch.INFIX ? {item, matchType: 'label', rank: Rank.LABEL_INFIX, distance: 0} : null;
+    return labelMatch === NameMatch.INFIX ? createResult(item, 'label', Rank.LABEL_INFIX) : null;
 }
 
-function createTextResult(item, rank) {
-    return {item, matchType: 'text', rank, distance: 0};
+/** Words that share a tag are the closer match: for "skywatch leader", its own leader precedes a member that leads another affiliation. */
+function createTagResult({item, tags}, terms) {
+    const isOneTag = terms.length === 1 || tags.split('|').some((tagText) => terms.every(({tag}) => tagText.includes(tag)));
+    return createResult(item, 'tag', Rank.TAGS, isOneTag ? 0 : 1);
 }
 
-function matchWordInText({item, content, spacedOffset}, {terms}) {
+function matchWordInTagsOrText(record, {terms}) {
+    const {item, tags, content, spacedOffset} = record;
+    if (tags.includes(terms[0].tag)) {
+        return createTagResult(record, terms);
+    }
     if (content.includes(terms[0].prefix, spacedOffset)) {
-        return createTextResult(item, Rank.PHRASE);
+        return createResult(item, 'text', Rank.PHRASE);
     }
-    return content.includes(terms[0].substring, spacedOffset) ? createTextResult(item, Rank.SCATTERED_WORDS) : null;
+    return content.includes(terms[0].substring, spacedOffset) ? createResult(item, 'text', Rank.SCATTERED_WORDS) : null;
 }
 
 /** The pattern is slow on Hermes, so it runs only on a text that has the query's longest word at the start of a word. */
@@ -45,29 +58,47 @@ function hasPhrase(content, {terms, compactWord, wordStartPhrasePattern}) {
     return content.includes(compactWord) || (content.includes(terms[0].prefix) && wordStartPhrasePattern.test(content));
 }
 
-/** Matches several words that no one name, alias or label holds, such as a name with one of its abilities. */
-function matchWordsAcrossFields({item, names, aliases, labels, content, spacedOffset}, query) {
-    const termsOutsideName = query.terms.filter(({prefix}) => !names.suffixes.includes(prefix));
-    const hasTermInName = termsOutsideName.length < query.terms.length;
+/** Matches `otherTerms`, which the name and the tags do not account for, in one label or in the text. */
+function matchLabelsOrText({item, names, labels, content, spacedOffset}, query, otherTerms, hasTermInName) {
+    const hasTermInNameOrTags = otherTerms.length < query.terms.length;
 
-    if (hasTermInName && (termsOutsideName.length === 0 || matchTerms(aliases, termsOutsideName) < NameMatch.INFIX)) {
-        return createNameResult(item, names, Rank.NAME_AND_ALIAS, 'alias');
-    }
-    if (hasTermInName && matchTerms(labels, termsOutsideName) < NameMatch.INFIX) {
-        return createNameResult(item, names, Rank.NAME_AND_LABEL, 'label');
+    if (hasTermInNameOrTags && matchTerms(labels, otherTerms) < NameMatch.INFIX) {
+        return hasTermInName ? createNameResult(item, names, Rank.NAME_AND_LABEL, 'label') : createResult(item, 'label', Rank.TAG_AND_LABEL);
     }
     if (hasPhrase(content, query)) {
-        return createTextResult(item, Rank.PHRASE);
+        return createResult(item, 'text', Rank.PHRASE);
     }
-    if (!termsOutsideName.every(({substring}) => content.includes(substring, spacedOffset))) {
+    if (!otherTerms.every(({substring}) => content.includes(substring, spacedOffset))) {
         return null;
     }
-    return hasTermInName ? createNameResult(item, names, Rank.NAME_AND_TEXT, 'text') : createTextResult(item, Rank.SCATTERED_WORDS);
+    if (hasTermInName) {
+        return createNameResult(item, names, Rank.NAME_AND_TEXT, 'text');
+    }
+    return createResult(item, 'text', hasTermInNameOrTags ? Rank.TAG_AND_TEXT : Rank.SCATTERED_WORDS);
+}
+
+/** Matches several words that no one name, alias or label holds, such as a name with one of its abilities or with its threat. */
+function matchWordsAcrossFields(record, query) {
+    const {item, names, aliases, initials, tags} = record;
+    const isInTags = ({tag}) => tags.includes(tag);
+    if (query.terms.every(isInTags)) {
+        return createTagResult(record, query.terms);
+    }
+
+    const termsOutsideName = query.terms.filter(({prefix, wholeWord}) => !names.suffixes.includes(prefix) && !initials.includes(wholeWord));
+    const untaggedTerms = termsOutsideName.filter((term) => !isInTags(term));
+    if (untaggedTerms.length === 0 || matchTerms(aliases, untaggedTerms) < NameMatch.INFIX) {
+        return createNameResult(item, names, untaggedTerms.length < termsOutsideName.length ? Rank.NAME_AND_TAG : Rank.NAME_AND_ALIAS, 'alias');
+    }
+
+    // Beside a word of the text, as in "push 3", a number is not a threat.
+    const otherTerms = termsOutsideName.filter((term) => term.isNumber || !isInTags(term));
+    return matchLabelsOrText(record, query, otherTerms, termsOutsideName.length < query.terms.length);
 }
 
 /** Returns an unsorted result for each record that contains every word of a parsed query. */
 export function findLiteralMatches(index, query) {
     const candidates = findCandidates(index, query.words);
-    const matchOtherFields = query.words.length === 1 ? matchWordInText : matchWordsAcrossFields;
+    const matchOtherFields = query.words.length === 1 ? matchWordInTagsOrText : matchWordsAcrossFields;
     return candidates.map((record) => matchNameFields(record, query) ?? matchOtherFields(record, query)).filter(Boolean);
 }

@@ -1,5 +1,6 @@
 import {createSearchIndex} from './createSearchIndex';
 import {getPassageFields, listEntryPassages} from './entryPassages';
+import {listEntryTags} from './listEntryTags';
 import {indexNames, matchTerms, NameMatch} from './matchNames';
 import {parseQuery} from './parseQuery';
 import {searchItems} from './searchItems';
@@ -23,8 +24,9 @@ export function findMatchingPassage(entry, queryText) {
         return namePassage;
     }
 
+    const tags = listEntryTags(entry);
+    const index = createSearchIndex(passages, (passage) => getPassageFields([passage], tags));
     // The words of a query may be spread over several passages, so each attempt asks for fewer of them.
-    const index = createSearchIndex(passages, (passage) => getPassageFields([passage]));
     const result = searchItems(index, queryText)[0] ?? searchItems(index, wordsOutsideName.join(' '))[0] ?? searchItems(index, wordsOutsideName[0])[0];
     return result?.item ?? namePassage;
 }

@@ -1,5 +1,6 @@
 import once from 'lodash/once';
-import {getSourceOffsets, normalizeText} from './normalizeText';
+import {indexInitials} from './indexInitials';
+import {getSourceOffsets, normalizeText, separateWords, splitWords} from './normalizeText';
 import {MIN_INFIX_LENGTH, parseQuery} from './parseQuery';
 import {rewriteWord} from './rewriteWord';
 
@@ -77,6 +78,18 @@ export function findMatchRanges(text, queryText) {
     const indexedText = indexText(text);
     const phraseRanges = words.length > 1 ? findPhraseRanges(indexedText, queryText) : [];
     return mergeRanges(phraseRanges.length > 0 ? phraseRanges : words.flatMap((word) => findTypedOrRewrittenRanges(indexedText, word)));
+}
+
+function findInitialsRanges(name, queryText) {
+    const initials = indexInitials(splitWords(name));
+    const word = parseQuery(queryText).words.find((candidate) => initials.includes(` ${candidate} `));
+    return word ? findPatternRanges(indexText(separateWords(name)), new RegExp(`(?:^| )([${word}])`, 'g')) : [];
+}
+
+/** Returns the `findMatchRanges` of a name or, if it has none, the initials that the query spells. */
+export function findNameRanges(name, queryText) {
+    const ranges = findMatchRanges(name, queryText);
+    return ranges.length > 0 ? ranges : findInitialsRanges(name, queryText);
 }
 
 /** Splits `text` at sorted, disjoint `ranges` into `{text, start, isMatch}` segments. */

@@ -34,7 +34,12 @@ export function getSourceOffsets(text) {
     return sourceOffsets;
 }
 
-/** Returns the normalized words of `text`. A hyphen separates words; an apostrophe or a dot does not. */
+/** Replaces the punctuation between words with spaces. A hyphen separates words; an apostrophe or a dot does not. */
+export function separateWords(text) {
+    return text.replace(WORD_SEPARATORS, ' ');
+}
+
+/** Returns the normalized words of `text`. */
 export function splitWords(text) {
-    return normalizeText(text.replace(WORD_SEPARATORS, ' ')).split(' ').filter(Boolean);
+    return normalizeText(separateWords(text)).split(' ').filter(Boolean);
 }

@@ -1,17 +1,27 @@
 import {splitWords} from './normalizeText';
-import {rewriteWord} from './rewriteWord';
 
 /** A shorter query word matches only at the start of a word, because it occurs inside almost any text. */
 export const MIN_INFIX_LENGTH = 3;
+
+/** A shorter query word must be a whole word of a tag, so that "2" does not match a threat of 20. */
+const MIN_TAG_PREFIX_LENGTH = 4;
 
 /** Bounds the size of the regular expressions that are built from a query. A pasted passage is found by its start. */
 const MAX_QUERY_LENGTH = 500;
 
 let cachedQuery = null;
 
-/** Returns the strings that find `word` in normalized text: as a whole word, at the start of a word, and wherever it may match. */
+/** Returns the strings that find `word`: as a whole word, at the start of a word, wherever it may match in a text, and in a tag. */
 function createTerm(word) {
-    return {wholeWord: ` ${word} `, prefix: ` ${word}`, substring: word.length < MIN_INFIX_LENGTH ? ` ${word}` : word};
+    const wholeWord = ` ${word} `;
+    const prefix = ` ${word}`;
+    return {
+        wholeWord,
+        prefix,
+        substring: word.length < MIN_INFIX_LENGTH ? prefix : word,
+        tag: word.length < MIN_TAG_PREFIX_LENGTH ? wholeWord : prefix,
+        isNumber: /^\d+$/.test(word),
+    };
 }
 
 function createQuery(text) {
@@ -46,8 +56,8 @@ export function parseQuery(queryText) {
     return cachedQuery;
 }
 
-/** Applies `rewriteWord` to each word of a parsed query. Returns null if that changes no word or leaves none. */
-export function rewriteQuery({orderedWords}) {
-    const text = orderedWords.map(rewriteWord).join(' ');
-    return text.trim() === '' || text === orderedWords.join(' ') ? null : createQuery(text);
+/** Returns the parsed query of the normalized `words`, or null if there are none or they are those of `query`. */
+export function replaceQueryWords(query, words) {
+    const text = words.join(' ');
+    return text === '' || text === query.orderedWords.join(' ') ? null : createQuery(text);
 }

@@ -5,6 +5,7 @@ import {EntryRow} from 'app/components/EntryRow';
 import {describeEntry, joinDetails} from 'app/i18n/describeEntry';
 import {selectCatalog} from 'app/store/catalogSlice';
 import {findMatchingPassage} from 'core/search/findMatchingPassage';
+import {findNameRanges} from 'core/search/matchRanges';
 import {HighlightedText} from './HighlightedText';
 import {PassageSnippet} from './PassageSnippet';
 import {useSnippetLineCount} from './useSnippetLineCount';
@@ -18,6 +19,7 @@ export const EntryResultRow = memo(function EntryResultRowContent({entry, queryT
     const catalog = useSelector(selectCatalog);
     const snippetLineCount = useSnippetLineCount();
     const passage = findMatchingPassage(entry, queryText);
+    const nameRanges = findNameRanges(entry.name, queryText);
 
     function renderSubtitle() {
         if (passage.field === 'label' || passage.field === 'text') {
@@ -25,16 +27,15 @@ export const EntryResultRow = memo(function EntryResultRowContent({entry, queryT
         }
         // The description of a crisis already names its type.
         const typeLabel = hasTypeLabel && entry.type !== 'crisis' && t(`entry.types.${entry.type}`);
-        if (passage.title === entry.name) {
-            return joinDetails([typeLabel, describeEntry(entry, catalog, t)]);
-        }
-        return <HighlightedText text={joinDetails([typeLabel, passage.title])} queryText={queryText} />;
+        const isOwnName = passage.title === entry.name;
+        const text = joinDetails([typeLabel, isOwnName ? describeEntry(entry, catalog, t) : passage.title]);
+        return isOwnName && nameRanges.length > 0 ? text : <HighlightedText text={text} queryText={queryText} />;
     }
 
     return (
         <EntryRow
             entry={entry}
-            title={<HighlightedText text={entry.name} queryText={queryText} />}
+            title={<HighlightedText text={entry.name} ranges={nameRanges} />}
             subtitle={renderSubtitle()}
             subtitleLineCount={snippetLineCount}
             onPress={onPress && (() => onPress(entry, passage.cardId))}

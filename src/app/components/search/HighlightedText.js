@@ -1,9 +1,9 @@
 import {Span} from 'app/components/Span';
 import {createStylesHook} from 'app/theme/createStylesHook';
-import {findMatchRanges, splitByRanges} from 'core/search/matchRanges';
+import {findNameRanges, splitByRanges} from 'core/search/matchRanges';
 
 /** Goes inside a Text. It marks `ranges`, which default to the matches of `queryText`. */
-export function HighlightedText({text, queryText = '', ranges = findMatchRanges(text, queryText)}) {
+export function HighlightedText({text, queryText = '', ranges = findNameRanges(text, queryText)}) {
     const styles = useStyles();
 
     return splitByRanges(text, ranges).map((segment) =>

@@ -41,11 +41,22 @@ describe('groupResults', () => {
         ['an ability', {type: 'character', labels: ['Storm Front']}, 'cardText'],
         ['a misspelled name', {type: 'tactic', name: 'Stork'}, 'typos'],
         ['the exact glossary term', {type: 'term', name: 'Storm'}, 'names'],
-        ['a longer glossary term', {type: 'term', name: 'Storm Token'}, 'rules'],
+        ['the start of a glossary term', {type: 'term', name: 'Storm Token'}, 'names'],
+        ['a later word of a glossary term', {type: 'term', name: 'Ion Storm'}, 'rules'],
+        ['an affiliation’s member', {type: 'character', tags: [['Storm Court']]}, 'tags'],
         ['a cheatsheet', {type: 'cheatsheet', name: 'Storm'}, 'rules'],
         ['a miniature', {type: 'miniature', name: 'Storm'}, 'products'],
     ])('chooses the section of %s', (_description, item, expectedSection) => {
         expect(findSectionNames([item], 'storm')).toEqual([expectedSection]);
+    });
+
+    it('lists the start of a glossary term with the rules when a card has the name', () => {
+        const items = [
+            {type: 'term', name: 'Storm Token'},
+            {type: 'character', name: 'Stormcaller'},
+        ];
+
+        expect(findSectionNames(items, 'storm')).toEqual(['names', 'rules']);
     });
 
     it('lists an ability name before a rules heading and a miniature', () => {

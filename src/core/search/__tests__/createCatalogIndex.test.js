@@ -48,6 +48,7 @@ describe('createCatalogIndex', () => {
         ['a SKU', 'hc01', 'boxSet:box-core-set'],
         ['an affiliation', 'skywatch', 'affiliation:skywatch'],
         ['errata by card name and summary', 'linden stamina', 'errata:first'],
+        ['errata by card name and the word "errata"', 'linden errata', 'errata:first'],
     ])('covers %s', (_description, queryText, expectedKey) => {
         expect(filterByQuery(index, queryText).map(({key}) => key)).toEqual([expectedKey]);
     });

@@ -19,6 +19,8 @@ describe('findMatchingPassage', () => {
     it.each([
         ['the name', 'lind', 'Linden'],
         ['a misspelled name', 'lindin', 'Linden'],
+        ['the name for a type and a threat', 'character 4', 'Linden'],
+        ['the ability beside a type', 'character heal', 'Take Root'],
         ['the alter ego', 'marrow', 'Ida Marrow'],
         ['the ability with that name before one that mentions it', 'take root', 'Take Root'],
         ['the ability whose text matches', 'push', 'Branch'],

@@ -1,4 +1,4 @@
-import {findMatchRanges, findPhraseRanges, indexText, splitByRanges} from '../matchRanges';
+import {findMatchRanges, findNameRanges, findPhraseRanges, indexText, splitByRanges} from '../matchRanges';
 
 function sliceRanges(text, ranges) {
     return ranges.map(({start, end}) => text.slice(start, end));
@@ -21,6 +21,12 @@ describe('findMatchRanges', () => {
         ['nothing for punctuation', 'Roll (again)', '(', []],
     ])('marks %s', (_description, text, queryText, expectedMatches) => {
         expect(sliceRanges(text, findMatchRanges(text, queryText))).toEqual(expectedMatches);
+    });
+});
+
+describe('findNameRanges', () => {
+    it('marks the initials that the query spells', () => {
+        expect(sliceRanges('Ash-Walker Élan', findNameRanges('Ash-Walker Élan', 'awe'))).toEqual(['A', 'W', 'É']);
     });
 });
 

@@ -137,6 +137,7 @@ describe('searchItems', () => {
     describe('rewritten queries', () => {
         const ITEMS = [
             'Doctor Quell',
+            'Captain Zenith',
             'Mr. Meridian',
             'Flint & Tinder',
             'Heron',
@@ -148,6 +149,7 @@ describe('searchItems', () => {
 
         it.each([
             ['an abbreviated title', 'Dr. Quell', 'Doctor Quell'],
+            ['a title without its vowels', 'cpt zenith', 'Captain Zenith'],
             ['a title in full', 'mister meridian', 'Mr. Meridian'],
             ['"and" for an ampersand', 'flint and tinder', 'Flint & Tinder'],
             ['an added article', 'the heron', 'Heron'],
@@ -202,6 +204,58 @@ describe('searchItems', () => {
         });
     });
 
+    describe('initials', () => {
+        const ITEMS = [{name: 'Old Fang', labels: ['Howl']}, 'Last of the Iron Saints', 'Ash-Walker', 'Basilisk', 'Wall of Wind'];
+
+        it.each([
+            ['every word', 'lotis', 'Last of the Iron Saints'],
+            ['the major words, before the inside of another name', 'lis', 'Last of the Iron Saints'],
+            ['a hyphenated name', 'A.W.', 'Ash-Walker'],
+            ['a name beside its label', 'of howl', 'Old Fang'],
+        ])('matches those of %s', (_description, queryText, expectedName) => {
+            expect(findNames(ITEMS, queryText)[0]).toBe(expectedName);
+        });
+
+        it('does not reduce a longer name to two letters', () => {
+            expect(findNames(ITEMS, 'ww')).toEqual([]);
+        });
+
+        it('prefers a name that starts with the letters', () => {
+            expect(findNames(['Ash-Walker', 'Awakening'], 'aw')).toEqual(['Awakening', 'Ash-Walker']);
+        });
+    });
+
+    describe('questions', () => {
+        it.each(['how does burn work', 'What is Burn?', 'burn rules', 'what is brun'])('finds the subject of %j', (queryText) => {
+            expect(findNames(['Burn', 'Shock'], queryText)).toEqual(['Burn']);
+        });
+
+        it('keeps every word of a query that occurs as a phrase', () => {
+            expect(findNames(['Special Delivery', {name: 'Blackout', texts: ['It has special rules.']}], 'special rules')).toEqual(['Blackout']);
+        });
+    });
+
+    describe('spelling correction', () => {
+        const ITEMS = [
+            {name: 'Doctor Quell', texts: ['Then push the target.']},
+            {name: 'Old Fang', labels: ['Bone Hammer']},
+            {name: 'Pack Hunt', texts: ['Use Bone Hammer.']},
+        ];
+
+        it.each([
+            ['a name after an abbreviation', 'dr qeull', 'Doctor Quell'],
+            ['a name beside a word of its text', 'qeull push', 'Doctor Quell'],
+            ['a label, without the texts that mention it', 'bone hamer', 'Old Fang'],
+            ['an unfinished word of a label', 'hmame', 'Old Fang'],
+        ])('corrects %s', (_description, queryText, expectedName) => {
+            expect(findNames(ITEMS, queryText)).toEqual([expectedName]);
+        });
+
+        it('reports the result as a typo', () => {
+            expect(searchItems(buildIndex(ITEMS), 'dr qeull')).toMatchObject([{matchType: 'typo'}]);
+        });
+    });
+
     it('returns the same results whichever query came before', () => {
         const items = ['Old Fang', 'Old Guard', 'Golden Fan', {name: 'Turf War', texts: ['Hold a gang of fans.']}];
         const index = buildIndex(items);
@@ -227,7 +281,7 @@ describe('searchItems', () => {
             expect(searchItems(index, queryText)).toEqual([]);
         });
 
-        it('throws for no query', () => {
+        it('never throws', () => {
             fc.assert(
                 fc.property(fc.oneof(fc.string(), fc.string({unit: 'binary'})), (queryText) => {
                     expect(() => searchItems(index, queryText)).not.toThrow();

@@ -39,6 +39,18 @@ describe('Catalog search', () => {
         expectResults(['Character · Ida Marrow']);
     });
 
+    it('lists the characters of a typed threat by name', async () => {
+        await renderResults('threat 3');
+
+        expectResults(['Kestrel', 'Old Fang']);
+    });
+
+    it('highlights the matching affiliation', async () => {
+        await renderResults('skyw 3');
+
+        expect(screen.getByText('Skyw')).toHaveStyle({backgroundColor: COLORS.light.highlight});
+    });
+
     it('narrows the results to one kind', async () => {
         const {pressControl} = await renderResults('storm');
 

@@ -1,0 +1,28 @@
+const QUESTION_WORDS = [
+    'what',
+    'whats',
+    'how',
+    'many',
+    'when',
+    'who',
+    'which',
+    'can',
+    'do',
+    'does',
+    'is',
+    'are',
+    'has',
+    'have',
+    'work',
+    'works',
+    'mean',
+    'means',
+];
+const CONNECTING_WORDS = ['a', 'an', 'i', 'my', 'to', 'for', 'with'];
+const GENERIC_NOUNS = ['card', 'cards', 'rule', 'rules', 'stat', 'stats'];
+const FILLER_WORDS = new Set([...QUESTION_WORDS, ...CONNECTING_WORDS, ...GENERIC_NOUNS]);
+
+/** Returns the normalized `words` that name the subject of a query: "how does burn work" gives "burn". */
+export function removeFillerWords(words) {
+    return words.filter((word) => !FILLER_WORDS.has(word));
+}
