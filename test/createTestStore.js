@@ -1,6 +1,5 @@
-import {setCatalogSnapshot} from 'app/store/catalogSlice';
+import {receiveCatalogUpdate} from 'app/store/catalogSlice';
 import {createAppStore} from 'app/store/createAppStore';
-import {applyCatalogUpdate} from 'core/catalog/snapshot';
 import {buildCatalogUpdate} from './builders/catalog';
 import {createFakeServices} from './fakes/createFakeServices';
 import {signInTestUser} from './signInTestUser';
@@ -9,7 +8,7 @@ import {signInTestUser} from './signInTestUser';
 export async function createTestStore({tables, account, services = createFakeServices()} = {}) {
     const store = await createAppStore(services);
     if (tables) {
-        store.dispatch(setCatalogSnapshot(applyCatalogUpdate(null, buildCatalogUpdate(tables))));
+        store.dispatch(receiveCatalogUpdate(buildCatalogUpdate(tables)));
     }
     if (account) {
         await store.dispatch(signInTestUser(account));

@@ -1,6 +1,5 @@
 import {act} from '@testing-library/react-native';
-import {selectCatalogSnapshot, setCatalogSnapshot} from 'app/store/catalogSlice';
-import {applyCatalogUpdate} from 'core/catalog/snapshot';
+import {receiveCatalogUpdate, selectCatalogSnapshot} from 'app/store/catalogSlice';
 import {buildCatalogUpdate} from './builders/catalog';
 
 /** An `updatedAt` that is later than the first sync. */
@@ -11,5 +10,5 @@ export function publishCatalogUpdate(store, tables) {
     const snapshot = selectCatalogSnapshot(store.getState());
     const update = buildCatalogUpdate({version: snapshot.version + 1, isReplacement: false, ...tables});
 
-    return act(async () => store.dispatch(setCatalogSnapshot(applyCatalogUpdate(snapshot, update))));
+    return act(async () => store.dispatch(receiveCatalogUpdate(update)));
 }

@@ -3,7 +3,7 @@ import {createCatalogIndex} from 'core/search/createCatalogIndex';
 import {indexEntries} from 'core/search/searchEntries';
 import {selectCatalog} from './catalogSlice';
 import {selectCustomEntries} from './customCardSelectors';
-import {selectIsCardUpdated} from './lastSeenSlice';
+import {selectSeenAtGetter} from './lastSeenSlice';
 import {selectRulesSearchIndex} from './rulesSelectors';
 
 const selectCatalogIndex = createSelector([selectCatalog], createCatalogIndex);
@@ -14,8 +14,8 @@ export const selectGlobalSearchIndex = createSelector(
     (catalogIndex, customEntries, rulesIndex) => catalogIndex.concat(indexEntries(customEntries), rulesIndex),
 );
 
-/** Counts the cards that have an "Updated" badge. It is recomputed only when one of the two slices that decide that changes. */
-export const selectUpdatedCardCount = createSelector([(state) => state.catalog, (state) => state.lastSeen], (catalog, lastSeen) => {
-    const state = {catalog, lastSeen};
-    return selectCatalog(state).cards.filter(({id}) => selectIsCardUpdated(state, id)).length;
-});
+/** Counts the cards that have an "Updated" badge. */
+export const selectUpdatedCardCount = createSelector(
+    [selectCatalog, selectSeenAtGetter],
+    ({cards}, getSeenAt) => cards.filter(({id, updatedAt}) => updatedAt > getSeenAt(id)).length,
+);

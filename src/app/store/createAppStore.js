@@ -3,6 +3,7 @@ import zipObject from 'lodash/zipObject';
 import {persistReducer, persistStore} from 'redux-persist';
 import {createSessionClient} from 'app/sync/createSessionClient';
 import {createTaskQueue} from 'app/sync/createTaskQueue';
+import {catalogReducers} from './catalogSlice';
 import {createPersistConfig} from './createPersistConfig';
 import {createRootReducer, PERSISTED_KEYS} from './rootReducer';
 import {sharedRostersApi} from './sharedRostersApi';
@@ -44,7 +45,7 @@ export async function createAppStore(services) {
     }
 
     function getFailedKeys() {
-        return selectFailedStorageKeys(store.getState()).filter((key) => key !== 'catalog');
+        return selectFailedStorageKeys(store.getState()).filter((key) => !(key in catalogReducers));
     }
 
     /** Resolves once the player's data is on disk, and rejects if a write failed. The catalog can be downloaded again, so it is exempt. */

@@ -19,7 +19,7 @@ export const lastSeenReducer = lastSeenSlice.reducer;
 export const {markCardsSeen} = lastSeenSlice.actions;
 
 /** A card that was never opened counts as seen at the first sync, so a fresh install shows no badge. */
-const selectSeenAtGetter = createSelector(
+export const selectSeenAtGetter = createSelector(
     [(state) => state.lastSeen.seenAtByCardId, (state) => selectCatalogSnapshot(state)?.firstSyncAt],
     (seenAtByCardId, firstSyncAt) => (cardId) => (Object.hasOwn(seenAtByCardId, cardId) ? seenAtByCardId[cardId] : firstSyncAt),
 );

@@ -1,7 +1,7 @@
 import {combineReducers} from '@reduxjs/toolkit';
 import mapValues from 'lodash/mapValues';
 import {browseReducer} from './browseSlice';
-import {catalogReducer} from './catalogSlice';
+import {catalogReducers} from './catalogSlice';
 import {customCardDraftsReducer} from './customCardDraftsSlice';
 import {lastSeenReducer} from './lastSeenSlice';
 import {readingReducer} from './readingSlice';
@@ -18,7 +18,7 @@ import {syncStatusReducer} from './syncStatusSlice';
 /** Each of these slices is stored under its own key, so a change to one rewrites no other. */
 const PERSISTED_REDUCERS = {
     browse: browseReducer,
-    catalog: catalogReducer,
+    ...catalogReducers,
     customCardDrafts: customCardDraftsReducer,
     lastSeen: lastSeenReducer,
     reading: readingReducer,

@@ -1,7 +1,6 @@
-import {selectCatalogSnapshot, setCatalogSnapshot} from 'app/store/catalogSlice';
+import {receiveCatalogUpdate, selectCatalogSnapshot} from 'app/store/catalogSlice';
 import {selectCatalogSyncStatus, setCatalogSyncStatus} from 'app/store/statusSlice';
 import {ApiError} from 'core/api/ApiError';
-import {applyCatalogUpdate} from 'core/catalog/snapshot';
 import {prefetchCatalogImages} from './prefetchCatalogImages';
 
 /** Downloads the rows that changed since the stored version. It never rejects: a failure keeps the old data and sets the status to `failed`. */
@@ -13,10 +12,9 @@ export const syncCatalog =
         }
         dispatch(setCatalogSyncStatus('syncing'));
         try {
-            const snapshot = selectCatalogSnapshot(getState());
-            const update = await fetchCatalogUpdate(services.api, snapshot);
+            const update = await fetchCatalogUpdate(services.api, selectCatalogSnapshot(getState()));
             if (update) {
-                dispatch(setCatalogSnapshot(applyCatalogUpdate(snapshot, update)));
+                dispatch(receiveCatalogUpdate(update));
             }
             dispatch(prefetchCatalogImages());
             dispatch(setCatalogSyncStatus('idle'));

@@ -1,10 +1,9 @@
 import {act, screen} from '@testing-library/react-native';
 import {RefreshControl} from 'react-native';
-import {selectCatalogSnapshot, setCatalogSnapshot} from 'app/store/catalogSlice';
-import {applyCatalogUpdate} from 'core/catalog/snapshot';
 import {buildBrowseTables} from 'test/builders/browse';
-import {buildCatalogUpdate, buildCharacter, buildStatCard} from 'test/builders/catalog';
+import {buildCharacter, buildStatCard} from 'test/builders/catalog';
 import {buildOwnedItem} from 'test/builders/collection';
+import {EDITED_AT, publishCatalogUpdate} from 'test/publishCatalogUpdate';
 import {expectRows, renderCatalogScreen} from 'test/renderCatalogScreen';
 
 const expectEntries = (expectedNames) => expectRows('catalog-entry', expectedNames);
@@ -91,9 +90,8 @@ describe('Catalog segments', () => {
 
     it('counts updated cards on the What changed button', async () => {
         const {store} = await renderCatalogScreen();
-        const update = buildCatalogUpdate({version: 2, isReplacement: false, cards: [buildStatCard({name: 'Kestrel', updatedAt: '2026-02-01T00:00:00.000Z'})]});
 
-        await act(async () => store.dispatch(setCatalogSnapshot(applyCatalogUpdate(selectCatalogSnapshot(store.getState()), update))));
+        await publishCatalogUpdate(store, {cards: [buildStatCard({name: 'Kestrel', updatedAt: EDITED_AT})]});
 
         expect(screen.getByRole('button', {name: 'What changed, 1 card'})).toBeOnTheScreen();
     });
