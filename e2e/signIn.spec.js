@@ -1,8 +1,7 @@
 import {expect, test} from './support/fixtures';
-import {EMPTY_EMAIL, enterEmailedCode, getCodeField, getSignInScreen, openSignIn, submitEmail} from './support/signIn';
+import {EMPTY_EMAIL, enterEmailedCode, getCodeField, getSignInScreen, NEW_EMAIL, openSignIn, submitEmail} from './support/signIn';
 import {addSignedInDevice} from './support/sync';
 
-const NEW_EMAIL = 'first.time.player@example.com';
 const LONGER_THAN_TIMEOUT_MS = 60000;
 
 test.beforeEach(({device}) => device.launch());

@@ -2,6 +2,7 @@ import {expect} from '@playwright/test';
 
 export const SAMPLE_EMAIL = 'player@example.com';
 export const EMPTY_EMAIL = 'newcomer@example.com';
+export const NEW_EMAIL = 'first.time.player@example.com';
 
 export function getSignInScreen({page}) {
     return page.getByRole('dialog', {name: 'Sign in', exact: true});
