@@ -8,10 +8,26 @@ const catalog = setUpCatalogDatabase(buildCompleteCatalogFile());
 
 function createObservedService() {
     const repository = createCatalogRepository(catalog.database);
-    return {findChangesSpy: vi.spyOn(repository, 'findChanges'), service: createCatalogService(repository)};
+    return {getVersionSpy: vi.spyOn(repository, 'getVersion'), findChangesSpy: vi.spyOn(repository, 'findChanges'), service: createCatalogService(repository)};
 }
 
 describe('the catalog service', () => {
+    it('makes one version query for concurrent requests', async () => {
+        const {service, getVersionSpy} = createObservedService();
+
+        await Promise.all([service.getFullResponse(), service.getCatalogIndex()]);
+
+        expect(getVersionSpy).toHaveBeenCalledOnce();
+    });
+
+    it('does not reuse a failed version query', async () => {
+        const {service, getVersionSpy} = createObservedService();
+        getVersionSpy.mockRejectedValueOnce(new Error('connection lost'));
+        await expect(service.getCatalogIndex()).rejects.toThrow('connection lost');
+
+        expect((await service.getCatalogIndex()).version).toBe(1);
+    });
+
     it('loads the full catalog once for concurrent requests', async () => {
         const {service, findChangesSpy} = createObservedService();
 
