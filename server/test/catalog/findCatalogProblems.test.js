@@ -82,6 +82,20 @@ describe('findCatalogProblems', () => {
         expect(listLinkProblems(href)).toEqual([`rulesDocs "turns": bodyMarkdown links to "${href}", but ${expectedReason}`]);
     });
 
+    it.each(['##Push & pull', '<H2 class="title">Push <b>&amp;</b> pull</H2>'])('accepts a link to the pasted heading %s', (heading) => {
+        expect(listProblems({rulesDocs: [buildRulesDoc({bodyMarkdown: `${heading}\n\nSee [this](#push-pull).`})]})).toEqual([]);
+    });
+
+    it('reports a broken link in pasted HTML', () => {
+        expect(listProblems({rulesDocs: [buildRulesDoc({bodyMarkdown: "<p>See <a class='link' href='movement'>this</a>.</p>"})]})).toEqual([
+            expect.stringContaining('links to "movement"'),
+        ]);
+    });
+
+    it.each(['<!-- <a href="movement">this</a> -->', '`<a href="movement">this</a>`'])('ignores the link in %s', (bodyMarkdown) => {
+        expect(listProblems({rulesDocs: [buildRulesDoc({bodyMarkdown})]})).toEqual([]);
+    });
+
     it('reports the broken rulesLink of a glossary term', () => {
         expect(listProblems({glossaryTerms: [buildGlossaryTerm({rulesLink: 'attacks'})]})).toEqual([
             'glossaryTerms "term-shock": rulesLink links to "attacks", but "attacks" is not in rulesDocs',

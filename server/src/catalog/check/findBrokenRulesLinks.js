@@ -6,18 +6,20 @@ const markdownParser = new MarkdownIt({html: true}).disable('code');
 markdownParser.validateLink = () => true;
 markdownParser.normalizeLink = (href) => href;
 
-function getPlainText(inlineToken) {
-    return inlineToken.children
-        .filter(({type}) => type === 'text' || type === 'code_inline')
-        .map(({content}) => content)
-        .join('');
+const UNSPACED_HEADING_PATTERN = /^#{2,6}(?=[^\s#])/gm;
+const COMMENT_PATTERN = /<!--.*?-->/gs;
+const HEADING_PATTERN = /<h[1-6]\b[^>]*>(?<content>.*?)<\/h[1-6]>/gis;
+const LINK_PATTERN = /<a\s[^>]*?\bhref=(["'])(?<content>.*?)\1/gi;
+const TAG_PATTERN = /<[^>]*>/g;
+
+function listMatchedTexts(html, pattern) {
+    return [...html.matchAll(pattern)].map(({groups}) => markdownParser.utils.unescapeAll(groups.content.replace(TAG_PATTERN, '')));
 }
 
+// The reader also accepts `##Cover` and pasted HTML, so headings and links are read from the rendered HTML.
 function parseOutline(bodyMarkdown) {
-    const tokens = markdownParser.parse(bodyMarkdown, {});
-    const headingTokens = tokens.filter((_token, index) => tokens[index - 1]?.type === 'heading_open');
-    const linkTokens = tokens.flatMap((token) => token.children ?? []).filter(({type}) => type === 'link_open');
-    return {headingSlugs: createHeadingSlugs(headingTokens.map(getPlainText)), hrefs: [...new Set(linkTokens.map((token) => token.attrGet('href')))]};
+    const html = markdownParser.render(bodyMarkdown.replace(UNSPACED_HEADING_PATTERN, '$& ')).replace(COMMENT_PATTERN, '');
+    return {headingSlugs: createHeadingSlugs(listMatchedTexts(html, HEADING_PATTERN)), hrefs: [...new Set(listMatchedTexts(html, LINK_PATTERN))]};
 }
 
 /** Checks the links in rules documents and each glossary term's `rulesLink`. */
