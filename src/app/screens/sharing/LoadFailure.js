@@ -6,7 +6,7 @@ import {useSelector} from 'react-redux';
 import {EmptyState} from 'app/components/EmptyState';
 import {selectIsOnline} from 'app/store/statusSlice';
 import {ART_COLORS} from 'server/domain/artColors';
-import {describeRequestError} from './describeRequestError';
+import {describeSharingError} from './describeSharingError';
 
 /** The offline or error state of a query without data. `keyPrefix` selects the strings: `published` or `viewer`. */
 export function LoadFailure({keyPrefix, isCompact, error, onRetry}) {
@@ -31,7 +31,7 @@ export function LoadFailure({keyPrefix, isCompact, error, onRetry}) {
             icon={CloudAlert}
             color={ART_COLORS.orange}
             title={t(`${keyPrefix}.failedTitle`)}
-            message={describeRequestError(error, t)}
+            message={describeSharingError(error, t)}
             action={action}
         />
     );

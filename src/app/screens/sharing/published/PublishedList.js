@@ -11,7 +11,7 @@ import {RetryBanner} from '../RetryBanner';
 import {PublishedRosterCard} from './PublishedRosterCard';
 
 /** A refresh puts new rosters at the top, where they must come into view. */
-const SCROLL_ANCHORING = {disabled: true};
+const NO_SCROLL_ANCHORING = {disabled: true};
 
 const getSlug = ({slug}) => slug;
 
@@ -59,7 +59,7 @@ export function PublishedList({listRef, search, refreshControl, onOpenRoster}) {
                 onEndReached={handleEndReached}
                 onEndReachedThreshold={1}
                 refreshControl={refreshControl}
-                maintainVisibleContentPosition={SCROLL_ANCHORING}
+                maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
                 keyboardDismissMode="on-drag"
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.content}

@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {EmptyState} from 'app/components/EmptyState';
 import {Text} from 'app/components/Text';
-import {describeRequestError} from '../describeRequestError';
+import {describeSharingError} from '../describeSharingError';
 import {QrCode} from './QrCode';
 
 /** Stands in for the link of a private roster: the pending request for one, its `error`, or the way to send it. */
@@ -25,7 +25,7 @@ export function LinkRequest({isPending, error, onCreateLink}) {
     }
     if (error) {
         const retryAction = {label: t('common:retry'), icon: RefreshCw, onPress: onCreateLink};
-        return <EmptyState icon={CloudOff} title={t('link.failedTitle')} message={describeRequestError(error, t)} action={retryAction} />;
+        return <EmptyState icon={CloudOff} title={t('link.failedTitle')} message={describeSharingError(error, t)} action={retryAction} />;
     }
     const createAction = {label: t('link.create'), icon: Link, onPress: onCreateLink};
     return <EmptyState icon={Lock} title={t('link.privateTitle')} message={t('link.privateMessage')} action={createAction} />;

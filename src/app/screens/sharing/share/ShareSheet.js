@@ -3,11 +3,10 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import {useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDispatch, useSelector} from 'react-redux';
+import {useDispatch} from 'react-redux';
 import {Banner} from 'app/components/Banner';
 import {TextButton} from 'app/components/TextButton';
 import {useRequest} from 'app/hooks/useRequest';
-import {selectSessionId} from 'app/store/sessionSlice';
 import {requestRosterAction} from 'app/sync/recordThunks';
 import {syncUserData} from 'app/sync/syncThunks';
 import {LinkRequest} from './LinkRequest';
@@ -17,19 +16,17 @@ import {LinkSheet} from './LinkSheet';
 export function ShareSheet({workingCopy: {id, draft, record}, roster, isOpen, onClose, onSave, onStopSharing}) {
     const {t} = useTranslation('sharing');
     const dispatch = useDispatch();
-    const sessionId = useSelector(selectSessionId);
     const {isPending, error, sendRequest} = useRequest();
     const createLink = () => sendRequest(requestRosterAction('POST', '/rosters/{id}/share', id), {onSuccess: noop});
 
     // The sync reveals a link that another device has revoked.
     const handleOpen = useEffectEvent(() => (record.shareSlug ? dispatch(syncUserData()) : createLink()));
 
-    // A new `sessionId` repeats a request that failed with 401.
     useEffect(() => {
         if (isOpen) {
             handleOpen();
         }
-    }, [isOpen, sessionId]);
+    }, [isOpen]);
 
     async function handleSavePress() {
         if (!(await onSave())) {

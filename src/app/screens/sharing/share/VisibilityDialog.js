@@ -9,7 +9,7 @@ import {useShowToast} from 'app/providers/ToastProvider';
 import {selectUser} from 'app/store/sessionSlice';
 import {requestRosterAction} from 'app/sync/recordThunks';
 import {syncCatalog} from 'app/sync/syncCatalog';
-import {describeRequestError} from '../describeRequestError';
+import {describeSharingError} from '../describeSharingError';
 
 const ACTIONS = {
     publish: {method: 'POST', path: '/rosters/{id}/publish', buttonVariant: 'primary'},
@@ -54,7 +54,7 @@ export function VisibilityDialog({actionName, record, onClose}) {
             title={t(`${actionName}.title`, {name: record.content.name})}
             message={t(`${actionName}.message`, {displayName, context: record.visibility})}
             onClose={handleClose}>
-            {error && <Banner role="alert" tone="error" icon={CircleAlert} message={describeRequestError(error, t)} />}
+            {error && <Banner role="alert" tone="error" icon={CircleAlert} message={describeSharingError(error, t)} />}
             <Button variant={buttonVariant} label={t(`${actionName}.confirm`)} isLoading={isPending} onPress={sendAction} />
             <Button variant="secondary" label={t('common:cancel')} isDisabled={isPending} onPress={onClose} />
         </Dialog>

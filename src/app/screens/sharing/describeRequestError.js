@@ -1,3 +1,0 @@
-export function describeRequestError({code}, t) {
-    return t([`sharing:errors.${code}`, 'sharing:errors.unexpected']);
-}
