@@ -1,22 +1,33 @@
+import {buildAbility} from 'test/builders/catalog';
 import {buildCustomCard} from 'test/builders/customCard';
 import {createTestStore} from 'test/createTestStore';
-import {setCustomCardDraft} from '../customCardDraftsSlice';
-import {selectCustomCardStatus} from '../customCardSelectors';
+import {selectCustomCardDraftsById, setCustomCardDraft} from '../customCardDraftsSlice';
 import {saveGuestCustomCardDrafts} from '../customCardThunks';
+import {selectCustomCard} from '../recordSelectors';
 
-async function getStatusAfterSignIn(customCard) {
+async function signInWithDraft({id, content}) {
     const {store} = await createTestStore({account: {}});
-    store.dispatch(setCustomCardDraft({...customCard, baseRecord: null}));
+    store.dispatch(setCustomCardDraft({id, content, baseRecord: null}));
     await store.dispatch(saveGuestCustomCardDrafts());
-    return selectCustomCardStatus(store.getState(), customCard.id);
+    return {savedContent: selectCustomCard(store.getState(), id)?.content, draftContent: selectCustomCardDraftsById(store.getState())[id]?.content};
 }
 
 describe('saveGuestCustomCardDrafts', () => {
-    it('saves a valid draft', async () => {
-        expect(await getStatusAfterSignIn(buildCustomCard())).toBe('local');
+    it('moves a valid draft to the account', async () => {
+        const customCard = buildCustomCard();
+
+        expect(await signInWithDraft(customCard)).toEqual({savedContent: customCard.content, draftContent: undefined});
     });
 
-    it('leaves a draft without a name unsaved', async () => {
-        expect(await getStatusAfterSignIn(buildCustomCard({name: ''}))).toBe('draft');
+    it('saves an unnamed card and ability under default names', async () => {
+        const {savedContent} = await signInWithDraft(buildCustomCard({name: '', abilities: [buildAbility({name: ''})]}));
+
+        expect(savedContent).toMatchObject({name: 'Unnamed card', abilities: [{name: 'Unnamed ability'}]});
+    });
+
+    it('keeps a draft whose name is too long, without truncating it', async () => {
+        const customCard = buildCustomCard({name: 'n'.repeat(41)});
+
+        expect(await signInWithDraft(customCard)).toEqual({savedContent: undefined, draftContent: customCard.content});
     });
 });
