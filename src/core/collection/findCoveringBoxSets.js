@@ -4,10 +4,9 @@ import orderBy from 'lodash/orderBy';
 import partition from 'lodash/partition';
 import uniq from 'lodash/uniq';
 import without from 'lodash/without';
-import {getCardBoxSets, getCharacterMiniatures, getMiniatureBoxSets} from 'core/catalog/relatedEntries';
-
-/** A roster is covered again after each edit. A catalog update replaces the entries, which frees their candidates. */
-const candidatesByEntry = new WeakMap();
+import {sortEntries} from 'core/browse/sortEntries';
+import {getEntry} from 'core/catalog/entries';
+import {getEntryMiniatureIds, getItemIndex} from './itemIndex';
 
 /**
  * Returns a short list of box sets that hold `entries`, most useful first, and the entries that no box set holds.
@@ -15,7 +14,7 @@ const candidatesByEntry = new WeakMap();
  * @returns {{covers: {boxSet: object, entries: object[]}[], uncoveredEntries: object[]}} `boxSet` is an entry too.
  */
 export function findCoveringBoxSets(entries, catalog) {
-    const requirements = entries.map((entry) => ({entry, boxSets: getCandidateBoxSets(entry, catalog)}));
+    const requirements = entries.map((entry) => ({entry, boxSets: listCandidateBoxSets(entry, catalog)}));
     const [coverable, uncoverable] = partition(requirements, ({boxSets}) => boxSets.length > 0);
     const covers = removeRedundantBoxSets(chooseBoxSets(coverable), coverable).map((boxSet) => ({
         boxSet,
@@ -25,20 +24,13 @@ export function findCoveringBoxSets(entries, catalog) {
     return {covers: orderBy(covers, 'entries.length', 'desc'), uncoveredEntries: uncoverable.map(({entry}) => entry)};
 }
 
-function getCandidateBoxSets(entry, catalog) {
-    if (!candidatesByEntry.has(entry)) {
-        candidatesByEntry.set(entry, listCandidateBoxSets(entry, catalog));
-    }
-    return candidatesByEntry.get(entry);
-}
-
 /** A card pack that reprints a stat card puts no miniature on the table, so it is a candidate only when no box set holds one. */
 function listCandidateBoxSets(entry, catalog) {
-    const miniatures = entry.type === 'character' ? getCharacterMiniatures(catalog, entry.id) : [];
-    const miniatureBoxSets = uniq(miniatures.flatMap(({row}) => getMiniatureBoxSets(catalog, row)));
-    const [mainCard] = entry.cards;
+    const itemIndex = getItemIndex(catalog);
+    const miniatureBoxSetIds = getEntryMiniatureIds(itemIndex, entry).flatMap((miniatureId) => itemIndex.boxSetIds.miniature.get(miniatureId));
+    const boxSetIds = miniatureBoxSetIds.length > 0 ? miniatureBoxSetIds : (itemIndex.boxSetIds.card.get(entry.cardId) ?? []);
 
-    return miniatureBoxSets.length > 0 || !mainCard ? miniatureBoxSets : getCardBoxSets(catalog, mainCard);
+    return sortEntries(uniq(boxSetIds).map((boxSetId) => getEntry(catalog, 'boxSet', boxSetId)));
 }
 
 function listCovered(requirements, boxSet) {

@@ -12,6 +12,11 @@ import {getItemRowsById, ITEM_TYPES, listBoxSetItems} from './items';
 /** @returns {ItemIndex} */
 export const getItemIndex = memoizeByIdentity((catalog) => ({boxSetIds: indexBoxSetIds(catalog), miniatureIdsByCharacterId: indexMiniatureIds(catalog)}));
 
+/** Returns the ids of a character's miniatures, and none for an entry of another type. */
+export function getEntryMiniatureIds({miniatureIdsByCharacterId}, {type, id}) {
+    return type === 'character' ? (miniatureIdsByCharacterId.get(id) ?? []) : [];
+}
+
 function createEmptyLists(rowsById) {
     return new Map([...rowsById.keys()].map((id) => [id, []]));
 }

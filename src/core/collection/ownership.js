@@ -1,11 +1,11 @@
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 import {MAX_QUANTITY} from 'server/domain/limits';
-import {getItemIndex} from './itemIndex';
+import {getEntryMiniatureIds, getItemIndex} from './itemIndex';
 import {getEntryItem} from './items';
 
 /**
- * A player's explicit marks, which are all that is stored, joined with the catalog. The functions below work out an item's
+ * A player's explicit marks, which are all that is stored, joined with the catalog. The functions below derive an item's
  * ownership when it is read, so a toggle does not visit the contents of every owned box set.
  *
  * @typedef {object} Ownership
@@ -70,6 +70,5 @@ export function isEntryOwned(ownership, entry) {
     if (entry.isCustom || isItemOwned(ownership, getEntryItem(entry))) {
         return true;
     }
-    const miniatureIds = entry.type === 'character' ? (ownership.itemIndex.miniatureIdsByCharacterId.get(entry.id) ?? []) : [];
-    return miniatureIds.some((itemId) => isItemOwned(ownership, {itemType: 'miniature', itemId}));
+    return getEntryMiniatureIds(ownership.itemIndex, entry).some((itemId) => isItemOwned(ownership, {itemType: 'miniature', itemId}));
 }
