@@ -18,7 +18,7 @@ import {
     SIZE_RANGE,
     THREAT_RANGE,
 } from 'server/domain/limits';
-import {VARIABLE_COST} from './formValues';
+import {normalizeAbilityText, VARIABLE_COST} from './formValues';
 
 export const RANGES_BY_STAT = {
     threat: THREAT_RANGE,
@@ -34,30 +34,25 @@ function createIntegerSchema({min, max}) {
     return number().required().integer().min(min).max(max);
 }
 
-/** Counts what is saved: code points, as the server does, without the surrounding whitespace. */
-function getTextLength(text) {
-    return countCodePoints(text.trim());
-}
-
-/** Formik passes an empty string as undefined. */
-function createTextSchema(maxLength) {
+/** Limits the code points of the text as it is saved, as the server does. Formik passes an empty string as undefined. */
+function createTextSchema(maxLength, normalizeText) {
     return string()
-        .trim()
-        .test('maxLength', 'too_long', (text = '') => getTextLength(text) <= maxLength);
+        .transform(normalizeText)
+        .test('maxLength', 'too_long', (text = '') => countCodePoints(text) <= maxLength);
 }
 
 function createNameSchema(maxLength) {
-    return createTextSchema(maxLength).transform(normalizeName).required('name_required');
+    return createTextSchema(maxLength, normalizeName).required('name_required');
 }
 
 const abilitySchema = object({
     name: createNameSchema(MAX_ABILITY_NAME_LENGTH),
     type: string().required().oneOf(ABILITY_TYPES),
-    text: createTextSchema(MAX_ABILITY_TEXT_LENGTH),
+    text: createTextSchema(MAX_ABILITY_TEXT_LENGTH, normalizeAbilityText),
     cost: lazy((cost) => (cost === VARIABLE_COST ? string() : createIntegerSchema(ABILITY_COST_RANGE))),
     side: string().nullable().oneOf(SIDE_NAMES),
     damageType: string().required().oneOf(DAMAGE_TYPES),
-    range: createTextSchema(MAX_ATTACK_RANGE_LENGTH).required(),
+    range: createTextSchema(MAX_ATTACK_RANGE_LENGTH, normalizeName).required(),
     strength: createIntegerSchema(ATTACK_STRENGTH_RANGE),
 });
 

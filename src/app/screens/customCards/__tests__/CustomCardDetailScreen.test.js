@@ -27,7 +27,7 @@ describe('CustomCardDetailScreen', () => {
         expect(screen.getByLabelText('Stamina 12')).toBeOnTheScreen();
     });
 
-    it('says so when the card is deleted under it', async () => {
+    it('reports a card that is deleted while it is open', async () => {
         const {store} = await renderScreen([customCard]);
 
         await act(() => store.dispatch(deleteRecord({recordType: CUSTOM_CARD, id: customCard.id})));

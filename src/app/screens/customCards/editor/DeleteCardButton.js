@@ -18,7 +18,7 @@ function describeUsage(rosterNames, t) {
     if (rosterNames.length === 0) {
         return t('delete.unused');
     }
-    const names = rosterNames.slice(0, MAX_NAMED_ROSTER_COUNT).map((name) => t('delete.rosterName', {name: name || t('delete.unnamedRoster')}));
+    const names = rosterNames.slice(0, MAX_NAMED_ROSTER_COUNT).map((name) => t('delete.rosterName', {name: name || t('rosters:untitled')}));
     const otherCount = rosterNames.length - names.length;
     const nameList = otherCount > 0 ? t('delete.namesAndMore', {names: names.join(', '), otherCount}) : names.join(', ');
     return t('delete.used', {count: rosterNames.length, names: nameList});
