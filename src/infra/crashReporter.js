@@ -8,9 +8,12 @@ export function createCrashReporter() {
         return {reportError: console.error, setUserId: noop};
     }
     const crashlytics = getCrashlytics();
+    const reportError = (error) => recordError(crashlytics, error);
 
-    return {
-        reportError: (error) => recordError(crashlytics, error),
-        setUserId: (userId) => setUserId(crashlytics, userId ?? ''),
-    };
+    // Crashlytics tracks the rejections of a Promise polyfill that Hermes does not use. A debug build collects nothing, and keeps LogBox's tracker.
+    if (crashlytics.isCrashlyticsCollectionEnabled) {
+        global.HermesInternal.enablePromiseRejectionTracker({allRejections: true, onUnhandled: (_rejectionId, error) => reportError(error)});
+    }
+
+    return {reportError, setUserId: (userId) => setUserId(crashlytics, userId ?? '')};
 }

@@ -4,9 +4,13 @@ import {NativeModules} from 'react-native';
 const {NativeRNFBTurboApp, NativeRNFBTurboCrashlytics} = NativeModules;
 const DEFAULT_FIREBASE_APP = {appConfig: {name: '[DEFAULT]'}, options: {}};
 
+const enablePromiseRejectionTracker = jest.fn();
+global.HermesInternal = {enablePromiseRejectionTracker};
+
 /** React Native Firebase reads the native apps once, so each test loads its own copy. */
-function loadCrashReporter(firebaseApps) {
+function loadCrashReporter(firebaseApps, {isCrashlyticsCollectionEnabled = true} = {}) {
     NativeRNFBTurboApp.getConstants.mockReturnValue({NATIVE_FIREBASE_APPS: firebaseApps});
+    NativeRNFBTurboCrashlytics.getConstants.mockReturnValue({isCrashlyticsCollectionEnabled});
     jest.resetModules();
     Object.assign(require('react-native').NativeModules, {NativeRNFBTurboApp, NativeRNFBTurboCrashlytics});
     return require('../crashReporter').createCrashReporter();
@@ -35,6 +39,22 @@ describe('createCrashReporter with a Firebase app', () => {
         await flushPromises();
 
         expect(NativeRNFBTurboCrashlytics.recordErrorPromise).toHaveBeenCalledWith(expect.objectContaining({message: 'disk error'}));
+    });
+
+    it('records an unhandled promise rejection', async () => {
+        loadCrashReporter([DEFAULT_FIREBASE_APP]);
+        const [{onUnhandled}] = enablePromiseRejectionTracker.mock.lastCall;
+
+        onUnhandled(0, new Error('disk error'));
+        await flushPromises();
+
+        expect(NativeRNFBTurboCrashlytics.recordErrorPromise).toHaveBeenCalledWith(expect.objectContaining({message: 'disk error'}));
+    });
+
+    it("keeps LogBox's rejection tracker while collection is disabled", () => {
+        loadCrashReporter([DEFAULT_FIREBASE_APP], {isCrashlyticsCollectionEnabled: false});
+
+        expect(enablePromiseRejectionTracker).not.toHaveBeenCalled();
     });
 
     it('sets the user id', () => {
