@@ -77,4 +77,14 @@ describe('the phone entry point', () => {
         expect(await screen.findByText('Couldn’t load this roster')).toBeOnTheScreen();
         expect(Networking.getResponseBody).toHaveBeenCalledWith(expect.objectContaining({url: 'http://localhost:3000/r/abcd1234'}));
     });
+
+    it('opens the initial link of an activity that starts in a running process', async () => {
+        await launchApp();
+        await screen.unmountAsync();
+        Linking.getInitialURL.mockResolvedValueOnce('rollcall://r/abcd1234');
+
+        await launchApp();
+
+        expect(await screen.findByText('Couldn’t load this roster')).toBeOnTheScreen();
+    });
 });
