@@ -13,8 +13,8 @@ if [ -f "$firebase_plist" ]; then
 fi
 
 if [ "$CONFIGURATION" = Release ]; then
-    if [ -z "${ROLLCALL_API_HOST:-}" ]; then
-        echo "error: A release build requires ROLLCALL_API_HOST. See docs/release.md."
+    if ! echo "${ROLLCALL_API_HOST:-}" | grep -Eqx '[a-z0-9.-]+'; then
+        echo "error: ROLLCALL_API_HOST must be a lowercase host name without scheme, port or path, received '${ROLLCALL_API_HOST:-}'. See docs/release.md."
         exit 1
     fi
     # Only a debug build uses cleartext, to reach Metro and the development server.
