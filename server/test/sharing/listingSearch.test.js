@@ -1,7 +1,7 @@
 import range from 'lodash/range.js';
 import {afterAll, beforeAll, describe, expect, it} from 'vitest';
-import {insertPublishedRosters} from '../../bench/insertPublishedRosters.js';
 import {createSharedRosterRepository} from '../../src/sharing/sharedRosterRepository.js';
+import {insertPublishedRosters} from '../support/insertPublishedRosters.js';
 import {createTestDatabase} from '../support/testDatabase.js';
 
 const LISTING_COUNT = 12000;

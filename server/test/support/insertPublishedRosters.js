@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
-import {getRosterSearchTerms} from '../src/sharing/searchTerms.js';
-import {generateShareSlug} from '../src/sharing/shareSlug.js';
+import {getRosterSearchTerms} from '../../src/sharing/searchTerms.js';
+import {generateShareSlug} from '../../src/sharing/shareSlug.js';
 
 const BATCH_SIZE = 2000;
 const ROSTERS_PER_USER = 5;
