@@ -21,6 +21,7 @@ async function startProductionProcess(overrides) {
         HMAC_KEY: 'k'.repeat(32),
         SMTP_URL: smtpServer.smtpUrl,
         MAIL_FROM: 'no-reply@example.com',
+        TRUSTED_PROXY_COUNT: '0',
         HOST: '127.0.0.1',
         PORT: '0',
         LOG_LEVEL: 'info',
@@ -34,7 +35,7 @@ async function connectClient(serverProcess) {
     return supertest(`http://127.0.0.1:${port}`);
 }
 
-it.each(['DATABASE_URL', 'HMAC_KEY', 'SMTP_URL', 'MAIL_FROM'])('refuses to start with an empty %s', async (name) => {
+it.each(['DATABASE_URL', 'HMAC_KEY', 'SMTP_URL', 'MAIL_FROM', 'TRUSTED_PROXY_COUNT'])('refuses to start with an empty %s', async (name) => {
     const serverProcess = await startProductionProcess({[name]: ''});
 
     expect(await serverProcess.waitForExit()).toEqual({exitCode: 1, output: expect.stringContaining(name)});
