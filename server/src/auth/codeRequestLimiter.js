@@ -4,7 +4,7 @@ import {ApiError} from '../ApiError.js';
 const HOUR_SECONDS = 60 * 60;
 const DAY_SECONDS = 24 * HOUR_SECONDS;
 
-/** Limits code requests by IP address and by email address. Its methods take `keys`, which is `{ipHash, emailHash}`. */
+/** Limits code requests by IP address and by email address. `keys` is `{ipHash, emailHash}`. */
 export function createCodeRequestLimiter(rateLimitRepository, {resendIntervalSeconds, perEmailPerHour, perEmailPerDay, perIpPerHour}) {
     // The shortest email window comes first, so that requests refused by it do not use up the longer ones.
     const limits = [
@@ -34,8 +34,9 @@ export function createCodeRequestLimiter(rateLimitRepository, {resendIntervalSec
             }
         },
 
-        async refundRequest(keys) {
-            await Promise.all(limits.map(({keyName, limiter}) => limiter.reward(keys[keyName])));
+        /** The IP address keeps its count, or requests for undeliverable addresses would have no limit. */
+        async refundEmailLimits(emailHash) {
+            await Promise.all(limits.filter(({keyName}) => keyName === 'emailHash').map(({limiter}) => limiter.reward(emailHash)));
         },
     };
 }

@@ -23,7 +23,7 @@ export function createCodeService({codeRepository, rateLimitRepository, mailer, 
             } catch (error) {
                 // An SMTP error's message can quote the recipient's address.
                 logger.error({smtpError: {code: error.code, command: error.command, responseCode: error.responseCode}}, 'SMTP delivery failed');
-                await requestLimiter.refundRequest(keys);
+                await requestLimiter.refundEmailLimits(keys.emailHash);
                 throw new ApiError(503, 'email_not_sent', 'the mail server did not accept the message; retry the request');
             }
 

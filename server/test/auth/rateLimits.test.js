@@ -44,7 +44,14 @@ describe('the IP address limit without a proxy', () => {
 });
 
 describe('the IP address limit behind a proxy', () => {
-    const {sendRequest} = setUpLimitedServer({perIpPerHour: 1}, {trustedProxyCount: 1});
+    const {server, sendRequest} = setUpLimitedServer({perIpPerHour: 1}, {trustedProxyCount: 1});
+
+    it('counts a request whose delivery failed', async () => {
+        vi.spyOn(server.mailer, 'sendSignInCode').mockRejectedValueOnce(new Error('mailbox is unavailable'));
+        await sendRequest(generateEmail()).set('X-Forwarded-For', '192.0.2.3').expect(503);
+
+        expect((await sendRequest(generateEmail()).set('X-Forwarded-For', '192.0.2.3')).status).toBe(429);
+    });
 
     it('counts each forwarded address separately', async () => {
         await sendRequest(generateEmail()).set('X-Forwarded-For', '192.0.2.1').expect(200);
