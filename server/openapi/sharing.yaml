@@ -84,18 +84,13 @@ paths:
               schema: {$ref: '#/components/schemas/SharedRoster'}
             text/html:
               schema: {type: string}
-        '404':
-          description: The link is unknown or revoked (`roster_not_found`).
-          content: &errorOrPage
+        default:
+          description: The request failed, with `roster_not_found` (404) if the link is unknown or revoked.
+          content:
             application/json:
               schema: {$ref: './common.yaml#/components/schemas/Error'}
             text/html:
               schema: {type: string}
-        '503':
-          description: The database is unavailable (`service_unavailable`).
-          content: *errorOrPage
-        default:
-          $ref: './common.yaml#/components/responses/Error'
 components:
   responses:
     Roster:

@@ -1,5 +1,7 @@
 import {ApiError} from '../ApiError.js';
 import {isDatabaseUnavailableError} from '../db/databaseErrors.js';
+import {isSharePageRequest} from '../sharePage/isSharePageRequest.js';
+import {renderErrorPage} from '../sharePage/renderSharePage.js';
 
 const ERROR_CODES_BY_STATUS = {404: 'not_found', 405: 'method_not_allowed', 415: 'unsupported_media_type'};
 
@@ -36,6 +38,10 @@ export function createErrorHandler(logger) {
         if (status >= 500) {
             logger.error({requestId: request.id, error}, code);
         }
-        response.status(status).json({error: {code, message, details}});
+        if (isSharePageRequest(request)) {
+            response.status(status).send(renderErrorPage(status));
+        } else {
+            response.status(status).json({error: {code, message, details}});
+        }
     };
 }

@@ -1,4 +1,5 @@
 import {validateRoster} from '../../domain/rosterValidation.js';
+import {ApiError} from '../ApiError.js';
 import {getCustomCardIds, indexCustomCards} from './customCardReferences.js';
 import {getQueryTermGroups} from './searchTerms.js';
 import {parseShareSlug} from './shareSlug.js';
@@ -31,12 +32,12 @@ export function createSharedRosterService({sharedRosterRepository, catalogServic
     }
 
     return {
-        /** Resolves with null if the slug in `pathSegment` is unknown or revoked. */
-        async findSharedRoster(pathSegment) {
+        /** Rejects with a 404 if the slug in `pathSegment` is unknown or revoked. */
+        async getSharedRoster(pathSegment) {
             const slug = parseShareSlug(pathSegment);
             const roster = slug && (await sharedRosterRepository.findRosterBySlug(slug));
             if (!roster) {
-                return null;
+                throw new ApiError(404, 'roster_not_found', 'slug is unknown or revoked');
             }
             const catalog = await catalogService.getCatalogIndex();
             const customCardsById = indexCustomCards(await findCustomCards([roster]));

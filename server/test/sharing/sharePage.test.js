@@ -1,4 +1,4 @@
-import {beforeEach, expect, it} from 'vitest';
+import {beforeEach, expect, it, vi} from 'vitest';
 import {buildEdit} from '../support/recordBuilders.js';
 import {createCustomCard, createSharedRoster, sendMutation} from '../support/recordRequests.js';
 import {setUpTestServer} from '../support/testServer.js';
@@ -115,4 +115,23 @@ it('says that a revoked roster is no longer available', async () => {
     await client.delete(`/rosters/${id}`).expect(200);
 
     expect((await openPage(shareSlug).expect(404)).text).toContain('<h1>Roster no longer available</h1>');
+});
+
+it.each(['', '%E2%80', '0123456789/more'])('answers the malformed link /r/%s with a page', async (slug) => {
+    expect((await openPage(slug)).text).toContain('<h1>Roster no longer available</h1>');
+});
+
+function openFailingPage(errorMessage) {
+    vi.spyOn(server.repositories.sharedRosters, 'findRosterBySlug').mockRejectedValueOnce(new Error(errorMessage));
+    return openPage('0123456789');
+}
+
+it('offers a retry after an unexpected error', async () => {
+    expect((await openFailingPage('internal detail').expect(500)).text).toContain('href="">Retry');
+});
+
+it('logs the cause of an outage', async () => {
+    await openFailingPage('Query read timeout').expect(503);
+
+    expect(server.logLines.join('')).toContain('Query read timeout');
 });
