@@ -106,6 +106,6 @@ CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at"
 CREATE INDEX "token_pairs_session_id_index" ON "token_pairs" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "roster_listings_search_terms_index" ON "roster_listings" USING gin ("search_terms") WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "custom_cards_owner_id_revision_index" ON "custom_cards" USING btree ("owner_id","revision");--> statement-breakpoint
-CREATE INDEX "mutation_results_created_at_index" ON "mutation_results" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "mutation_results_owner_id_created_at_index" ON "mutation_results" USING btree ("owner_id","created_at");--> statement-breakpoint
 CREATE INDEX "owned_items_owner_id_revision_index" ON "owned_items" USING btree ("owner_id","revision");--> statement-breakpoint
 CREATE INDEX "rosters_owner_id_revision_index" ON "rosters" USING btree ("owner_id","revision");

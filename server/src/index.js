@@ -1,6 +1,7 @@
 import {once} from 'node:events';
 import {createApp} from './app.js';
 import {generateRandomCode} from './auth/generateRandomCode.js';
+import {purgeExpiredRows} from './auth/purgeExpiredRows.js';
 import {systemClock} from './clock.js';
 import {loadConfig} from './config.js';
 import {createRepositories} from './createRepositories.js';
@@ -9,7 +10,6 @@ import {closeServer, waitForShutdownSignal} from './httpServer.js';
 import {loadEnvironment} from './loadEnvironment.js';
 import {createBufferedDestination, createLogger} from './logger.js';
 import {createSmtpMailer} from './mail/smtpMailer.js';
-import {purgeExpiredRows} from './maintenance/purgeExpiredRows.js';
 
 const DATABASE_TIMEOUT_MS = 10_000;
 const PURGE_INTERVAL_MS = 10 * 60 * 1000;

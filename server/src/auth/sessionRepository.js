@@ -1,8 +1,12 @@
 import {and, eq, gt, inArray, lte, ne, sql} from 'drizzle-orm';
 import {users} from '../account/schema.js';
 import {USER_COLUMNS} from '../account/userRepository.js';
+import {deleteOldestRows} from '../db/deleteOldestRows.js';
 import {runTransaction} from '../db/runTransaction.js';
 import {sessions, tokenPairs} from './schema.js';
+
+/** For each session. Every repeat of a refresh adds a pair, and a client uses only the last response that it received. */
+export const RETAINED_SUCCESSOR_COUNT = 10;
 
 export function createSessionRepository(database) {
     const sessionTokenQuery = database
@@ -51,6 +55,11 @@ export function createSessionRepository(database) {
                     .delete(tokenPairs)
                     .where(and(eq(tokenPairs.sessionId, sessionId), lte(tokenPairs.generation, generation), ne(tokenPairs.refreshTokenHash, refreshTokenHash)));
                 await transaction.insert(tokenPairs).values({...tokenPair, sessionId, generation: generation + 1});
+                await deleteOldestRows(transaction, tokenPairs, {
+                    condition: and(eq(tokenPairs.sessionId, sessionId), gt(tokenPairs.generation, generation)),
+                    orderColumn: tokenPairs.sessionTokenExpiresAt,
+                    retainedCount: RETAINED_SUCCESSOR_COUNT,
+                });
                 return true;
             });
         },

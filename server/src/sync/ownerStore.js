@@ -1,7 +1,14 @@
-import {and, eq, inArray, isNull, sql} from 'drizzle-orm';
+import {and, eq, inArray, isNotNull, isNull, sql} from 'drizzle-orm';
 import {users} from '../account/schema.js';
+import {deleteOldestRows} from '../db/deleteOldestRows.js';
 import {RECORD_TABLES} from './recordTables.js';
 import {mutationResults} from './schema.js';
+
+/** For each user and record type. A device that misses more deletions than this keeps its copy of the earliest ones. */
+export const RETAINED_TOMBSTONE_COUNT = 5000;
+
+/** For each user. A retry that arrives after more writes than this loses nothing, but can make a redundant conflict copy. */
+export const RETAINED_MUTATION_RESULT_COUNT = 1000;
 
 /** Reads and writes one user's records inside `transaction`, which holds that user's row lock. */
 export function createOwnerStore(transaction, ownerId) {
@@ -36,6 +43,13 @@ export function createOwnerStore(transaction, ownerId) {
                 .insert(table)
                 .values({...record, ownerId})
                 .onConflictDoUpdate({target: [table.ownerId, table.id], set: record});
+            if (record.deletedAt) {
+                await deleteOldestRows(transaction, table, {
+                    condition: and(eq(table.ownerId, ownerId), isNotNull(table.deletedAt)),
+                    orderColumn: table.revision,
+                    retainedCount: RETAINED_TOMBSTONE_COUNT,
+                });
+            }
         },
 
         async findMutationResult(mutationId) {
@@ -48,6 +62,11 @@ export function createOwnerStore(transaction, ownerId) {
 
         async saveMutationResult(result) {
             await transaction.insert(mutationResults).values({...result, ownerId});
+            await deleteOldestRows(transaction, mutationResults, {
+                condition: eq(mutationResults.ownerId, ownerId),
+                orderColumn: mutationResults.createdAt,
+                retainedCount: RETAINED_MUTATION_RESULT_COUNT,
+            });
         },
     };
 }

@@ -43,5 +43,5 @@ export const mutationResults = pgTable(
         conflictCopyId: text('conflict_copy_id'),
         createdAt: createTimestampColumn('created_at').notNull(),
     },
-    (table) => [primaryKey({columns: [table.ownerId, table.mutationId]}), index().on(table.createdAt)],
+    (table) => [primaryKey({columns: [table.ownerId, table.mutationId]}), index().on(table.ownerId, table.createdAt)],
 );
