@@ -104,7 +104,7 @@ ALTER TABLE "rosters" ADD CONSTRAINT "rosters_owner_id_users_id_fk" FOREIGN KEY 
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "token_pairs_session_id_index" ON "token_pairs" USING btree ("session_id");--> statement-breakpoint
-CREATE INDEX "roster_listings_search_terms_index" ON "roster_listings" USING gin ("search_terms") WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "roster_listings_search_index" ON "roster_listings" USING gin ("search_terms",(array[id / 8192])) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "custom_cards_owner_id_revision_index" ON "custom_cards" USING btree ("owner_id","revision");--> statement-breakpoint
 CREATE INDEX "mutation_results_owner_id_created_at_index" ON "mutation_results" USING btree ("owner_id","created_at");--> statement-breakpoint
 CREATE INDEX "owned_items_owner_id_revision_index" ON "owned_items" USING btree ("owner_id","revision");--> statement-breakpoint

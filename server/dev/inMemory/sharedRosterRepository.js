@@ -1,3 +1,4 @@
+import {PAGE_SIZE} from '../../src/sharing/listingSearch.js';
 import {CUSTOM_CARD, ROSTER} from '../../src/sync/recordTypes.js';
 import {getRecords} from './recordRepository.js';
 
@@ -20,11 +21,11 @@ export function createInMemorySharedRosterRepository(accountsById) {
             return listRosters().find((roster) => roster.slug === slug);
         },
 
-        async searchListings({termGroups, beforeId, limit}) {
+        async searchListings({termGroups, beforeId}) {
             return listRosters()
                 .filter(({listingId, terms}) => terms && listingId < beforeId && termGroups.every((group) => group.some((term) => terms.includes(term))))
                 .sort((left, right) => right.listingId - left.listingId)
-                .slice(0, limit);
+                .slice(0, PAGE_SIZE + 1);
         },
 
         async findCustomCards(references) {

@@ -1,7 +1,13 @@
+import {sql} from 'drizzle-orm';
 import {bigint, customType, foreignKey, index, pgTable, text, unique, uuid} from 'drizzle-orm/pg-core';
 import {rosters} from '../sync/schema.js';
 
 const tsvector = customType({dataType: () => 'tsvector'});
+
+export const BUCKET_SIZE = sql.raw(8192);
+
+/** Consecutive listings share a bucket. It is an array because GIN cannot index an integer without an extension. */
+export const LISTING_BUCKET = sql`(array[id / ${BUCKET_SIZE}])`;
 
 /** One row for each roster in Published: a public roster that was valid at its owner's last write. `id` gives the listing order. */
 export const rosterListings = pgTable(
@@ -16,6 +22,6 @@ export const rosterListings = pgTable(
         unique().on(table.ownerId, table.rosterId),
         foreignKey({columns: [table.ownerId, table.rosterId], foreignColumns: [rosters.ownerId, rosters.id]}).onDelete('cascade'),
         // With fastupdate, every search would scan the index's pending list.
-        index().using('gin', table.searchTerms).with({fastupdate: 'off'}),
+        index('roster_listings_search_index').using('gin', table.searchTerms, LISTING_BUCKET).with({fastupdate: 'off'}),
     ],
 );

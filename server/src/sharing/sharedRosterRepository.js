@@ -1,7 +1,8 @@
-import {and, desc, eq, inArray, lt, or, sql} from 'drizzle-orm';
+import {and, desc, eq, inArray, or, sql} from 'drizzle-orm';
 import {users} from '../account/schema.js';
 import {customCards, rosters} from '../sync/schema.js';
-import {BEFORE_ID, getSearchParameters, IS_MATCHING_LISTING, LIMIT} from './listingSearch.js';
+import {buildTsqueries} from './buildTsqueries.js';
+import {NEWEST_IDS, NEWEST_MATCHING_IDS} from './listingSearch.js';
 import {rosterListings} from './schema.js';
 
 const SHARED_ROSTER_COLUMNS = {
@@ -12,21 +13,20 @@ const SHARED_ROSTER_COLUMNS = {
     updatedAt: rosters.updatedAt,
 };
 
-function prepareListingQuery(database, name, condition) {
+function prepareListingQuery(database, name, listingIds) {
     return database
         .select({listingId: rosterListings.id, ...SHARED_ROSTER_COLUMNS})
         .from(rosterListings)
         .innerJoin(rosters, and(eq(rosters.ownerId, rosterListings.ownerId), eq(rosters.id, rosterListings.rosterId)))
         .innerJoin(users, eq(users.id, rosterListings.ownerId))
-        .where(condition)
+        .where(sql`${rosterListings.id} = any(${listingIds})`)
         .orderBy(desc(rosterListings.id))
-        .limit(LIMIT)
         .prepare(name);
 }
 
 export function createSharedRosterRepository(database) {
-    const newestListingsQuery = prepareListingQuery(database, 'list_listings', lt(rosterListings.id, BEFORE_ID));
-    const matchingListingsQuery = prepareListingQuery(database, 'search_listings', IS_MATCHING_LISTING);
+    const newestListingsQuery = prepareListingQuery(database, 'list_listings', NEWEST_IDS);
+    const matchingListingsQuery = prepareListingQuery(database, 'search_listings', NEWEST_MATCHING_IDS);
     const slugQuery = database
         .select(SHARED_ROSTER_COLUMNS)
         .from(rosters)
@@ -40,11 +40,9 @@ export function createSharedRosterRepository(database) {
             return roster;
         },
 
-        /** Resolves with the newest listings that have an id below `beforeId` and a term from each of `termGroups`. */
-        searchListings({termGroups, beforeId, limit}) {
-            return termGroups.length === 0
-                ? newestListingsQuery.execute({beforeId, limit})
-                : matchingListingsQuery.execute({beforeId, limit, ...getSearchParameters(termGroups)});
+        /** Resolves with the newest PAGE_SIZE + 1 listings that have an id below `beforeId` and a term from each of `termGroups`. */
+        searchListings({termGroups, beforeId}) {
+            return termGroups.length === 0 ? newestListingsQuery.execute({beforeId}) : matchingListingsQuery.execute({beforeId, ...buildTsqueries(termGroups)});
         },
 
         /** `references` is `[{ownerId, ids}]`. */

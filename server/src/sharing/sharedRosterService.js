@@ -1,10 +1,9 @@
 import {validateRoster} from '../../domain/rosterValidation.js';
 import {ApiError} from '../ApiError.js';
 import {getCustomCardIds, indexCustomCards} from './customCardReferences.js';
+import {PAGE_SIZE} from './listingSearch.js';
 import {getQueryTermGroups} from './searchTerms.js';
 import {parseShareSlug} from './shareSlug.js';
-
-const PAGE_SIZE = 20;
 
 function summarizeCharacter({id, custom}, catalog, customCardsById) {
     const character = custom ? customCardsById.get(id) : (catalog.charactersById.get(id) ?? catalog.retiredCharactersById.get(id));
@@ -55,7 +54,7 @@ export function createSharedRosterService({sharedRosterRepository, catalogServic
             const catalog = await catalogService.getCatalogIndex();
             const termGroups = getQueryTermGroups(query, catalog);
             const isPunctuationOnly = termGroups.length === 0 && query.trim() !== '';
-            const listings = isPunctuationOnly ? [] : await sharedRosterRepository.searchListings({termGroups, beforeId: cursor, limit: PAGE_SIZE + 1});
+            const listings = isPunctuationOnly ? [] : await sharedRosterRepository.searchListings({termGroups, beforeId: cursor});
             const page = listings.slice(0, PAGE_SIZE);
             const customCards = await findCustomCards(page);
             return {
