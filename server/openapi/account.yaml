@@ -32,7 +32,7 @@ paths:
           $ref: './common.yaml#/components/responses/Error'
     delete:
       operationId: deleteAccount
-      summary: Deletes the user with all their sessions, rosters, custom cards and owned items
+      summary: Deletes the user with all their rosters, custom cards and owned items, and revokes their sessions
       security: [{sessionToken: []}]
       responses:
         '204':

@@ -39,7 +39,7 @@ paths:
     post:
       operationId: refreshSession
       summary: Exchanges a refresh token for new tokens
-      description: The presented token stays valid until one of its successors is presented. Fails with `unauthorized` (401).
+      description: The presented token stays valid until one of its successors is presented. Fails with `unauthorized` or `account_deleted`, each 401.
       requestBody:
         required: true
         content:

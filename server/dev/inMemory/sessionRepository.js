@@ -27,8 +27,12 @@ export function createInMemorySessionRepository(accountsById) {
             return true;
         },
 
+        async isUserDeleted(refreshTokenHash) {
+            return tokenPairs.some((pair) => pair.refreshTokenHash === refreshTokenHash && !accountsById.has(pair.session.userId));
+        },
+
         async deleteSession(refreshTokenHash) {
-            const session = findTokenPair('refreshTokenHash', refreshTokenHash)?.session;
+            const session = tokenPairs.find((pair) => pair.refreshTokenHash === refreshTokenHash)?.session;
             tokenPairs = tokenPairs.filter((pair) => pair.session !== session);
         },
     };

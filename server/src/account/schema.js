@@ -8,10 +8,3 @@ export const users = pgTable('users', {
     lastRevision: bigint('last_revision', {mode: 'number'}).notNull().default(0),
     createdAt: createTimestampColumn('created_at').notNull(),
 });
-
-/** Every table that holds a user's data has this foreign key, so deleting the user deletes all of it in one statement. */
-export function createUserIdColumn(name) {
-    return uuid(name)
-        .notNull()
-        .references(() => users.id, {onDelete: 'cascade'});
-}

@@ -1,5 +1,5 @@
 import {bigint, boolean, index, integer, pgTable, text, uuid, varchar} from 'drizzle-orm/pg-core';
-import {createUserIdColumn} from '../account/schema.js';
+import {users} from '../account/schema.js';
 import {createTimestampColumn} from '../db/columns.js';
 
 export const signInCodes = pgTable('sign_in_codes', {
@@ -10,12 +10,12 @@ export const signInCodes = pgTable('sign_in_codes', {
     expiresAt: createTimestampColumn('expires_at').notNull(),
 });
 
-/** One row for each sign-in on a device. */
+/** One row for each sign-in on a device. Deleting the user clears `userId`, so that the device's next refresh can report the deletion. */
 export const sessions = pgTable(
     'sessions',
     {
         id: uuid('id').primaryKey().defaultRandom(),
-        userId: createUserIdColumn('user_id'),
+        userId: uuid('user_id').references(() => users.id, {onDelete: 'set null'}),
         expiresAt: createTimestampColumn('expires_at').notNull(),
     },
     (table) => [index().on(table.userId), index().on(table.expiresAt)],

@@ -1,4 +1,4 @@
-import {and, eq, gt, inArray, lte, ne, sql} from 'drizzle-orm';
+import {and, eq, gt, inArray, isNotNull, isNull, lte, ne, sql} from 'drizzle-orm';
 import {users} from '../account/schema.js';
 import {USER_COLUMNS} from '../account/userRepository.js';
 import {deleteOldestRows} from '../db/deleteOldestRows.js';
@@ -36,7 +36,7 @@ export function createSessionRepository(database) {
 
         /**
          * Adds `tokenPair` as a successor of the presented pair, and revokes that pair's predecessor and siblings.
-         * Resolves with false if `refreshTokenHash` is unknown or expired.
+         * Resolves with false if `refreshTokenHash` is unknown or expired, or its user is deleted.
          */
         rotateTokens({refreshTokenHash, expiresAt, tokenPair, currentTime}) {
             return runTransaction(database, async (transaction) => {
@@ -44,7 +44,7 @@ export function createSessionRepository(database) {
                 const [session] = await transaction
                     .update(sessions)
                     .set({expiresAt})
-                    .where(and(hasRefreshToken(refreshTokenHash), gt(sessions.expiresAt, currentTime)))
+                    .where(and(hasRefreshToken(refreshTokenHash), gt(sessions.expiresAt, currentTime), isNotNull(sessions.userId)))
                     .returning();
                 const [presentedPair] = await transaction.select().from(tokenPairs).where(eq(tokenPairs.refreshTokenHash, refreshTokenHash));
                 if (!session || !presentedPair) {
@@ -62,6 +62,10 @@ export function createSessionRepository(database) {
                 });
                 return true;
             });
+        },
+
+        async isUserDeleted(refreshTokenHash) {
+            return (await database.$count(sessions, and(hasRefreshToken(refreshTokenHash), isNull(sessions.userId)))) > 0;
         },
 
         async deleteSession(refreshTokenHash) {

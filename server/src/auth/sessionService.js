@@ -1,5 +1,5 @@
 import {createHash, randomBytes} from 'node:crypto';
-import {createUnauthorizedError} from '../ApiError.js';
+import {ApiError, createUnauthorizedError} from '../ApiError.js';
 
 const TOKEN_BYTE_COUNT = 32;
 const SESSION_TOKEN_LIFETIME_MS = 60 * 60 * 1000;
@@ -38,11 +38,14 @@ export function createSessionService({sessionRepository, clock}) {
         async refreshSession(refreshToken) {
             const currentTime = clock.getCurrentTime();
             const {tokens, tokenPair, expiresAt} = issueTokens(currentTime);
-            const isRotated = await sessionRepository.rotateTokens({refreshTokenHash: hashToken(refreshToken), expiresAt, tokenPair, currentTime});
-            if (!isRotated) {
-                throw createUnauthorizedError('refreshToken is unknown, revoked or expired');
+            const refreshTokenHash = hashToken(refreshToken);
+            if (await sessionRepository.rotateTokens({refreshTokenHash, expiresAt, tokenPair, currentTime})) {
+                return tokens;
             }
-            return tokens;
+            if (await sessionRepository.isUserDeleted(refreshTokenHash)) {
+                throw new ApiError(401, 'account_deleted', 'refreshToken belongs to a deleted account');
+            }
+            throw createUnauthorizedError('refreshToken is unknown, revoked or expired');
         },
 
         async endSession(refreshToken) {

@@ -1,13 +1,20 @@
 import {bigint, index, jsonb, pgEnum, pgTable, primaryKey, text, uuid} from 'drizzle-orm/pg-core';
-import {createUserIdColumn} from '../account/schema.js';
+import {users} from '../account/schema.js';
 import {createTimestampColumn} from '../db/columns.js';
+
+/** Every table that holds a user's data has this foreign key, so deleting the user deletes all of it in one statement. */
+function createOwnerIdColumn() {
+    return uuid('owner_id')
+        .notNull()
+        .references(() => users.id, {onDelete: 'cascade'});
+}
 
 /** A deleted record stays as a tombstone with null `content`, so that other devices learn of the deletion. */
 function createRecordTable(name, extraColumns) {
     return pgTable(
         name,
         {
-            ownerId: createUserIdColumn('owner_id'),
+            ownerId: createOwnerIdColumn(),
             id: text('id').notNull(),
             revision: bigint('revision', {mode: 'number'}).notNull(),
             contentRevision: bigint('content_revision', {mode: 'number'}).notNull(),
@@ -36,7 +43,7 @@ export const ownedItems = createRecordTable('owned_items');
 export const mutationResults = pgTable(
     'mutation_results',
     {
-        ownerId: createUserIdColumn('owner_id'),
+        ownerId: createOwnerIdColumn(),
         mutationId: uuid('mutation_id').notNull(),
         savedId: text('saved_id').notNull(),
         savedRevision: bigint('saved_revision', {mode: 'number'}).notNull(),

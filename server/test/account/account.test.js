@@ -29,6 +29,18 @@ describe.each(STORAGE_KINDS)('the account on %s', (storageKind) => {
         expect((await otherDevice.client.get('/account')).status).toBe(401);
     });
 
+    it("reports the deletion to each refresh of the account's devices", async () => {
+        const {client, refreshToken} = await server.signIn();
+        await client.delete('/account').expect(204);
+        const getRefreshErrorCode = async () => (await server.guest.post('/auth/refresh').send({refreshToken}).expect(401)).body.error.code;
+
+        expect([await getRefreshErrorCode(), await getRefreshErrorCode()]).toEqual(['account_deleted', 'account_deleted']);
+    });
+
+    it('does not report a deletion for an unknown refresh token', async () => {
+        expect((await server.guest.post('/auth/refresh').send({refreshToken: 'unknown'})).body.error.code).toBe('unauthorized');
+    });
+
     it('revokes share links on deletion', async () => {
         const {client} = await server.signIn();
         const {shareSlug} = await createPublishedRoster(client);
@@ -50,7 +62,7 @@ describe.each(STORAGE_KINDS)('the account on %s', (storageKind) => {
 });
 
 describe('account deletion in the database', () => {
-    const USER_TABLES = ['users', 'sessions', 'token_pairs', 'rosters', 'roster_listings', 'custom_cards', 'owned_items', 'mutation_results'];
+    const USER_TABLES = ['users', 'rosters', 'roster_listings', 'custom_cards', 'owned_items', 'mutation_results'];
     const server = setUpTestServer();
 
     async function createFullAccount() {
@@ -73,5 +85,13 @@ describe('account deletion in the database', () => {
         await client.delete('/account').expect(204);
 
         expect(await readUserTables()).toEqual(expectedRows);
+    });
+
+    it('leaves no session that refers to the user', async () => {
+        const {client, user} = await server.signIn();
+
+        await client.delete('/account').expect(204);
+
+        expect((await server.testDatabase.query('select from sessions where user_id = $1', [user.id])).rowCount).toBe(0);
     });
 });
