@@ -7,13 +7,17 @@ import {SegmentedControl} from 'app/components/SegmentedControl';
 import {Stepper} from 'app/components/Stepper';
 import {Text} from 'app/components/Text';
 import {selectTextScale, selectThemePreference, setTextScale, setThemePreference, TEXT_SCALES, THEME_PREFERENCES} from 'app/store/settingsSlice';
-import {GAP} from 'app/theme/tokens';
+import {useTheme} from 'app/theme/ThemeProvider';
+import {GAP, MAX_TEXT_SCALE} from 'app/theme/tokens';
 
 export function AppearanceSection() {
     const {t} = useTranslation('account');
     const dispatch = useDispatch();
     const themePreference = useSelector(selectThemePreference);
     const textScale = useSelector(selectTextScale);
+    const scaleIndex = TEXT_SCALES.indexOf(textScale);
+    // The system's font scale multiplies the setting, so the text can reach its maximum before the last step.
+    const isAtMaximum = useTheme().textScale >= MAX_TEXT_SCALE;
 
     return (
         <Section title={t('appearance.title')}>
@@ -29,10 +33,10 @@ export function AppearanceSection() {
                 </Text>
                 <Stepper
                     label={t('appearance.textSize')}
-                    value={TEXT_SCALES.indexOf(textScale)}
+                    value={scaleIndex}
                     valueText={t('appearance.percentage', {percentage: Math.round(textScale * 100)})}
                     minValue={0}
-                    maxValue={TEXT_SCALES.length - 1}
+                    maxValue={isAtMaximum ? scaleIndex : TEXT_SCALES.length - 1}
                     onChange={(index) => dispatch(setTextScale(TEXT_SCALES[index]))}
                 />
             </Panel>

@@ -23,7 +23,7 @@ export function DeleteAccountForm({isPending, error, onDelete}) {
             {error && <RequestError error={error} />}
             <Button
                 variant="destructive"
-                label={t('deletion.confirm')}
+                label={t(isPending ? 'deletion.pending' : 'deletion.confirm')}
                 isDisabled={text.trim().toUpperCase() !== keyword}
                 isLoading={isPending}
                 style={styles.button}

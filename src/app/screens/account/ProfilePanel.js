@@ -6,16 +6,20 @@ import {Dialog} from 'app/components/Dialog';
 import {Panel} from 'app/components/Panel';
 import {Text} from 'app/components/Text';
 import {TextButton} from 'app/components/TextButton';
+import {useContentWidth} from 'app/hooks/useContentWidth';
 import {useShowToast} from 'app/providers/ToastProvider';
 import {createStylesHook} from 'app/theme/createStylesHook';
 import {GAP} from 'app/theme/tokens';
 import {Avatar} from './Avatar';
 import {DisplayNameForm} from './DisplayNameForm';
 
+const MIN_WIDTH_FOR_LARGE_NAME = 360;
+
 export function ProfilePanel({user: {displayName, email}}) {
     const {t} = useTranslation('account');
     const styles = useStyles();
     const showToast = useShowToast();
+    const nameVariant = useContentWidth() < MIN_WIDTH_FOR_LARGE_NAME ? 'rowTitle' : 'heading';
     const [isEditing, setIsEditing] = useState(false);
 
     const handleClose = () => setIsEditing(false);
@@ -29,7 +33,7 @@ export function ProfilePanel({user: {displayName, email}}) {
         <Panel isPadded style={styles.panel}>
             <Avatar displayName={displayName} size={56} />
             <View style={styles.texts}>
-                <Text variant="heading">{displayName}</Text>
+                <Text variant={nameVariant}>{displayName}</Text>
                 <Text variant="caption" color="textSecondary" maxScale={1.5} numberOfLines={1} ellipsizeMode="middle">
                     {email}
                 </Text>

@@ -9,7 +9,7 @@ import {selectUnsyncedChanges} from 'app/store/recordSelectors';
 import {selectRosterDraftsById} from 'app/store/rosterDraftsSlice';
 import {selectIsSyncing} from 'app/store/syncStatusSlice';
 import {signOut} from 'app/sync/signOut';
-import {ProgressLabel} from './ProgressLabel';
+import {useSyncAction} from './sync/useSyncAction';
 
 const selectDraftCount = (state) => size(selectRosterDraftsById(state)) + size(selectCustomCardDraftsById(state));
 
@@ -20,6 +20,7 @@ export function SignOutDialog({onClose}) {
     const unsyncedCount = useSelector(selectUnsyncedChanges).length;
     const draftCount = useSelector(selectDraftCount);
     const isSyncing = useSelector(selectIsSyncing);
+    const syncAction = useSyncAction();
     const hasUnsyncedChanges = unsyncedCount > 0;
     const sentences = [t('signOut.message', {count: unsyncedCount}), draftCount > 0 && t('signOut.drafts', {count: draftCount})];
 
@@ -30,8 +31,14 @@ export function SignOutDialog({onClose}) {
 
     return (
         <Dialog isOpen title={t('signOut.title', {count: unsyncedCount})} message={sentences.filter(Boolean).join(' ')} onClose={onClose}>
-            {hasUnsyncedChanges && isSyncing && <ProgressLabel label={t('signOut.syncing')} />}
-            <Button variant="destructive" label={t(hasUnsyncedChanges ? 'signOut.confirmLoss' : 'signOut.open')} onPress={handleConfirm} />
+            {hasUnsyncedChanges && (
+                <Button label={isSyncing ? t('sync.summary.syncing') : syncAction.label} isLoading={isSyncing} onPress={syncAction.onPress} />
+            )}
+            <Button
+                variant={hasUnsyncedChanges || draftCount > 0 ? 'destructive' : 'primary'}
+                label={t(hasUnsyncedChanges ? 'signOut.confirmLoss' : 'signOut.open')}
+                onPress={handleConfirm}
+            />
             <Button variant="secondary" label={t('common:cancel')} onPress={onClose} />
         </Dialog>
     );

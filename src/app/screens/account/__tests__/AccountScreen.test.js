@@ -1,4 +1,5 @@
 import {act, screen, within} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
 import {selectRoster} from 'app/store/recordSelectors';
 import {selectIsSignedIn, sessionExpired} from 'app/store/sessionSlice';
 import {selectTextScale, selectThemePreference} from 'app/store/settingsSlice';
@@ -119,6 +120,8 @@ describe('sync notices', () => {
 });
 
 describe('settings', () => {
+    afterEach(() => jest.restoreAllMocks());
+
     it('sets the theme', async () => {
         const {store, user} = await renderAccount();
 
@@ -127,12 +130,16 @@ describe('settings', () => {
         expect(selectThemePreference(store.getState())).toBe('dark');
     });
 
-    it('steps the text size', async () => {
+    it.each([
+        [1.15, 1],
+        [1, 2],
+    ])('steps the text size to %s when the system font scale is %s', async (expectedScale, fontScale) => {
+        jest.spyOn(Dimensions, 'get').mockReturnValue({width: 390, height: 844, scale: 3, fontScale});
         const {store, pressButton} = await renderAccount();
 
         await pressButton('Increase Text size');
 
-        expect(selectTextScale(store.getState())).toBe(1.15);
+        expect(selectTextScale(store.getState())).toBe(expectedScale);
     });
 
     it.each([
@@ -178,6 +185,17 @@ describe('sign-out', () => {
         await pressButton('Sign out');
 
         expect(screen.getByRole('heading', {name: expectedTitle})).toBeOnTheScreen();
+    });
+
+    it('syncs from the warning after the last push failed', async () => {
+        const putRoster = jest.fn(({body}) => buildPushResponse(body)).mockImplementationOnce(createErrorHandler('timeout'));
+        const {store, pressButton} = await renderAccount({'PUT /rosters': putRoster});
+        await act(() => saveRosterName(store, 'roster-1', 'Sky patrol'));
+        await pressButton('Sign out');
+
+        await pressButton('Sync now');
+
+        expect(screen.getByRole('heading', {name: 'Sign out?'})).toBeOnTheScreen();
     });
 });
 

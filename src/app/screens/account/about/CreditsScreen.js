@@ -23,7 +23,7 @@ export function CreditsScreen({onBack}) {
             key={name}
             role="link"
             title={name}
-            subtitle={t('credits.attribution', {author, license})}
+            subtitle={t('credits.attribution', {author, license: license.replaceAll(' ', '\u00a0')})}
             subtitleLineCount={0}
             trailing={<Icon icon={ExternalLink} size={18} color="textSecondary" />}
             onPress={() => openUrl(url)}

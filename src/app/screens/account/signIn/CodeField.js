@@ -25,7 +25,7 @@ export function CodeField({code, hasError, onChange}) {
     );
 
     return (
-        <View style={styles.field}>
+        <View>
             <View aria-hidden style={styles.cells}>
                 {range(SIGN_IN_CODE_LENGTH).map(renderCell)}
             </View>
@@ -46,7 +46,6 @@ export function CodeField({code, hasError, onChange}) {
 }
 
 const useStyles = createStylesHook(({colors}) => ({
-    field: {marginTop: 4},
     cells: {flexDirection: 'row', gap: 8},
     cell: {
         flex: 1,

@@ -7,10 +7,10 @@ import {useRequest} from 'app/hooks/useRequest';
 import {useShowToast} from 'app/providers/ToastProvider';
 import {requestSignInCode, verifySignInCode} from 'app/sync/accountThunks';
 import {SIGN_IN_CODE_LENGTH} from 'server/domain/limits';
-import {ProgressLabel} from '../ProgressLabel';
 import {RequestError} from '../RequestError';
 import {CodeField} from './CodeField';
 import {EmailSentence} from './EmailSentence';
+import {ProgressLabel} from './ProgressLabel';
 import {ResendControl} from './ResendControl';
 import {STEP_ART_SIZE, StepIntro} from './StepIntro';
 
@@ -73,7 +73,7 @@ export function CodeStep({codeRequest: {email, resendAt}, onCodeSent, onChangeEm
             )}
             {resend.error && <RequestError error={resend.error} />}
             {isPending ? (
-                <ProgressLabel label={t(verification.isPending ? 'signIn.checkingCode' : 'signIn.sendingCode')} />
+                <ProgressLabel label={t(verification.isPending ? 'signIn.checkingCode' : 'signIn.resending')} />
             ) : (
                 <View style={styles.actions}>
                     <ResendControl resendAt={resendAt} onResend={handleResend} />

@@ -46,7 +46,7 @@ export function EmailStep({initialEmail = '', onCodeSent}) {
                 />
             )}
             {error && <RequestError error={error} onRetry={error.code === 'rate_limited' ? undefined : form.submitForm} />}
-            <Button label={t('signIn.sendCode')} isLoading={isPending} onPress={form.submitForm} />
+            <Button label={t(isPending ? 'signIn.sendingCode' : 'signIn.sendCode')} isLoading={isPending} onPress={form.submitForm} />
         </>
     );
 }

@@ -25,6 +25,6 @@ export function StepIntro({art, title, children}) {
 }
 
 const styles = StyleSheet.create({
-    intro: {gap: 8},
+    intro: {marginBottom: 4, gap: 8},
     art: {marginTop: 12, marginBottom: 10},
 });

@@ -38,7 +38,7 @@ export function RejectedChangeRow({change: {recordType, id, content, rejection}}
                 leading={<IconTile icon={TriangleAlert} color="error" />}
                 title={name}
                 subtitle={reason}
-                subtitleLineCount={3}
+                subtitleLineCount={4}
                 hasChevron
                 onPress={() => setOpenDialog('details')}
             />

@@ -38,6 +38,9 @@ export function SyncStatusRow({unsyncedCount, rejectedCount}) {
         if (unsyncedCount > 0) {
             return t('sync.unsynced', {count: unsyncedCount});
         }
+        if (isSessionExpired) {
+            return t('sync.sessionEnded');
+        }
         if (lastSyncedAt === null) {
             return t('sync.neverSynced');
         }

@@ -9,7 +9,7 @@ export function ProgressLabel({label}) {
     return (
         <View aria-live="polite" style={styles.row}>
             <ActivityIndicator color={colors.textSecondary} />
-            <Text variant="caption" color="textSecondary" maxScale={1.5} style={styles.label}>
+            <Text variant="caption" color="textSecondary">
                 {label}
             </Text>
         </View>
@@ -18,5 +18,4 @@ export function ProgressLabel({label}) {
 
 const styles = StyleSheet.create({
     row: {minHeight: TOUCH_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', gap: 8},
-    label: {flex: 1},
 });
