@@ -1,14 +1,8 @@
+import {confirmAccountDeletion} from './support/account';
 import {expect, test} from './support/fixtures';
 import {getRosterCard} from './support/rosters';
 import {SAMPLE_EMAIL, signIn} from './support/signIn';
-import {createSavedRoster} from './support/sync';
-
-async function confirmAccountDeletion(device) {
-    await device.openTab('Account');
-    await device.getButton('Delete my account and data').click();
-    await device.page.getByRole('textbox', {name: 'Type “DELETE” to confirm'}).fill('DELETE');
-    await device.getButton('Delete everything').click();
-}
+import {addSignedInDevice, createSavedRoster} from './support/sync';
 
 async function expectNoRosters(device) {
     await device.openTab('Rosters');
@@ -27,6 +21,31 @@ test('acceptance check 12: deleting the account signs out and removes its roster
     await expectNoRosters(device);
     await signIn(device, server, SAMPLE_EMAIL);
     await expectNoRosters(device);
+});
+
+test('a deletion whose response is lost still clears the phone', async ({device, page, server}) => {
+    async function dropResponse(route) {
+        await route.fetch();
+        await route.abort();
+    }
+    await page.route(`${server.url}/account`, dropResponse, {times: 1});
+
+    await confirmAccountDeletion(device);
+
+    await expect(device.getText('Your account was deleted')).toBeVisible();
+    await device.getButton('Got it').click();
+    await expectNoRosters(device);
+});
+
+test("a deletion clears the user's other device at its next sync", async ({device, server, addDevice}) => {
+    const tablet = await addSignedInDevice(addDevice, server, SAMPLE_EMAIL);
+    await confirmAccountDeletion(device);
+    await expect(device.getButton('Sign in', {exact: true})).toBeVisible();
+
+    await tablet.returnToForeground();
+
+    await tablet.getButton('Got it').click();
+    await expectNoRosters(tablet);
 });
 
 test('deleting the account offline says so and keeps the data', async ({device}) => {
