@@ -1,9 +1,18 @@
+import {confirmAccountDeletion} from '../support/account';
 import {createRoster} from '../support/rosters';
-import {enterEmailedCode, getCodeField, openSignIn, SAMPLE_EMAIL, signIn, submitEmail, waitUntilSynced} from '../support/signIn';
+import {enterEmailedCode, getCodeField, NEW_EMAIL, openSignIn, SAMPLE_EMAIL, signIn, submitEmail, waitUntilSynced} from '../support/signIn';
 import {createSavedRoster, renameRoster} from '../support/sync';
 import {expect, test} from './fixtures';
 
-const NEW_EMAIL = 'first.time.player@example.com';
+/** Runs `showState` while the API's requests are pending, and lets them through afterwards. */
+async function runWithPendingRequests({page}, server, showState) {
+    const pendingRoutes = [];
+    let isBlocking = true;
+    await page.route(`${server.url}/**`, (route) => (isBlocking ? pendingRoutes.push(route) : route.fallback()));
+    await showState();
+    isBlocking = false;
+    await Promise.all(pendingRoutes.map((route) => route.fallback()));
+}
 
 test('guest and sign-in', async ({device, server, page, captureScreen}) => {
     await device.launch();
@@ -101,4 +110,47 @@ test('sync problems', async ({device, server, page, captureScreen}) => {
     await captureScreen('account-rejected');
     await device.getButton('One too many').click();
     await captureScreen('account-rejected-details');
+    await device.getButton('Discard change').click();
+    await captureScreen('account-rejected-discard');
+});
+
+test('no catalog', async ({device, server, captureScreen}) => {
+    await device.goOffline();
+    await device.launch();
+    await device.openTab('Account');
+    await device.getButton('Retry').scrollIntoViewIfNeeded();
+    await captureScreen('account-no-catalog');
+
+    server.setFaults({delayMs: 60000});
+    await device.goOnline();
+    await captureScreen('account-downloading-catalog');
+});
+
+test('requests in progress', async ({device, server, captureScreen}) => {
+    const captureProgress = (name, startRequest) => runWithPendingRequests(device, server, () => startRequest().then(() => captureScreen(name)));
+    await device.launch();
+    await openSignIn(device);
+
+    await captureProgress('sign-in-sending-code', () => submitEmail(device, SAMPLE_EMAIL));
+    await expect(getCodeField(device)).toBeVisible();
+    await captureProgress('sign-in-checking-code', () => enterEmailedCode(device, server, SAMPLE_EMAIL));
+    await waitUntilSynced(device);
+    await captureProgress('account-syncing', () => device.getButton('Sync now').click());
+    await waitUntilSynced(device);
+
+    server.setFaults({isFailing: true});
+    await createSavedRoster(device, 'Sky patrol');
+    await device.openTab('Account');
+    await expect(device.getText('Roster saved')).toBeHidden();
+    await captureProgress('account-signing-out', () => device.getButton('Sign out').click());
+    await device.getButton('Cancel').click();
+    await captureProgress('account-deleting', () => confirmAccountDeletion(device));
+    await expect(device.getButton('Cancel')).toBeEnabled();
+    await captureScreen('account-delete-failed');
+
+    await server.query('DELETE FROM users');
+    server.setFaults({});
+    await device.returnToForeground();
+    await expect(device.getText('Your account was deleted')).toBeVisible();
+    await captureScreen('account-deleted');
 });
