@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 import {createStylesHook} from 'app/theme/createStylesHook';
 import {applyOpacity} from 'app/theme/createTheme';
+import {useTheme} from 'app/theme/ThemeProvider';
 import {RADIUS, TOUCH_TARGET_SIZE} from 'app/theme/tokens';
 import {ColorDot} from './ColorDot';
 import {Icon} from './Icon';
@@ -10,6 +11,7 @@ import {Touchable} from './Touchable';
 /** A pill inside a 44-point target, so a wrapping row of chips needs a column gap only. Without `onPress` it is plain text. */
 export function Chip({label, icon, trailingIcon, dotColor, isSelected = false, isOnArt = false, onPress, style, ...touchableProps}) {
     const styles = useStyles();
+    const iconSize = 16 * useTheme().iconScale;
     const Container = onPress ? Touchable : View;
     const unselectedColor = isOnArt ? 'onArt' : 'text';
     const color = isSelected ? 'onAccent' : unselectedColor;
@@ -18,13 +20,13 @@ export function Chip({label, icon, trailingIcon, dotColor, isSelected = false, i
         <Container onPress={onPress} style={[styles.target, style]} {...touchableProps}>
             <View style={[styles.pill, isOnArt && styles.onArt, isSelected && styles.selected]}>
                 {dotColor && <ColorDot color={dotColor} />}
-                {icon && <Icon icon={icon} size={16} color={color} />}
+                {icon && <Icon icon={icon} size={iconSize} color={color} />}
                 {label !== undefined && (
                     <Text variant="captionStrong" color={color} style={styles.label}>
                         {label}
                     </Text>
                 )}
-                {trailingIcon && <Icon icon={trailingIcon} size={16} color={color} />}
+                {trailingIcon && <Icon icon={trailingIcon} size={iconSize} color={color} />}
             </View>
         </Container>
     );

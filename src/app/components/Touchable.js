@@ -1,14 +1,9 @@
 import {Pressable, StyleSheet} from 'react-native';
 
-/** A Pressable with a role and a visible pressed state. `pressedStyle` replaces the default dimming. */
-export function Touchable({role = 'button', isDisabled = false, style, pressedStyle = styles.pressed, ...pressableProps}) {
+/** A Pressable with a role and a visible pressed state. `pressedStyle` and `disabledStyle` replace the default dimming. */
+export function Touchable({role = 'button', isDisabled = false, style, pressedStyle = styles.pressed, disabledStyle = styles.disabled, ...pressableProps}) {
     return (
-        <Pressable
-            role={role}
-            disabled={isDisabled}
-            style={({pressed}) => [style, pressed && pressedStyle, isDisabled && styles.disabled]}
-            {...pressableProps}
-        />
+        <Pressable role={role} disabled={isDisabled} style={({pressed}) => [style, pressed && pressedStyle, isDisabled && disabledStyle]} {...pressableProps} />
     );
 }
 

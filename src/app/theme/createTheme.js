@@ -3,6 +3,9 @@ import {COLORS, MAX_TEXT_SCALE, TEXT_VARIANTS} from './tokens';
 /** From this scale on, components stack what they otherwise lay out in a row. */
 const LARGE_TEXT_SCALE = 1.5;
 
+/** The icon beside a label grows with the text, up to this scale. */
+const MAX_ICON_SCALE = 1.4;
+
 /** The opacity of a status color behind text of the same color. The light value is the highest that keeps a contrast of 4.5. */
 export const TINT_OPACITIES = {dark: 0.15, light: 0.12};
 
@@ -14,6 +17,7 @@ export function createTheme(colorScheme, requestedTextScale) {
         colors,
         isDark: colorScheme === 'dark',
         textScale,
+        iconScale: Math.min(textScale, MAX_ICON_SCALE),
         isLargeText: textScale >= LARGE_TEXT_SCALE,
 
         getTintColor: (colorName) => applyOpacity(colors[colorName], TINT_OPACITIES[colorScheme]),
