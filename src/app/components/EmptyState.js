@@ -1,4 +1,5 @@
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
+import {createStylesHook} from 'app/theme/createStylesHook';
 import {RADIUS} from 'app/theme/tokens';
 import {ART_COLORS} from 'server/domain/artColors';
 import {RayBurst} from './art/RayBurst';
@@ -12,6 +13,7 @@ import {TextButton} from './TextButton';
  * `isCompact` keeps the action in view below other controls or above the keyboard.
  */
 export function EmptyState({icon, color = ART_COLORS.teal, title, message, action, secondaryAction, isCompact = false}) {
+    const styles = useStyles();
     const emblemSize = isCompact ? 44 : 72;
 
     return (
@@ -35,7 +37,7 @@ export function EmptyState({icon, color = ART_COLORS.teal, title, message, actio
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({textScale}) => ({
     container: {flexGrow: 1, paddingHorizontal: 16, paddingVertical: 32, alignItems: 'center', justifyContent: 'center', gap: 8},
     card: {
         width: 124,
@@ -50,6 +52,6 @@ const styles = StyleSheet.create({
     compactContainer: {paddingVertical: 16},
     compactCard: {width: 76, height: 96, marginBottom: 8, borderRadius: RADIUS.control},
     emblemShadow: {position: 'absolute', opacity: 0.4, transform: [{translateX: 2}, {translateY: 3}]},
-    text: {maxWidth: 320, textAlign: 'center'},
+    text: {maxWidth: 290 * textScale, textAlign: 'center'},
     action: {minWidth: 180, marginTop: 10},
-});
+}));

@@ -28,11 +28,12 @@ export function HeroHeader({title, subtitle, badge, color, imagePath, artName = 
     const [height, setHeight] = useState(insets.top + MIN_HEIGHT);
 
     const imageSize = Math.min(width * 0.59, MAX_IMAGE_SIZE);
-    const centerX = width - imageSize * 0.4;
+    // At large text the title needs the whole width, so the image stands above it, between the bar's buttons.
+    const centerX = isLargeText ? width / 2 : width - imageSize * 0.4;
     const centerY = isLargeText ? insets.top + 100 : Math.min((insets.top + 24 + height) / 2, insets.top + MAX_ART_OFFSET);
     const textWidth = isLargeText ? width - 2 * SCREEN_MARGIN : centerX - imageSize * 0.3 - SCREEN_MARGIN;
     const fontSize = fitFontSize(title, textWidth, getTextStyle('screenTitle').fontSize);
-    const paddingTop = insets.top + (isLargeText ? 170 : STACK_HEADER_HEIGHT + 4);
+    const paddingTop = insets.top + (isLargeText ? 180 : STACK_HEADER_HEIGHT + 4);
 
     return (
         <View

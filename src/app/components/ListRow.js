@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {View} from 'react-native';
 import {createStylesHook} from 'app/theme/createStylesHook';
+import {useTheme} from 'app/theme/ThemeProvider';
 import {GAP} from 'app/theme/tokens';
 import {Icon} from './Icon';
 import {Text} from './Text';
@@ -13,7 +14,7 @@ import {Touchable} from './Touchable';
 export function ListRow({
     title,
     subtitle,
-    subtitleLineCount = 2,
+    subtitleLineCount,
     leading,
     badge,
     trailing,
@@ -24,6 +25,7 @@ export function ListRow({
     ...touchableProps
 }) {
     const styles = useStyles();
+    const {isLargeText} = useTheme();
     const mainStyle = [styles.main, leadingControl && styles.afterControl, trailingControl && styles.beforeControl];
     const content = (
         <>
@@ -36,7 +38,7 @@ export function ListRow({
                     {badge}
                 </View>
                 {Boolean(subtitle) && (
-                    <Text variant="caption" color="textSecondary" numberOfLines={subtitleLineCount}>
+                    <Text variant="caption" color="textSecondary" numberOfLines={subtitleLineCount ?? (isLargeText ? 4 : 2)}>
                         {subtitle}
                     </Text>
                 )}

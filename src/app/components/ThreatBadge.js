@@ -10,21 +10,23 @@ const HEXAGON_ASPECT_RATIO = 34 / 38;
 const VARIANTS = {
     neutral: {fillColor: 'text', numberColor: 'background'},
     accent: {fillColor: 'accent', numberColor: 'onAccent'},
-    onArt: {fillColor: 'onArt', numberColor: 'onAccent'},
+    // The outline separates the badge from a white emblem.
+    onArt: {fillColor: 'onArt', numberColor: 'onAccent', outlineWidth: 2},
 };
 
 /** `size` is the height at the default text size. */
 export function ThreatBadge({threat, variant = 'neutral', size = 38}) {
     const {t} = useTranslation();
     const {colors, textScale} = useTheme();
-    const {fillColor, numberColor} = VARIANTS[variant];
+    const {fillColor, numberColor, outlineWidth = 0} = VARIANTS[variant];
     const height = Math.round(size * Math.min(textScale, 1.25));
     const width = Math.round(height * HEXAGON_ASPECT_RATIO);
+    const viewBox = [-outlineWidth / 2, -outlineWidth / 2, 34 + outlineWidth, 38 + outlineWidth].join(' ');
 
     return (
         <View accessible role="img" aria-label={t('threat', {threat})} style={[styles.badge, {width, height}]}>
-            <Svg width={width} height={height} viewBox="0 0 34 38" style={StyleSheet.absoluteFill}>
-                <Path d={HEXAGON_PATH} fill={colors[fillColor]} />
+            <Svg width={width} height={height} viewBox={viewBox} style={StyleSheet.absoluteFill}>
+                <Path d={HEXAGON_PATH} fill={colors[fillColor]} stroke={colors[numberColor]} strokeWidth={outlineWidth} />
             </Svg>
             <Text variant="rowTitle" color={numberColor} style={{fontSize: height * 0.56, lineHeight: height * 0.7}}>
                 {threat}

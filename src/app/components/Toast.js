@@ -15,7 +15,7 @@ import {TextButton} from './TextButton';
 const TONE_ICONS = {success: CircleCheck, error: CircleAlert, info: Info};
 
 /** Clears the tab bar and a screen's footer. */
-const BOTTOM_OFFSET = 80;
+const BOTTOM_OFFSET = 100;
 
 /** Only the action takes touches, so a toast never blocks the row under it. */
 export function Toast({message, tone = 'success', action, onDismiss}) {
