@@ -30,6 +30,18 @@
             :where([dir='auto']) {
                 min-width: 0;
             }
+            /* A phone breaks lines as if a game symbol were the character U+FFFC. A browser breaks on both sides of any inline block,
+               even beside punctuation or a word joiner. The lengths are those of GameSymbol. */
+            #root [dir='auto'] [role='img'] {
+                display: inline;
+                top: 0.3em;
+                padding-right: 1.14em;
+            }
+            #root [dir='auto'] [role='img']::before {
+                content: '\fffc';
+                font-size: 0;
+                line-height: 0;
+            }
             /* A list without a size mounts every row, so a covered screen keeps its layout, as it does on a phone. */
             #root div[style*='display: none'] {
                 display: flex !important;
