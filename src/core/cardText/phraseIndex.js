@@ -20,10 +20,10 @@ export function createPhraseIndex(phrases) {
     const candidates = phrases.map(({phrase, value}) => ({foldedPhrase: foldText(phrase.trim()), value}));
 
     for (const candidate of candidates.sort((first, second) => second.foldedPhrase.length - first.foldedPhrase.length)) {
-        const [firstWordMatch] = candidate.foldedPhrase.matchAll(WORD_PATTERN);
-        if (firstWordMatch) {
-            const [firstWord] = firstWordMatch;
-            candidatesByFirstWord.set(firstWord, [...(candidatesByFirstWord.get(firstWord) ?? []), {...candidate, firstWordOffset: firstWordMatch.index}]);
+        const [firstWord] = listPhraseWords(candidate.foldedPhrase);
+        if (firstWord) {
+            const firstWordOffset = candidate.foldedPhrase.indexOf(firstWord);
+            candidatesByFirstWord.set(firstWord, [...(candidatesByFirstWord.get(firstWord) ?? []), {...candidate, firstWordOffset}]);
         }
     }
 
@@ -51,7 +51,8 @@ export function findPhrases(text, phraseIndex) {
     const matches = [];
     let previousEnd = 0;
 
-    for (const wordMatch of foldedText.matchAll(WORD_PATTERN)) {
+    // `matchAll` compiles a copy of the pattern on each call, which is slow on Hermes.
+    for (let wordMatch = WORD_PATTERN.exec(foldedText); wordMatch; wordMatch = WORD_PATTERN.exec(foldedText)) {
         const candidates = phraseIndex.get(wordMatch[0]);
         const match = candidates && wordMatch.index >= previousEnd && matchCandidates(foldedText, wordMatch.index, candidates);
         if (match) {

@@ -3,6 +3,7 @@ import {sortEntries} from 'core/browse/sortEntries';
 import {convertToPlainText} from 'core/cardText/parseCardText';
 import {createPhraseIndex, createPhrasePrefilter, findPhrases, foldText} from 'core/cardText/phraseIndex';
 import {memoizeByIdentity} from 'core/memoizeByIdentity';
+import {getLowercaseCardText, joinCardTexts} from './cardTexts';
 
 function listCharacterNames({name, row, cards}) {
     return uniq([name, row.alterEgo, ...cards.map((card) => card.name)].filter(Boolean));
@@ -26,12 +27,8 @@ function createNameIndex({entriesByType, affiliations}) {
 
 const getNameIndex = memoizeByIdentity(createNameIndex);
 
-function getTacticText(card) {
-    return [card, ...card.stats.abilities].map(({text}) => text).join('\n');
-}
-
-function findNamedCharacters(catalog, text) {
-    const plainText = convertToPlainText(text);
+function findNamedCharacters(catalog, card) {
+    const plainText = convertToPlainText(joinCardTexts(card));
     const isCapitalized = ({start, end}) => plainText.slice(start, end) !== plainText.slice(start, end).toLowerCase();
 
     return findPhrases(plainText, getNameIndex(catalog))
@@ -44,13 +41,13 @@ function findNamedCharacters(catalog, text) {
  * A lowercase common noun does not count, and neither does part of a longer name: "Kid Comet" does not name "Comet".
  */
 export function findCharactersNamedByTactic(catalog, card) {
-    return sortEntries(uniq(findNamedCharacters(catalog, getTacticText(card))));
+    return sortEntries(uniq(findNamedCharacters(catalog, card)));
 }
 
 /** The inverse of `findCharactersNamedByTactic`. */
 export function findTacticsNamingCharacter(catalog, characterEntry) {
     const hasNameWords = createPhrasePrefilter(listCharacterNames(characterEntry));
-    const hasCharacterName = (text) => hasNameWords(text.toLowerCase()) && findNamedCharacters(catalog, text).includes(characterEntry);
+    const hasCharacterName = ({row}) => hasNameWords(getLowercaseCardText(row)) && findNamedCharacters(catalog, row).includes(characterEntry);
 
-    return sortEntries(catalog.entriesByType.tactic.filter(({row}) => hasCharacterName(getTacticText(row))));
+    return sortEntries(catalog.entriesByType.tactic.filter(hasCharacterName));
 }

@@ -7,12 +7,12 @@ function getEntriesByIds(catalog, type, ids) {
     return sortEntries(uniq(ids).flatMap((id) => getEntry(catalog, type, id) ?? []));
 }
 
-function filterEntries(catalog, type, predicate) {
+function findEntries(catalog, type, predicate) {
     return sortEntries(catalog.entriesByType[type].filter(predicate));
 }
 
 export function getCharacterMiniatures(catalog, characterId) {
-    return filterEntries(catalog, 'miniature', ({row}) => row.characterIds.includes(characterId));
+    return findEntries(catalog, 'miniature', ({row}) => row.characterIds.includes(characterId));
 }
 
 export function getMiniatureCharacters(catalog, miniature) {
@@ -20,14 +20,14 @@ export function getMiniatureCharacters(catalog, miniature) {
 }
 
 export function getMiniatureBoxSets(catalog, miniature) {
-    return filterEntries(catalog, 'boxSet', ({row}) => row.miniatureIds.includes(miniature.id));
+    return findEntries(catalog, 'boxSet', ({row}) => row.miniatureIds.includes(miniature.id));
 }
 
 /** Returns the box sets that hold the card or a miniature of its character. */
 export function getCardBoxSets(catalog, card) {
     const miniatureIds = getCharacterMiniatures(catalog, card.characterId).map(({id}) => id);
 
-    return filterEntries(catalog, 'boxSet', ({row}) => row.cardIds.includes(card.id) || row.miniatureIds.some((id) => miniatureIds.includes(id)));
+    return findEntries(catalog, 'boxSet', ({row}) => row.cardIds.includes(card.id) || row.miniatureIds.some((id) => miniatureIds.includes(id)));
 }
 
 /** Returns the entries in a box set, by entry type. The forms of a character count as one entry. */
@@ -46,11 +46,11 @@ export function getBoxSetContents(catalog, boxSet) {
 export function getAffiliationContents(catalog, affiliationId) {
     const isAffiliated = (entry) => entry.affiliationIds.includes(affiliationId);
     const isLeader = (entry) => entry.ledAffiliationIds.includes(affiliationId);
-    const characters = filterEntries(catalog, 'character', isAffiliated);
+    const characters = findEntries(catalog, 'character', isAffiliated);
 
     return {
         leaders: characters.filter(isLeader),
         members: characters.filter((entry) => !isLeader(entry)),
-        tactics: filterEntries(catalog, 'tactic', isAffiliated),
+        tactics: findEntries(catalog, 'tactic', isAffiliated),
     };
 }

@@ -4,26 +4,8 @@ import {sortEntries} from 'core/browse/sortEntries';
 import {getTermPhrases} from 'core/cardText/glossaryLinks';
 import {convertToPlainText} from 'core/cardText/parseCardText';
 import {createPhrasePrefilter, findPhrases, hasWholePhrase, listPhraseWords} from 'core/cardText/phraseIndex';
-import {memoizeByIdentity} from 'core/memoizeByIdentity';
 import {getCardEntry} from './cardEntries';
-
-/** Returns each text of a card with the name of the ability or keyword that it belongs to, if any. */
-function listCardTexts({text, stats}) {
-    const keywords = (stats.sides ?? []).flatMap((side) => side.keywords);
-
-    return [
-        ...[text, stats.setup, stats.scoring].filter(Boolean).map((unnamedText) => ({name: null, text: unnamedText})),
-        ...(stats.abilities ?? []),
-        ...keywords.map((keyword) => ({name: keyword, text: keyword})),
-    ];
-}
-
-const getLowercaseText = memoizeByIdentity((card) =>
-    listCardTexts(card)
-        .map(({text}) => text)
-        .join('\n')
-        .toLowerCase(),
-);
+import {getLowercaseCardText, listCardTexts} from './cardTexts';
 
 function hasMention(text, glossaryIndex, glossaryTerm) {
     return findPhrases(convertToPlainText(text), glossaryIndex).some(({value}) => value === glossaryTerm.id);
@@ -54,7 +36,7 @@ function createCardPredicate(glossaryTerms, glossaryIndex, glossaryTerm) {
         return hasTermWords(lowercaseText) && (hasUnambiguousMention(lowercaseText) || hasMention(text, glossaryIndex, glossaryTerm));
     }
 
-    return (card) => hasTermWords(getLowercaseText(card)) && listCardTexts(card).some(isMentioningText);
+    return (card) => hasTermWords(getLowercaseCardText(card)) && listCardTexts(card).some(isMentioningText);
 }
 
 /** Returns an entry for each card whose text, symbols or keywords mention the term, by name. */
