@@ -2,6 +2,7 @@ import {diffArrays} from 'diff/lib/diff/array.js';
 import {parseCardText} from './parseCardText';
 
 const WORD_OR_SEPARATOR_PATTERN = /\s+|[.,:;!?()"“”]|[^\s.,:;!?()"“”]+/g;
+const INLINE_SPACE_PATTERN = /^[ \u00a0]$/;
 const SEPARATOR = {type: 'text', text: ' ', isBold: false, change: 'unchanged'};
 
 function splitIntoWords(text) {
@@ -24,7 +25,7 @@ function groupIntoHunks(parts) {
         const isBetweenChanges = index > 0 && index < parts.length - 1;
         if (part.removed || part.added) {
             hunk[part.removed ? 'removed' : 'added'].push(...part.value);
-        } else if (isBetweenChanges && part.value.every((token) => token.text === ' ')) {
+        } else if (isBetweenChanges && part.value.every((token) => INLINE_SPACE_PATTERN.test(token.text))) {
             hunk.removed.push(...part.value);
             hunk.added.push(...part.value);
         } else {

@@ -33,6 +33,10 @@ describe('diffCardText', () => {
         expect(formatDiff('Target any enemy model now', 'Target one allied hero now')).toBe('Target [-any enemy model-] [+one allied hero+] now');
     });
 
+    it('joins changes across the no-break space between a number and its symbol', () => {
+        expect(formatDiff('Gain 1 {hit} now', 'Gain 2\u00a0{wild} now')).toBe('Gain [-1\u00a0-][-hit-] [+2\u00a0+][+wild+] now');
+    });
+
     it('keeps a changed symbol as a symbol', () => {
         expect(diffCardText('{hit}', '{wild}')).toMatchObject([
             {type: 'symbol', symbol: 'hit', change: 'removed'},
