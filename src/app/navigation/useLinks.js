@@ -30,6 +30,8 @@ function createLinks(navigation, navigationContainer) {
             pushScreen('BoxSetDetail', {boxSetId: entry.id});
         } else if (entry.type === 'miniature') {
             pushScreen('MiniatureDetail', {miniatureId: entry.id});
+        } else if (!entry.cardId) {
+            pushScreen('CardDetail', {characterId: entry.id});
         } else {
             openCard(entry.cardId, listedEntries.map(({cardId}) => cardId).filter(Boolean));
         }

@@ -11,6 +11,7 @@ import {CardNotices} from './CardNotices';
 import {CardRelations} from './CardRelations';
 import {ErrataSection} from './ErrataSection';
 import {FormSwitcher} from './FormSwitcher';
+import {getCardSubtitle} from './getCardSubtitle';
 import {StartingPointLink} from './StartingPointLink';
 import {usePreviousSeenAt} from './usePreviousSeenAt';
 import {useSectionScroll} from './useSectionScroll';
@@ -33,7 +34,7 @@ export function CardPage({card, initialSection, onSelectForm, onBack, onCreateCu
         <EntryDetailView
             ref={scrollViewRef}
             entry={entry}
-            subtitle={getSubtitle(entry, t)}
+            subtitle={getCardSubtitle(entry, t)}
             badgeLabel={isRetired ? t('detail.retired') : isUpdated && t('common:entry.updated')}
             chips={<CardChips entry={entry} onOpenAffiliation={onOpenAffiliation} />}
             hasBottomInset={isRetired}
@@ -51,20 +52,9 @@ export function CardPage({card, initialSection, onSelectForm, onBack, onCreateCu
                     <ErrataSection errataList={errataList} unseenErrataList={unseenErrataList} />
                 </View>
             )}
-            <CardRelations card={card} onOpenEntry={onOpenEntry} onOpenRoster={onOpenRoster} />
+            <CardRelations entry={catalog.entriesByCardId.get(card.id)} card={card} onOpenEntry={onOpenEntry} onOpenRoster={onOpenRoster} />
             {card.kind === 'stat' && !isRetired && !card.hasMalformedStats && <StartingPointLink onPress={() => onCreateCustomCard(card.id)} />}
             {children}
         </EntryDetailView>
     );
-}
-
-function getSubtitle({type, name, threat, row}, t) {
-    switch (type) {
-        case 'tactic':
-            return t('tactic.subtitle');
-        case 'crisis':
-            return threat !== null && t('crisis.threatLimit', {threat});
-        default:
-            return row.alterEgo !== name && row.alterEgo;
-    }
 }

@@ -9,24 +9,27 @@ import {RostersWithCardSection} from '../rosters/cardDetail/RostersWithCardSecti
 
 const INITIAL_ROW_COUNT = 4;
 
-/** Links from a card to its box sets, rosters and miniatures, and between a character and the tactics that name it. */
-export const CardRelations = memo(function CardRelationsContent({card, onOpenEntry, onOpenRoster}) {
+/**
+ * Links from a card to its box sets, rosters and miniatures, and between a character and the tactics that name it.
+ * `entry` is undefined for a retired card, and `card` for a character without one.
+ */
+export const CardRelations = memo(function CardRelationsContent({entry, card, onOpenEntry, onOpenRoster}) {
     const {t} = useTranslation('cards');
     const catalog = useSelector(selectCatalog);
-    const entry = catalog.entriesByCardId.get(card.id);
+    const characterId = card ? card.characterId : entry.id;
     const sectionProps = {initialRowCount: INITIAL_ROW_COUNT, onOpenEntry};
 
     return (
         <>
-            {card.kind === 'tactic' && (
+            {card?.kind === 'tactic' && (
                 <EntrySection title={t('related.namedCharacters')} entries={findCharactersNamedByTactic(catalog, card)} {...sectionProps} />
             )}
-            <EntrySection title={t('related.boxSets')} entries={getCardBoxSets(catalog, card)} {...sectionProps} />
+            <EntrySection title={t('related.boxSets')} entries={getCardBoxSets(catalog, {id: card?.id, characterId})} {...sectionProps} />
             {entry?.type === 'character' && (
                 <EntrySection title={t('related.namingTactics', {name: entry.name})} entries={findTacticsNamingCharacter(catalog, entry)} {...sectionProps} />
             )}
             {entry && <RostersWithCardSection entry={entry} onOpenRoster={onOpenRoster} />}
-            <EntrySection title={t('related.miniature')} entries={getCharacterMiniatures(catalog, card.characterId)} {...sectionProps} />
+            <EntrySection title={t('related.miniature')} entries={getCharacterMiniatures(catalog, characterId)} {...sectionProps} />
         </>
     );
 });

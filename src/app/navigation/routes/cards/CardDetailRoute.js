@@ -1,11 +1,13 @@
 import {CardDetailScreen} from 'app/screens/cardDetail/CardDetailScreen';
+import {CharacterDetailScreen} from 'app/screens/cardDetail/CharacterDetailScreen';
 import {useLinks} from '../../useLinks';
 
 export function CardDetailRoute({route}) {
     const links = useLinks();
+    const DetailScreen = route.params.characterId ? CharacterDetailScreen : CardDetailScreen;
 
     return (
-        <CardDetailScreen
+        <DetailScreen
             {...route.params}
             onBack={links.goBack}
             onCreateCustomCard={links.createCustomCard}
