@@ -1,5 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 import {createRef} from 'react';
+import {BackHandler, Platform} from 'react-native';
 import {GlossaryProvider} from 'app/components/glossary/GlossaryProvider';
 import {saveReadingPosition} from 'app/store/readingSlice';
 import {buildGlossaryTerm, buildRulesDoc} from 'test/builders/catalog';
@@ -66,6 +67,22 @@ it('opens the definition of a term that a search finds', async () => {
     await user.press(getButton(/Shock/));
 
     expect(screen.getByRole('heading', {name: 'Shock'})).toBeOnTheScreen();
+});
+
+describe('on Android', () => {
+    afterEach(() => jest.replaceProperty(Platform, 'OS', 'ios'));
+
+    it('clears the search with the back button', async () => {
+        const {user} = await renderScreen();
+        jest.replaceProperty(Platform, 'OS', 'android');
+        const addListener = jest.spyOn(BackHandler, 'addEventListener');
+        await user.type(getSearchField(), 'kiosk');
+        const [, handleBackPress] = addListener.mock.lastCall;
+
+        await act(async () => handleBackPress());
+
+        expect(getSearchField()).toHaveDisplayValue('');
+    });
 });
 
 it('offers the glossary when the catalog has terms but no rules', async () => {

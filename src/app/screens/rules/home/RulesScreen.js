@@ -9,6 +9,8 @@ import {Screen} from 'app/components/Screen';
 import {SearchField} from 'app/components/SearchField';
 import {StatusBanner} from 'app/components/StatusBanner';
 import {TabHeader} from 'app/components/TabHeader';
+import {useBackHandler} from 'app/hooks/useBackHandler';
+import {useIsScreenFocused} from 'app/providers/ScreenFocusContext';
 import {useTheme} from 'app/theme/ThemeProvider';
 import {GAP, SCREEN_MARGIN} from 'app/theme/tokens';
 import {RulesOverview} from './RulesOverview';
@@ -19,6 +21,10 @@ export function RulesScreen({scrollRef, onOpenRule, onOpenBookmarks, onOpenCheat
     const {t} = useTranslation('rules');
     const [queryText, setQueryText] = useState('');
     const {isLargeText} = useTheme();
+    const isFocused = useIsScreenFocused();
+    const clearSearch = () => setQueryText('');
+
+    useBackHandler(queryText !== '' && isFocused, clearSearch);
 
     return (
         <Screen>
@@ -43,7 +49,7 @@ export function RulesScreen({scrollRef, onOpenRule, onOpenBookmarks, onOpenCheat
                         onOpenGlossary={onOpenGlossary}
                     />
                 ) : (
-                    <RulesSearchResults listRef={scrollRef} queryText={queryText} onOpenRule={onOpenRule} onClearSearch={() => setQueryText('')} />
+                    <RulesSearchResults listRef={scrollRef} queryText={queryText} onOpenRule={onOpenRule} onClearSearch={clearSearch} />
                 )}
             </CatalogGate>
         </Screen>
