@@ -70,20 +70,30 @@ describe('glossary sheet', () => {
         expect(screen.getByText('Air Cover, Blackout and 1 more')).toBeOnTheScreen();
     });
 
-    it('closes when it opens the cards that mention the term', async () => {
+    it('opens the cards that mention the term', async () => {
         const {user, onOpenMentions} = await openShockDefinition();
 
         await user.press(screen.getByText('3 cards mention Shock'));
 
         expect(onOpenMentions).toHaveBeenCalledWith('term-shock');
+    });
+
+    it.each(['Read the rule', '3 cards mention Shock'])('closes after "%s"', async (linkTitle) => {
+        const {user} = await openShockDefinition();
+
+        await user.press(screen.getByText(linkTitle));
+
         expect(screen.queryByText('Shock is a Condition.')).toBeNull();
     });
 
-    it('omits the links to a deleted rule and to no cards', async () => {
+    it.each([
+        ['a deleted rule', /Read the rule/],
+        ['an empty list of cards', /mention/],
+    ])('omits the link to %s', async (_target, titlePattern) => {
         const {user} = await openShockDefinition();
 
         await user.press(screen.getByRole('link', {name: 'Condition'}));
 
-        expect(screen.queryByText(/Read the rule|mention/)).toBeNull();
+        expect(screen.queryByText(titlePattern)).toBeNull();
     });
 });

@@ -29,10 +29,15 @@ function publishErrata(store, card) {
 }
 
 describe('updates on Card Detail', () => {
-    it('dates old errata and marks nothing on a fresh install', async () => {
+    it('shows the date of errata', async () => {
         await renderMainCard();
 
         expect(screen.getByText('3 Mar 2026')).toBeOnTheScreen();
+    });
+
+    it('marks nothing on a fresh install', async () => {
+        await renderMainCard();
+
         expect(screen.queryByText(/^(New|Updated)/)).toBeNull();
     });
 
