@@ -17,7 +17,7 @@ const SYMBOL_PROPS_BY_STAT = {
 };
 
 /** A `previousValue` other than null marks the stat as changed. */
-export function StatCell({name, value, previousValue, hasDivider}) {
+export function StatCell({name, value, previousValue, hasDivider, isNarrow}) {
     const {t} = useTranslation('cards');
     const styles = useStyles();
     const iconSize = Math.round(useTheme().getTextStyle('heading').fontSize * 0.68);
@@ -39,7 +39,7 @@ export function StatCell({name, value, previousValue, hasDivider}) {
                     {name === 'speed' ? t(`speedInitial.${value}`) : value}
                 </Text>
             </View>
-            <Text variant="caption" color={isChanged ? 'warning' : 'textSecondary'} style={styles.label}>
+            <Text variant="caption" color={isChanged ? 'warning' : 'textSecondary'} style={[styles.label, isNarrow && styles.narrowLabel]}>
                 {t(`stat.label.${name}`)}
             </Text>
             {isChanged && <View style={styles.changeMarker} />}
@@ -54,4 +54,5 @@ const useStyles = createStylesHook(({colors, getTintColor, textScale}) => ({
     changeMarker: {position: 'absolute', left: 0, right: 0, bottom: 0, height: 3, backgroundColor: colors.warning},
     valueLine: {flexDirection: 'row', alignItems: 'center', gap: 3},
     label: {fontSize: 12 * textScale, lineHeight: 16 * textScale, letterSpacing: -0.2},
+    narrowLabel: {fontSize: 11 * textScale},
 }));

@@ -12,7 +12,7 @@ import {formatCalendarDate} from 'core/catalog/calendarDate';
 export function ChangeRow({change: {entry, errata}, isUnseen, onPress}) {
     const {t} = useTranslation('cards');
     const subtitle = errata
-        ? joinDetails([convertToPlainText(errata.summary), isUnseen && formatCalendarDate(errata.date)])
+        ? joinDetails([isUnseen && formatCalendarDate(errata.date), convertToPlainText(errata.summary)])
         : t('whatChanged.editedWithoutErrata');
 
     return (

@@ -51,7 +51,7 @@ describe('content', () => {
 
         await act(() => store.dispatch(setCatalogSnapshot(buildCatalogUpdate())));
 
-        expect(screen.getByText('This page is no longer in the rules')).toBeOnTheScreen();
+        expect(screen.getByText('No longer in the rules')).toBeOnTheScreen();
     });
 
     it('follows an update that shortens the open document', async () => {

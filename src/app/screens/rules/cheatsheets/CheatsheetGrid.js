@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import {StyleSheet, View} from 'react-native';
 import {useContentWidth} from 'app/hooks/useContentWidth';
 import {useTheme} from 'app/theme/ThemeProvider';
@@ -7,12 +8,15 @@ import {CheatsheetTile} from './CheatsheetTile';
 
 const TILE_COLORS = Object.values(ART_COLORS);
 const MIN_TILE_WIDTH = 120;
+/** The width of a tile whose title has one long word a line, at the default text size. */
+const MIN_TITLE_WIDTH = 80;
 const MAX_COLUMN_COUNT = 3;
 
 export function CheatsheetGrid({cheatsheets, maxRowCount = Infinity, onOpenRule}) {
     const {textScale} = useTheme();
     const gridWidth = useContentWidth() - 2 * SCREEN_MARGIN + GAP;
-    const columnCount = Math.min(Math.floor(gridWidth / (MIN_TILE_WIDTH * Math.max(textScale, 1) + GAP)), MAX_COLUMN_COUNT) || 1;
+    const minTileWidth = Math.max(MIN_TILE_WIDTH, MIN_TITLE_WIDTH * textScale);
+    const columnCount = clamp(Math.floor(gridWidth / (minTileWidth + GAP)), 1, MAX_COLUMN_COUNT);
     const tileWidth = Math.floor(gridWidth / columnCount) - GAP;
 
     return (

@@ -1,10 +1,7 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
-import {Icon} from 'app/components/Icon';
 import {ListRow} from 'app/components/ListRow';
 import {Panel} from 'app/components/Panel';
 import {selectRulebook} from 'app/store/rulesSelectors';
@@ -17,13 +14,13 @@ export function ReaderFooter({rulesDocument, hasBottomInset, onOpenRule}) {
     const rulebook = useSelector(selectRulebook);
     const {previousDocument, nextDocument} = getAdjacentDocuments(rulebook, rulesDocument);
 
-    function renderLink(linkedDocument, titleKey, icon) {
+    function renderLink(linkedDocument, titleKey) {
         const chapterNumber = getChapterNumber(rulebook, linkedDocument);
         return (
             <ListRow
                 title={t(titleKey, {title: linkedDocument.title})}
                 subtitle={chapterNumber ? t('reader.chapter', {number: chapterNumber}) : t('search.types.cheatsheet')}
-                trailing={<Icon icon={icon} color="textSecondary" />}
+                hasChevron
                 onPress={() => onOpenRule({documentId: linkedDocument.id, headingSlug: null})}
             />
         );
@@ -33,8 +30,8 @@ export function ReaderFooter({rulesDocument, hasBottomInset, onOpenRule}) {
         <View style={[styles.footer, hasBottomInset && {marginBottom: insets.bottom}]}>
             {(previousDocument || nextDocument) && (
                 <Panel>
-                    {nextDocument && renderLink(nextDocument, 'reader.next', ChevronRight)}
-                    {previousDocument && renderLink(previousDocument, 'reader.previous', ChevronLeft)}
+                    {nextDocument && renderLink(nextDocument, 'reader.next')}
+                    {previousDocument && renderLink(previousDocument, 'reader.previous')}
                 </Panel>
             )}
         </View>
