@@ -18,7 +18,8 @@ function parseXml(filePath, text) {
         throw new CatalogError(`${filePath} is not well-formed XML at line ${syntaxError.line}: ${syntaxError.msg}`);
     }
     try {
-        return xmlParser.parse(text);
+        // A decomposed accent would end a word in `convertToTitleCase`.
+        return xmlParser.parse(text.normalize());
     } catch (error) {
         throw new CatalogError(`${filePath} cannot be parsed: ${error.message}`);
     }

@@ -19,6 +19,10 @@ describe('a character entry', () => {
         });
     });
 
+    it('has its name converted when the accents are decomposed', () => {
+        expect(convertEntries(buildCharacterXml({name: 'ÉLAN'.normalize('NFD')})).characters[0].name).toBe('Élan');
+    });
+
     it('has its healthy side first', () => {
         const statProfiles = [buildStatProfileXml('Injured', {Stamina: 5, Speed: 'S'}), buildStatProfileXml('Healthy')];
 
