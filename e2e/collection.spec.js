@@ -1,5 +1,5 @@
-import {openSegment, searchCatalog} from './support/catalog';
-import {getBoxSetCheckbox, getQuantityStepper, markBoxSet, openItemType} from './support/collection';
+import {openSegment, scrollList, searchCatalog} from './support/catalog';
+import {getBoxSetCheckbox, getCollectionSearchField, getQuantityStepper, markBoxSet, openItemType, searchCollection} from './support/collection';
 import {expect, test} from './support/fixtures';
 import {createRoster, importRoster} from './support/rosters';
 import {completeSignIn, signIn, waitUntilSynced} from './support/signIn';
@@ -7,11 +7,6 @@ import {completeSignIn, signIn, waitUntilSynced} from './support/signIn';
 async function launchSignedIn(device, server) {
     await device.launch();
     await signIn(device, server);
-}
-
-async function searchCards(device, queryText) {
-    await openItemType(device, 'Cards');
-    await device.page.getByRole('searchbox', {name: 'Search cards', exact: true}).fill(queryText);
 }
 
 test('acceptance check 9: Owned only shows the miniatures and cards of the one owned box set', async ({device, page, server}) => {
@@ -66,17 +61,20 @@ test('unchecking a box set keeps the copies from another box set and the marked 
     await expect(getQuantityStepper(device, 'Air Cover')).toHaveText('3');
 
     await openItemType(device, 'Box sets');
+    await searchCollection(device, 'core set');
     await getBoxSetCheckbox(device, 'Halcyon City Core Set').click();
 
-    await searchCards(device, 'air cover');
+    await openItemType(device, 'Cards');
+    await searchCollection(device, 'air cover');
     await expect(getQuantityStepper(device, 'Air Cover')).toHaveText('2');
-    await expect(device.getText('1 from Skywatch Pack, 1 extra')).toBeVisible();
+    await expect(device.getText('1 extra, 1 from Skywatch Pack')).toBeVisible();
 });
 
 test('fast taps on a stepper all reach the server', async ({device, page, server}) => {
     await launchSignedIn(device, server);
     await device.openTab('Collection');
-    await searchCards(device, 'air cover');
+    await openItemType(device, 'Cards');
+    await searchCollection(device, 'air cover');
     const sentQuantities = [];
     page.on('request', (request) => request.method() === 'PUT' && sentQuantities.push(request.postDataJSON().content.quantity));
 
@@ -85,6 +83,19 @@ test('fast taps on a stepper all reach the server', async ({device, page, server
     await expect(getQuantityStepper(device, 'Air Cover')).toHaveText('8');
     await waitUntilSynced(device);
     expect(sentQuantities.at(-1)).toBe(8);
+});
+
+test('the search field stays in view when a search hides the overview of a scrolled list', async ({device, page}) => {
+    await device.launch();
+    await device.openTab('Collection');
+    // A phone has no scroll anchoring.
+    await page.addStyleTag({content: '* {overflow-anchor: none}'});
+    await scrollList(page, 250);
+    await expect(page.getByRole('img', {name: /^Box sets:/})).not.toBeInViewport();
+
+    await getCollectionSearchField(device).click();
+
+    await expect(device.getButton('Cancel')).toBeInViewport();
 });
 
 test('a guest marks a card as owned on Card Detail and signs in', async ({device, page, server}) => {
@@ -109,6 +120,7 @@ test('a collection marked offline survives a restart and reaches a second device
     const secondDevice = await addDevice();
     await launchSignedIn(secondDevice, server);
     await secondDevice.openTab('Collection');
+    await searchCollection(secondDevice, 'skywatch');
 
     await expect(getBoxSetCheckbox(secondDevice, 'Skywatch Pack')).toBeChecked();
 });

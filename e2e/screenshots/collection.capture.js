@@ -1,5 +1,6 @@
 import {scrollList} from '../support/catalog';
-import {getBoxSetCheckbox, openItemType} from '../support/collection';
+import {getBoxSetCheckbox, openItemType, searchCollection} from '../support/collection';
+import {pauseRequests} from '../support/pauseRequests';
 import {getRosterCard} from '../support/rosters';
 import {completeSignIn, SAMPLE_EMAIL, signIn} from '../support/signIn';
 import {expect, test} from './fixtures';
@@ -7,7 +8,7 @@ import {expect, test} from './fixtures';
 test('collection of a guest, and its first download', async ({device, page, server, captureScreen}) => {
     await device.launch();
     await device.openTab('Collection');
-    await expect(getBoxSetCheckbox(device, 'Skywatch Pack')).toBeAttached();
+    await expect(getBoxSetCheckbox(device, 'Big Foundry')).toBeAttached();
     await captureScreen('collection-guest');
 
     await page.getByRole('radio', {name: 'Owned 0'}).click();
@@ -15,14 +16,13 @@ test('collection of a guest, and its first download', async ({device, page, serv
     await captureScreen('collection-nothing-owned');
     await device.getButton('Show all').click();
 
-    const pendingRoutes = [];
-    await page.route(`${server.url}/owned?*`, (route) => pendingRoutes.push(route));
-    await device.getButton('Sign in to track what you own.').click();
+    const resumeRequests = await pauseRequests(device, '**/owned?*');
+    await device.getButton('Keep track of what you own.').click();
     await completeSignIn(device, server, SAMPLE_EMAIL);
     await captureScreen('collection-loading');
 
-    await device.goOffline();
-    await Promise.all(pendingRoutes.map((route) => route.abort()));
+    server.setFaults({isFailing: true});
+    resumeRequests();
     await expect(device.getText('Couldn’t download your collection.')).toBeVisible();
     await captureScreen('collection-download-failed');
 });
@@ -43,7 +43,7 @@ test('collection of a player', async ({device, page, server, captureScreen}) => 
     await captureScreen('collection-miniatures');
 
     await openItemType(device, 'Cards');
-    await page.getByRole('searchbox').fill('storm');
+    await searchCollection(device, 'storm');
     await device.getButton('Decrease quantity of Stormcaller').click();
     await captureScreen('collection-search');
 
@@ -52,7 +52,10 @@ test('collection of a player', async ({device, page, server, captureScreen}) => 
     await captureScreen('collection-owned-control');
     await device.goBack();
 
-    await page.getByRole('searchbox').fill('zzzz');
+    await searchCollection(device, 'weather the storm');
+    await page.getByRole('radio', {name: 'Missing 0'}).click();
+    await captureScreen('collection-nothing-missing');
+    await searchCollection(device, 'zzzz');
     await captureScreen('collection-no-matches');
 
     await device.openTab('Rosters');

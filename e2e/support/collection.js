@@ -1,7 +1,7 @@
 import {expect} from '@playwright/test';
 
 export function getBoxSetCheckbox({page}, name) {
-    return page.getByRole('checkbox', {name: `Own ${name}`});
+    return page.getByRole('checkbox', {name: `Own ${name}`, exact: true});
 }
 
 export function getQuantityStepper({page}, name) {
@@ -13,11 +13,21 @@ export async function openItemType({page}, name) {
     await page.getByRole('tablist', {name: 'Item type'}).getByRole('tab', {name}).click();
 }
 
+export function getCollectionSearchField({page}) {
+    return page.getByRole('searchbox', {name: /^Search (box sets|miniatures|cards)$/});
+}
+
+export function searchCollection(device, queryText) {
+    return getCollectionSearchField(device).fill(queryText);
+}
+
 /** Checks a box set of a signed-in player in the Collection tab. */
 export async function markBoxSet(device, name) {
     await device.openTab('Collection');
+    await searchCollection(device, name);
     await getBoxSetCheckbox(device, name).click();
     await expect(getBoxSetCheckbox(device, name)).toBeChecked();
+    await device.getButton('Cancel').click();
 }
 
 export async function openCustomCards(device) {

@@ -19,7 +19,7 @@ import {Section} from '../Section';
 
 /**
  * Shows which of a resolved roster's `items` the player lacks, grouped by the box sets that hold them.
- * Without a collection every item is missing, so the section then starts collapsed.
+ * A player who has marked nothing may still own the cards, so the section then starts collapsed and only offers the box sets.
  */
 export function MissingItemsSection({items, onOpenEntry}) {
     const {t} = useTranslation('collection');
@@ -51,8 +51,10 @@ export function MissingItemsSection({items, onOpenEntry}) {
         return <EntryRow key={entry.key} entry={entry} subtitle={subtitle} subtitleLineCount={0} artworkSize={44} hasChevron onPress={onOpenEntry} />;
     }
 
+    const progressText = t('ownedOfTotal', {ownedCount: entries.length - missingEntries.length, totalCount: entries.length});
+
     return (
-        <Section title={t('missing.title')} detail={t('ownedOfTotal', {ownedCount: entries.length - missingEntries.length, totalCount: entries.length})}>
+        <Section title={t('missing.title')} detail={hasCollection && progressText}>
             {missingEntries.length === 0 ? (
                 <Panel>
                     <ListRow leading={<IconTile icon={PackageCheck} color="success" />} title={t('missing.none')} subtitle={t('missing.noneDetail')} />
@@ -61,7 +63,7 @@ export function MissingItemsSection({items, onOpenEntry}) {
                 <Panel>
                     <ListRow
                         leading={<IconTile icon={PackageSearch} />}
-                        title={t('missing.count', {count: missingEntries.length})}
+                        title={hasCollection ? t('missing.count', {count: missingEntries.length}) : t('missing.untracked')}
                         subtitle={describeCovers()}
                         trailing={<Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textSecondary" />}
                         aria-expanded={isExpanded}

@@ -3,7 +3,8 @@ import {useStore} from 'react-redux';
 import {useShowToast} from 'app/providers/ToastProvider';
 import {selectEntryOwnership} from 'app/store/collectionSelectors';
 import {selectIsSignedIn} from 'app/store/sessionSlice';
-import {syncUserData} from 'app/sync/syncThunks';
+import {selectFirstPullStatus} from 'app/store/syncStatusSlice';
+import {pushUserData} from 'app/sync/syncThunks';
 import {useRequireSignIn} from 'app/sync/useRequireSignIn';
 import {useSaveRecord} from 'app/sync/useSaveRecord';
 import {createOwnedItem, getEntryItem} from 'core/collection/items';
@@ -22,7 +23,11 @@ export function useMarkOwned() {
         if (!(await requireSignIn({notice: t('signInNotice', {name: entry.name})}))) {
             return false;
         }
-        await store.dispatch(syncUserData());
+        if (selectFirstPullStatus(store.getState()) === 'loading') {
+            showToast({tone: 'info', message: t('toast.downloading')});
+        }
+        // A push waits for the sync that sign-in started, and repeats its pull only if that failed.
+        await store.dispatch(pushUserData());
 
         const isAlreadyOwned = selectEntryOwnership(store.getState(), entry).quantity > 0;
         if (isAlreadyOwned) {

@@ -1,12 +1,12 @@
 import isEqual from 'lodash/isEqual';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
+import {formatNames} from 'app/i18n/formatNames';
 import {useShowToast} from 'app/providers/ToastProvider';
 import {selectCatalog} from 'app/store/catalogSlice';
 import {selectEntryOwnership} from 'app/store/collectionSelectors';
 import {getRowsByIds} from 'core/catalog/getRowsByIds';
 import {MAX_QUANTITY} from 'server/domain/limits';
-import {formatNames} from './formatNames';
 import {useMarkOwned} from './useMarkOwned';
 
 /**

@@ -5,18 +5,21 @@ import {ChipGroup} from 'app/components/ChipGroup';
 import {SearchField} from 'app/components/SearchField';
 import {SegmentedControl} from 'app/components/SegmentedControl';
 import {TextButton} from 'app/components/TextButton';
+import {useBackHandler} from 'app/hooks/useBackHandler';
 import {GAP} from 'app/theme/tokens';
 import {OWNERSHIP_FILTERS} from 'core/collection/itemEntries';
 import {ITEM_TYPES} from 'core/collection/items';
 
-/** `onChange` receives the changed fields of `options`. */
-export function CollectionControls({options, countsByFilter, onChange}) {
+/** `onChange` receives the changed fields of `options`. `isFocused` is true while the tab is on screen. */
+export function CollectionControls({options, countsByFilter, isFocused, onChange}) {
     const {t} = useTranslation('collection');
 
-    function handleCancelPress() {
+    function cancelSearch() {
         Keyboard.dismiss();
         onChange({isSearching: false, queryText: ''});
     }
+
+    useBackHandler(options.isSearching && isFocused, cancelSearch);
 
     return (
         <View>
@@ -34,7 +37,7 @@ export function CollectionControls({options, countsByFilter, onChange}) {
                     onFocus={() => onChange({isSearching: true})}
                     style={styles.searchField}
                 />
-                {options.isSearching && <TextButton label={t('common:cancel')} onPress={handleCancelPress} />}
+                {options.isSearching && <TextButton label={t('common:cancel')} onPress={cancelSearch} />}
             </View>
             <ChipGroup role="radiogroup" aria-label={t('filterLabel')} style={styles.filters}>
                 {OWNERSHIP_FILTERS.map((ownershipFilter) => (

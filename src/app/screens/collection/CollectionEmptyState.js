@@ -20,10 +20,11 @@ export function CollectionEmptyState({options: {queryText, ownershipFilter}, hid
         return <NoMatches queryText={queryText} onClearSearch={() => onChange({queryText: ''})} />;
     }
     if (hiddenCount === 0) {
-        return <EmptyState {...ART_BY_FILTER.all} title={t('empty.all.title')} message={t('empty.all.message')} />;
+        return <EmptyState isCompact {...ART_BY_FILTER.all} title={t('empty.all.title')} message={t('empty.all.message')} />;
     }
     return (
         <EmptyState
+            isCompact
             {...ART_BY_FILTER[ownershipFilter]}
             title={hasQuery ? t(`empty.${ownershipFilter}Matches`) : t(`empty.${ownershipFilter}.title`)}
             message={hasQuery ? t('empty.hiddenMatches', {count: hiddenCount}) : t(`empty.${ownershipFilter}.message`)}

@@ -1,5 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
-import {useCallback, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {PanelItem} from 'app/components/PanelItem';
 import {useSyncRefreshControl} from 'app/sync/useSyncRefreshControl';
@@ -18,12 +18,19 @@ const NO_SCROLL_ANCHORING = {disabled: true};
 
 const getEntryKey = (entry) => entry.key;
 
-export function CollectionList({listRef, onOpenEntry, onOpenCustomCards}) {
+export function CollectionList({listRef, isFocused, onOpenEntry, onOpenCustomCards}) {
     const [options, setOptions] = useState(INITIAL_OPTIONS);
     const {entries, countsByFilter} = useListedEntries(options);
     const refreshControl = useSyncRefreshControl();
 
     const updateOptions = (changes) => setOptions((currentOptions) => ({...currentOptions, ...changes}));
+
+    // Without the overview above it, the search field of a scrolled list would be off the screen.
+    useEffect(() => {
+        if (options.isSearching) {
+            listRef.current.scrollToOffset({offset: 0, animated: false});
+        }
+    }, [listRef, options.isSearching]);
 
     const renderRow = useCallback(
         ({item: entry, index}) => {
@@ -41,7 +48,7 @@ export function CollectionList({listRef, onOpenEntry, onOpenCustomCards}) {
     const header = (
         <View style={styles.header}>
             {!options.isSearching && <CollectionOverview onOpenCustomCards={onOpenCustomCards} />}
-            <CollectionControls options={options} countsByFilter={countsByFilter} onChange={updateOptions} />
+            <CollectionControls options={options} countsByFilter={countsByFilter} isFocused={isFocused} onChange={updateOptions} />
         </View>
     );
 

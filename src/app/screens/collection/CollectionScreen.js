@@ -10,7 +10,7 @@ import {selectCatalog} from 'app/store/catalogSlice';
 import {useTheme} from 'app/theme/ThemeProvider';
 import {CollectionList} from './CollectionList';
 
-export function CollectionScreen({listRef, onOpenEntry, onOpenCustomCards, onOpenAffiliationProgress}) {
+export function CollectionScreen({listRef, isFocused, onOpenEntry, onOpenCustomCards, onOpenAffiliationProgress}) {
     const {t} = useTranslation('collection');
     const {isLargeText} = useTheme();
     const hasAffiliations = useSelector((state) => selectCatalog(state).affiliations.length > 0);
@@ -29,7 +29,7 @@ export function CollectionScreen({listRef, onOpenEntry, onOpenCustomCards, onOpe
             </TabHeader>
             <StatusBanner />
             <CatalogGate>
-                <CollectionList listRef={listRef} onOpenEntry={onOpenEntry} onOpenCustomCards={onOpenCustomCards} />
+                <CollectionList listRef={listRef} isFocused={isFocused} onOpenEntry={onOpenEntry} onOpenCustomCards={onOpenCustomCards} />
             </CatalogGate>
         </Screen>
     );

@@ -33,8 +33,8 @@ export function CollectionSummary({isLoading}) {
             <View key={itemType} accessible role="img" aria-label={t('summaryLabel', {itemType: label, ownedCount, totalCount})} style={styles.progress}>
                 <View style={styles.texts}>
                     {isLoading ? (
-                        <Skeleton>
-                            <SkeletonBlock width={64} height={28} style={styles.skeleton} />
+                        <Skeleton style={styles.skeleton}>
+                            <SkeletonBlock width={64} height={fontSize} />
                         </Skeleton>
                     ) : (
                         <Text variant="heading" style={{fontSize, lineHeight: fontSize + 8}}>
@@ -62,5 +62,5 @@ const useStyles = createStylesHook(({isLargeText}) => ({
     panel: {flexDirection: isLargeText ? 'column' : 'row', gap: 12},
     progress: {flex: isLargeText ? undefined : 1, gap: 6},
     texts: isLargeText ? {flexDirection: 'row-reverse', alignItems: 'baseline', justifyContent: 'space-between'} : {},
-    skeleton: {marginVertical: 5},
+    skeleton: {paddingVertical: 4},
 }));

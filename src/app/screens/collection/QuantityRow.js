@@ -2,21 +2,27 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
-import {formatNames} from 'app/components/collection/formatNames';
 import {useOwnedQuantity} from 'app/components/collection/useOwnedQuantity';
 import {EntryResultRow} from 'app/components/search/EntryResultRow';
 import {Span} from 'app/components/Span';
 import {Stepper} from 'app/components/Stepper';
+import {useContentWidth} from 'app/hooks/useContentWidth';
+import {formatNames} from 'app/i18n/formatNames';
 import {selectCatalog} from 'app/store/catalogSlice';
 import {useTheme} from 'app/theme/ThemeProvider';
 import {GAP} from 'app/theme/tokens';
 import {getMiniatureBoxSets} from 'core/catalog/relatedEntries';
 import {findMatchingPassage} from 'core/search/findMatchingPassage';
 
+/** Below this width the artwork shrinks, so that a long word fits beside the stepper. */
+const MIN_WIDTH_FOR_FULL_ARTWORK = 360;
+const SMALL_ARTWORK_SIZE = 36;
+
 /** The row of a miniature or a card. Large text needs the whole width, so the stepper then stands below it. */
 export const QuantityRow = memo(function QuantityRowContent({entry, queryText, onOpenEntry}) {
     const {t} = useTranslation('collection');
     const {isLargeText} = useTheme();
+    const isNarrow = useContentWidth() < MIN_WIDTH_FOR_FULL_ARTWORK;
     const catalog = useSelector(selectCatalog);
     const {sourceText, stepperProps} = useOwnedQuantity(entry);
 
@@ -36,6 +42,7 @@ export const QuantityRow = memo(function QuantityRowContent({entry, queryText, o
             <EntryResultRow
                 entry={entry}
                 queryText={queryText}
+                artworkSize={isNarrow ? SMALL_ARTWORK_SIZE : undefined}
                 hasTypeLabel={entry.type !== 'miniature'}
                 {...(subtitle && {subtitle, subtitleLineCount: 3})}
                 trailing={null}

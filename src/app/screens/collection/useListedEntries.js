@@ -2,20 +2,22 @@ import {useMemo, useState} from 'react';
 import {useSelector} from 'react-redux';
 import {selectItemEntries, selectOwnership} from 'app/store/collectionSelectors';
 import {selectUserId} from 'app/store/sessionSlice';
+import {selectFirstPullStatus} from 'app/store/syncStatusSlice';
 import {matchesOwnershipFilter} from 'core/collection/itemEntries';
 import {searchEntries} from 'core/search/searchEntries';
 
 /**
  * Returns the `entries` to list, and in `countsByFilter` how many search results each ownership filter has.
  *
- * An entry that stops matching `ownershipFilter` stays listed until an argument changes.
+ * An entry that stops matching `ownershipFilter` stays listed until an argument changes or an account's collection arrives.
  * Otherwise the next row would move under the finger and take the second tap on a stepper.
  */
 export function useListedEntries({itemType, queryText, ownershipFilter}) {
     const userId = useSelector(selectUserId);
+    const isDownloaded = useSelector((state) => selectFirstPullStatus(state) === 'done');
     const itemEntries = useSelector((state) => selectItemEntries(state, itemType));
     const ownership = useSelector(selectOwnership);
-    const initialOwnership = useInitialValue(ownership, [userId, itemType, ownershipFilter, queryText].join());
+    const initialOwnership = useInitialValue(ownership, [userId, isDownloaded, itemType, ownershipFilter, queryText].join());
 
     const searchResults = useMemo(() => searchEntries(itemEntries, queryText), [itemEntries, queryText]);
     const isListed = (entry) => matchesOwnershipFilter(entry, ownershipFilter, ownership) || matchesOwnershipFilter(entry, ownershipFilter, initialOwnership);

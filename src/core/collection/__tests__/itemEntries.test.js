@@ -8,8 +8,8 @@ const catalog = buildCatalog(buildCollectionTables());
 const getNames = (entries) => entries.map(({name}) => name);
 
 describe('listItemEntries', () => {
-    it('orders box sets by the number in their SKU', () => {
-        expect(listItemEntries(catalog, 'box').map(({row}) => row.sku)).toEqual(['HC-1', 'HC-2', 'HC-10']);
+    it('orders box sets by name', () => {
+        expect(getNames(listItemEntries(catalog, 'box'))).toEqual(['Core Set', 'Fang Pack', 'Skywatch Pack']);
     });
 
     it('lists each form of a character as its own card', () => {

@@ -56,6 +56,12 @@ describe('MissingItemsSection', () => {
         expect(screen.getByText('Skywatch Pack')).toBeOnTheScreen();
     });
 
+    it('does not tell a player without a collection that they lack cards', async () => {
+        await renderSection({characterRefs: buildCharacterRefs(['kestrel'])}, {});
+
+        expect(screen.getByRole('button')).toHaveTextContent(/^Where to get these cards/);
+    });
+
     it('renders nothing for an empty roster', async () => {
         await renderSection({});
 

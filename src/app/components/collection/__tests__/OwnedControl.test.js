@@ -1,6 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 import {selectRecord} from 'app/store/recordSelectors';
 import {closeSignInPrompt} from 'app/store/signInPromptSlice';
+import {startUserDataSync} from 'app/sync/startUserDataSync';
 import {OWNED_ITEM} from 'core/sync/recordTypes';
 import {buildCatalog} from 'test/builders/catalog';
 import {buildCollectionTables, buildOwnedItem} from 'test/builders/collection';
@@ -9,6 +10,7 @@ import {createFakeServices} from 'test/fakes/createFakeServices';
 import {createFakeSyncApi} from 'test/fakes/createFakeSyncApi';
 import {renderWithProviders} from 'test/renderWithProviders';
 import {signInTestUser} from 'test/signInTestUser';
+import {getRequests} from 'test/syncHelpers';
 import {OwnedControl} from '../OwnedControl';
 
 const tables = buildCollectionTables();
@@ -25,10 +27,11 @@ function renderControl(ownedItems) {
 async function markAsGuest(ownedItems) {
     const api = createFakeSyncApi({'GET /owned': () => ({records: ownedItems.map(buildServerRecord), cursor: 1, hasMore: false})});
     const {store, user} = await renderWithProviders(<OwnedControl entry={entry} />, {tables, services: createFakeServices({api})});
+    await act(async () => store.dispatch(startUserDataSync()));
     await user.press(getCheckbox());
     await act(() => store.dispatch(signInTestUser()));
     await act(async () => store.dispatch(closeSignInPrompt()));
-    return store;
+    return {store, api};
 }
 
 describe('OwnedControl', () => {
@@ -56,7 +59,7 @@ describe('OwnedControl', () => {
         await user.press(screen.getByRole('button', {name: 'Increase quantity of Stormcaller'}));
 
         expect(getMarkedQuantity(store)).toBe(1);
-        expect(screen.getByText('2 from Core Set, 1 extra')).toBeOnTheScreen();
+        expect(screen.getByText('1 extra, 2 from Core Set')).toBeOnTheScreen();
     });
 
     it.each([
@@ -84,14 +87,21 @@ describe('OwnedControl', () => {
     });
 
     it('completes the mark of a guest after sign-in', async () => {
-        const store = await markAsGuest([]);
+        const {store} = await markAsGuest([]);
 
         await screen.findByText('Added Stormcaller to your collection');
         expect(getMarkedQuantity(store)).toBe(1);
     });
 
+    it('delays the mark of a guest by one download only', async () => {
+        const {api} = await markAsGuest([]);
+
+        await screen.findByText('Added Stormcaller to your collection');
+        expect(getRequests(api, 'GET /owned')).toHaveLength(1);
+    });
+
     it('keeps the quantity of the account that a guest signs in to', async () => {
-        const store = await markAsGuest([buildOwnedItem('card', 'stat-stormcaller', 3)]);
+        const {store} = await markAsGuest([buildOwnedItem('card', 'stat-stormcaller', 3)]);
 
         await screen.findByText('Stormcaller is already in your collection');
         expect(getMarkedQuantity(store)).toBe(3);

@@ -67,7 +67,7 @@ describe('glossary sheet', () => {
     it('previews the cards that mention the term', async () => {
         await openShockDefinition();
 
-        expect(screen.getByText('Air Cover, Blackout and 1 more')).toBeOnTheScreen();
+        expect(screen.getByText('Air Cover · Blackout · 1 more')).toBeOnTheScreen();
     });
 
     it('opens the cards that mention the term', async () => {

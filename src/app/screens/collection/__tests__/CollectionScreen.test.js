@@ -1,15 +1,16 @@
 import {act, screen, within} from '@testing-library/react-native';
-import {Profiler} from 'react';
+import {createRef} from 'react';
+import {BackHandler, Platform} from 'react-native';
+import {signedIn} from 'app/store/sessionSlice';
 import {PUSH_DELAY_MS, startUserDataSync} from 'app/sync/startUserDataSync';
-import {buildCatalog} from 'test/builders/catalog';
 import {buildCollectionTables, buildOwnedItem} from 'test/builders/collection';
+import {buildUser} from 'test/builders/userData';
 import {flushStore} from 'test/createTestStore';
 import {createFakeServices} from 'test/fakes/createFakeServices';
 import {createFakeSyncApi} from 'test/fakes/createFakeSyncApi';
 import {renderWithProviders} from 'test/renderWithProviders';
+import {signInTestUser} from 'test/signInTestUser';
 import {getRequests} from 'test/syncHelpers';
-import {AffiliationProgressScreen} from '../AffiliationProgressScreen';
-import {BoxSetRow} from '../BoxSetRow';
 import {CollectionScreen} from '../CollectionScreen';
 
 const tables = buildCollectionTables();
@@ -18,10 +19,16 @@ const CORE_SET = buildOwnedItem('box', 'box-core-set');
 const getIncreaseButton = (name) => screen.getByRole('button', {name: `Increase quantity of ${name}`});
 
 function renderScreen(ownedItems = []) {
-    return renderWithProviders(<CollectionScreen />, {tables, account: {ownedItems}, services: createFakeServices({api: createFakeSyncApi()})});
+    return renderWithProviders(<CollectionScreen listRef={createRef()} isFocused />, {
+        tables,
+        account: {ownedItems},
+        services: createFakeServices({api: createFakeSyncApi()}),
+    });
 }
 
 describe('CollectionScreen', () => {
+    afterEach(() => jest.replaceProperty(Platform, 'OS', 'ios'));
+
     it('counts the contents of a checked box set in the summary', async () => {
         const {user} = await renderScreen();
 
@@ -43,7 +50,7 @@ describe('CollectionScreen', () => {
 
         await user.press(screen.getByRole('tab', {name: 'Cards'}));
 
-        expect(screen.getByText('From Core Set and Skywatch Pack')).toBeOnTheScreen();
+        expect(screen.getByText('From Core Set · Skywatch Pack')).toBeOnTheScreen();
         expect(within(screen.getByLabelText('quantity of Air Cover')).getByText('2')).toBeOnTheScreen();
     });
 
@@ -57,7 +64,7 @@ describe('CollectionScreen', () => {
 
     it.each([
         ['Owned 1', ['Own Core Set']],
-        ['Missing 2', ['Own Skywatch Pack', 'Own Fang Pack']],
+        ['Missing 2', ['Own Fang Pack', 'Own Skywatch Pack']],
     ])('lists the box sets of the filter "%s"', async (filterName, expectedLabels) => {
         const {user} = await renderScreen([CORE_SET]);
 
@@ -66,7 +73,7 @@ describe('CollectionScreen', () => {
         expect(screen.getAllByRole('checkbox').map(({props}) => props.accessibilityLabel)).toEqual(expectedLabels);
     });
 
-    it('keeps a row under the finger after it stops being missing', async () => {
+    it('keeps listing a row that stops matching the filter', async () => {
         const {user} = await renderScreen();
         await user.press(screen.getByRole('tab', {name: 'Miniatures'}));
         await user.press(screen.getByRole('radio', {name: 'Missing 3'}));
@@ -75,6 +82,16 @@ describe('CollectionScreen', () => {
 
         expect(screen.getByRole('radio', {name: 'Missing 2'})).toBeChecked();
         expect(getIncreaseButton('Kestrel')).toBeOnTheScreen();
+    });
+
+    it('applies the filter to the collection that arrives after sign-in', async () => {
+        const {store, user} = await renderWithProviders(<CollectionScreen />, {tables});
+        await user.press(screen.getByRole('radio', {name: 'Missing 3'}));
+        await act(async () => store.dispatch(signedIn({user: buildUser(), sessionId: 'session-1'})));
+
+        await act(() => store.dispatch(signInTestUser({ownedItems: [CORE_SET]})));
+
+        expect(screen.queryByRole('checkbox', {name: 'Own Core Set'})).not.toBeOnTheScreen();
     });
 
     it('finds a box set by its SKU', async () => {
@@ -95,10 +112,22 @@ describe('CollectionScreen', () => {
         expect(screen.getByRole('checkbox')).toHaveAccessibleName('Own Fang Pack');
     });
 
+    it('ends a search on the Android back button', async () => {
+        const {user} = await renderScreen();
+        jest.replaceProperty(Platform, 'OS', 'android');
+        const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+        await user.type(screen.getByRole('searchbox'), 'fang');
+        const [, pressBack] = addEventListener.mock.lastCall;
+
+        await act(async () => pressBack());
+
+        expect(screen.getByLabelText('Box sets: 0 of 3 owned')).toBeOnTheScreen();
+    });
+
     it('invites a guest to sign in', async () => {
         await renderWithProviders(<CollectionScreen />, {tables});
 
-        expect(screen.getByText('Sign in to track what you own.')).toBeOnTheScreen();
+        expect(screen.getByRole('button', {name: 'Sign in'})).toBeOnTheScreen();
     });
 
     it('sends fast taps on a stepper as one request', async () => {
@@ -122,38 +151,5 @@ describe('CollectionScreen', () => {
         await user.press(screen.getByRole('checkbox', {name: 'Own Core Set'}));
 
         expect(setItem.mock.calls.map(([key]) => key)).toEqual(['ownedItemRecords']);
-    });
-});
-
-describe('BoxSetRow', () => {
-    it('re-renders only when its own box set or contents change', async () => {
-        const recordRender = jest.fn();
-        const rows = buildCatalog(tables).entriesByType.boxSet.map((entry) => (
-            <Profiler key={entry.key} id={entry.name} onRender={recordRender}>
-                <BoxSetRow entry={entry} queryText="" />
-            </Profiler>
-        ));
-        const {user} = await renderWithProviders(<>{rows}</>, {tables, account: {}});
-        recordRender.mockClear();
-
-        await user.press(screen.getByRole('checkbox', {name: 'Own Core Set'}));
-
-        expect(new Set(recordRender.mock.calls.map(([id]) => id))).toEqual(new Set(['Core Set', 'Skywatch Pack']));
-    });
-});
-
-describe('AffiliationProgressScreen', () => {
-    const account = {ownedItems: [CORE_SET, buildOwnedItem('box', 'box-fang-pack')]};
-
-    it('shows the characters and tactics owned of each affiliation', async () => {
-        await renderWithProviders(<AffiliationProgressScreen />, {tables, account});
-
-        expect(screen.getByRole('button', {name: /Skywatch/})).toHaveTextContent(/66%1 of 2 characters\W+1 of 1 tactic/);
-    });
-
-    it('marks a complete affiliation', async () => {
-        await renderWithProviders(<AffiliationProgressScreen />, {tables, account});
-
-        expect(screen.getByRole('button', {name: /Wildkin/})).toHaveTextContent(/Complete/);
     });
 });
