@@ -56,6 +56,17 @@ test('the draft of a guest survives a cancelled sign-in and a restart', async ({
     await expect(device.getButton('Paper Moth Custom Unaffiliated Threat 4')).toBeVisible();
 });
 
+test('the unnamed draft of a guest is saved to the account on sign-in', async ({device, server}) => {
+    await openNewCard(device);
+    await device.getButton('Increase Threat').click();
+    await device.launch();
+
+    await signIn(device, server);
+
+    await openCustomCards(device);
+    await expect(device.getButton('Unnamed card Custom Unaffiliated Threat 4')).toBeVisible();
+});
+
 test('a custom card made offline is found by search on a second device', async ({device, addDevice, server}) => {
     await signIn(device, server);
     await device.goOffline();

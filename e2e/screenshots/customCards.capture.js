@@ -1,5 +1,6 @@
 import {getCardNameField, openCustomCards} from '../support/collection';
-import {SAMPLE_EMAIL, signIn} from '../support/signIn';
+import {pauseRequests} from '../support/pauseRequests';
+import {completeSignIn, openSignIn, SAMPLE_EMAIL} from '../support/signIn';
 import {expect, test} from './fixtures';
 
 const scrollToTop = (locator) => locator.evaluate((element) => element.scrollIntoView());
@@ -29,17 +30,27 @@ test('a new custom card', async ({device, page, captureScreen}) => {
     await device.getButton('Full preview').click();
     await captureScreen('custom-maximum-lengths-preview');
     await device.getButton('Back to editing').click();
-    await device.getButton('Back', {exact: true}).click();
+    await device.goBack();
     await captureScreen('custom-leave');
     await device.getButton('Keep as draft').click();
     await captureScreen('custom-draft');
 });
 
-test('saved custom cards', async ({device, page, server, captureScreen}) => {
+test('saved custom cards', async ({device, server, captureScreen}) => {
     await device.launch();
-    await signIn(device, server, SAMPLE_EMAIL);
+    const resumeRequests = await pauseRequests(device, '**/custom-cards?*');
+    await openSignIn(device);
+    await completeSignIn(device, server, SAMPLE_EMAIL);
     await openCustomCards(device);
-    await expect(page.getByRole('alert')).toBeHidden();
+    await captureScreen('custom-loading');
+    server.setFaults({isFailing: true});
+    resumeRequests();
+    await expect(device.getText('Couldn’t load your custom cards')).toBeVisible();
+    await captureScreen('custom-download-failed');
+
+    server.setFaults({});
+    await device.returnToForeground();
+    await expect(device.getButton('Tin Jackal')).toBeVisible();
     await captureScreen('custom-list');
 
     await device.getButton('Tin Jackal').click();
@@ -59,4 +70,11 @@ test('saved custom cards', async ({device, page, server, captureScreen}) => {
     await device.getButton('Back to editing').click();
     await device.getButton('Delete', {exact: true}).click();
     await captureScreen('custom-delete');
+    await device.getButton('Cancel').click();
+
+    await getCardNameField(device).fill('Brass Jackal');
+    await device.goBack();
+    await device.getButton('Keep as draft').click();
+    await device.getButton('Tin Jackal').click();
+    await captureScreen('custom-unsaved-changes');
 });

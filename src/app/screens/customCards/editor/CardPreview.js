@@ -1,4 +1,5 @@
 import sumBy from 'lodash/sumBy';
+import takeWhile from 'lodash/takeWhile';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {useState} from 'react';
@@ -13,29 +14,31 @@ import {StatGrid} from 'app/components/statCard/StatGrid';
 import {Text} from 'app/components/Text';
 import {Touchable} from 'app/components/Touchable';
 import {selectCatalog} from 'app/store/catalogSlice';
+import {useTheme} from 'app/theme/ThemeProvider';
 import {TOUCH_TARGET_SIZE} from 'app/theme/tokens';
 import {compareCardSides} from 'core/catalog/cardSides';
 import {createCustomEntry} from 'core/customCard/customEntries';
 import {PreviewHeader} from './PreviewHeader';
 
 const MAX_SHOWN_ABILITY_COUNT = 2;
-const MAX_SHOWN_TEXT_LENGTH = 160;
+const MAX_SHOWN_TEXT_LENGTH = 260;
 
-/** Returns how many of the leading abilities fit without pushing the name field off the screen. The first is always shown. */
+/** Returns how many of the leading abilities fit without pushing the name field off the screen. */
 function countShownAbilities(abilities) {
     const candidates = abilities.slice(0, MAX_SHOWN_ABILITY_COUNT);
-    return sumBy(candidates, 'ability.text.length') > MAX_SHOWN_TEXT_LENGTH ? 1 : candidates.length;
+    return takeWhile(candidates, (_candidate, index) => sumBy(candidates.slice(0, index + 1), 'ability.text.length') <= MAX_SHOWN_TEXT_LENGTH).length;
 }
 
 /** The card as it is typed, in short, built from Card Detail's parts. */
 export function CardPreview({customCard, onOpenFullPreview}) {
     const {t} = useTranslation('customCards');
+    const {isLargeText} = useTheme();
     const entry = createCustomEntry(customCard, useSelector(selectCatalog));
     const [selectedSideName, setSelectedSideName] = useState('healthy');
     const [card] = entry.cards;
     const {sideName, stats, abilities} = compareCardSides(card.stats, selectedSideName);
     const otherSideName = card.stats.sides.find(({side}) => side !== sideName)?.side;
-    const shownCount = countShownAbilities(abilities);
+    const shownCount = isLargeText ? 0 : countShownAbilities(abilities);
 
     return (
         <Panel role="group" aria-label={t('preview.title')}>
@@ -57,7 +60,7 @@ export function CardPreview({customCard, onOpenFullPreview}) {
             {abilities.length > shownCount && (
                 <Touchable onPress={onOpenFullPreview} style={styles.moreRow}>
                     <Text variant="captionStrong" color="link">
-                        {t('preview.moreAbilities', {count: abilities.length - shownCount})}
+                        {t(shownCount > 0 ? 'preview.moreAbilities' : 'preview.abilities', {count: abilities.length - shownCount})}
                     </Text>
                     <Icon icon={ChevronRight} size={16} color="link" />
                 </Touchable>

@@ -10,11 +10,12 @@ import {useTheme} from 'app/theme/ThemeProvider';
 import {SCREEN_MARGIN} from 'app/theme/tokens';
 
 const MIN_HEIGHT = 116;
-const IMAGE_SIZE = 180;
+const IMAGE_SIZE = 160;
 const INITIALS_WIDTH = 112;
+const INITIALS_OFFSET = 32;
 const LONG_NAME_LENGTH = 20;
 
-/** The art and the name at the top of the preview. Its children stand beside the badges. */
+/** The art and the name at the top of the preview. Its children stand in the top right corner. */
 export function PreviewHeader({entry, children}) {
     const {t} = useTranslation();
     const {getTextStyle} = useTheme();
@@ -31,15 +32,15 @@ export function PreviewHeader({entry, children}) {
                 width={width}
                 height={height}
                 centerX={width - INITIALS_WIDTH / 2 - 6}
-                centerY={height / 2}
+                centerY={(height + INITIALS_OFFSET) / 2}
                 imageSize={IMAGE_SIZE}
             />
             <View style={styles.badges}>
                 <ThreatBadge threat={entry.threat} variant="accent" />
                 <Badge label={t('entry.custom')} tone="onArt" />
-                {children}
+                <View style={styles.corner}>{children}</View>
             </View>
-            <Text variant="screenTitle" color="onArt" style={{fontSize, lineHeight: fontSize * 1.1}}>
+            <Text variant="screenTitle" color="onArt" style={[styles.name, {fontSize, lineHeight: fontSize * 1.1}]}>
                 {entry.name}
             </Text>
         </View>
@@ -47,6 +48,8 @@ export function PreviewHeader({entry, children}) {
 }
 
 const styles = StyleSheet.create({
-    header: {minHeight: MIN_HEIGHT, paddingLeft: 14, paddingRight: INITIALS_WIDTH, paddingTop: 9, paddingBottom: 11, justifyContent: 'space-between'},
-    badges: {minHeight: 44, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', alignContent: 'center', columnGap: 8},
+    header: {minHeight: MIN_HEIGHT, paddingHorizontal: 14, paddingTop: 5, paddingBottom: 11, justifyContent: 'space-between'},
+    badges: {minHeight: 44, flexDirection: 'row', alignItems: 'center', gap: 8},
+    corner: {marginLeft: 'auto'},
+    name: {marginRight: INITIALS_WIDTH - 14},
 });

@@ -46,7 +46,8 @@ const useStyles = createStylesHook(({colors, textScale}) => ({
     toolbar: {marginHorizontal: -GAP, marginBottom: 8},
     keys: {paddingHorizontal: GAP, gap: 6},
     key: {
-        minWidth: 50,
+        // On common phone widths this cuts the last visible key off, which shows that the row scrolls.
+        minWidth: 57,
         paddingHorizontal: 6,
         paddingTop: 7,
         paddingBottom: 4,

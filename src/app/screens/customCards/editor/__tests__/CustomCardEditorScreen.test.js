@@ -3,6 +3,7 @@ import {selectCustomCardDraftsById} from 'app/store/customCardDraftsSlice';
 import {selectCustomCard} from 'app/store/recordSelectors';
 import {storeServerRecord} from 'app/store/recordsSlice';
 import {CUSTOM_CARD} from 'core/sync/recordTypes';
+import {buildAbility} from 'test/builders/catalog';
 import {buildCustomCard} from 'test/builders/customCard';
 import {buildRosterContent} from 'test/builders/roster';
 import {buildServerRecord, buildUser} from 'test/builders/userData';
@@ -72,6 +73,15 @@ describe('CustomCardEditorScreen', () => {
         await pressButton('Show the Injured side');
 
         expect(getPreview().getByLabelText('Stamina 4 (was 5)')).toBeOnTheScreen();
+    });
+
+    it('leaves an ability that would push the form off the screen to the full preview', async () => {
+        const abilities = [buildAbility({name: 'Salvage', text: 'Gain power. '.repeat(30)})];
+
+        await renderCustomCardEditor({account: {customCards: [buildCustomCard({abilities})]}});
+
+        expect(getPreview().queryByText('Salvage')).not.toBeOnTheScreen();
+        expect(getPreview().getByRole('button', {name: '1 ability'})).toBeOnTheScreen();
     });
 
     it('starts from a catalog character', async () => {
