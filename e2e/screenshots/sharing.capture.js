@@ -1,4 +1,6 @@
-import {chooseRosterAction, createRoster, importRoster} from '../support/rosters';
+import {scrollList} from '../support/catalog';
+import {pauseRequests} from '../support/pauseRequests';
+import {chooseRosterAction, createRoster, getRosterNameField, importRoster} from '../support/rosters';
 import {
     chooseListAction,
     closeSheet,
@@ -8,6 +10,7 @@ import {
     pickSquad,
     readShareUrl,
     receiveLink,
+    scrollToSquadSummary,
     searchPublished,
 } from '../support/sharing';
 import {SAMPLE_EMAIL, signIn} from '../support/signIn';
@@ -15,16 +18,6 @@ import {expect, test} from './fixtures';
 
 function scrollToText(device, text) {
     return device.getText(text, {exact: true}).evaluate((element) => element.scrollIntoView({block: 'center'}));
-}
-
-/** Keeps requests that match `urlPattern` pending until the returned function is called. */
-async function pauseRequests({page}, urlPattern) {
-    let resumeRequests;
-    const resumption = new Promise((resolve) => {
-        resumeRequests = resolve;
-    });
-    await page.route(urlPattern, (route) => resumption.then(() => route.fallback()));
-    return resumeRequests;
 }
 
 test('share and publish', async ({device, server, captureScreen}) => {
@@ -62,8 +55,7 @@ test('share and publish', async ({device, server, captureScreen}) => {
     await expect(device.getText('by Skybound', {exact: true})).toBeVisible();
     await captureScreen('viewer-incomplete');
     await device.getButton('Copy to my rosters').click();
-    await device.page.mouse.move(160, 300);
-    await device.page.mouse.wheel(0, 9000);
+    await scrollList(device.page, 9000);
     await captureScreen('viewer-copied');
     await device.page.getByRole('tab', {name: 'Plan a squad'}).click();
     await getCandidate(device, 'Tin Jackal · Custom').click();
@@ -78,6 +70,13 @@ test('published', async ({device, server, captureScreen}) => {
     resumeRequests();
     await expect(device.getText(/^by /).first()).toBeVisible();
     await captureScreen('published-list');
+
+    server.setFaults({isFailing: true});
+    await device.openTab('Catalog');
+    await device.openTab('Rosters');
+    await expect(device.getText('Couldn’t refresh this list.')).toBeVisible();
+    await captureScreen('published-refresh-failed');
+    server.setFaults({});
 
     await searchPublished(device, 'zeppelin');
     await expect(device.getText('No rosters match')).toBeVisible();
@@ -109,16 +108,39 @@ test('viewer and squad planner', async ({device, page, server, captureScreen}) =
     await page.getByRole('tab', {name: 'Plan a squad'}).click();
     await captureScreen('squad-start');
     await pickSquad(device, 17, ['Stormcaller', 'Captain Zenith', 'Kestrel', 'Élan']);
-    await scrollToText(device, '14 of 17 threat');
+    await scrollToSquadSummary(device);
     await captureScreen('squad-planned');
     await getCandidate(device, 'Old Fang').click();
+    await scrollToSquadSummary(device);
     await captureScreen('squad-over-limit');
     await scrollToText(device, 'Squad');
     await captureScreen('squad-details');
     await getCandidate(device, 'Kestrel').click();
-    await scrollToText(device, 'Not with this squad');
+    await scrollToText(device, 'Unusable tactics');
     await captureScreen('squad-tactics');
+});
 
+test('viewer requests', async ({device, server, captureScreen}) => {
+    const url = await fetchPublishedUrl(server, 'League night');
+    await device.launch();
+    await expect(device.getButton(/^Ash-Walker/)).toBeVisible();
+    const resumeRequests = await pauseRequests(device, url);
+    await receiveLink(device, url);
+    await captureScreen('viewer-loading');
+    server.setFaults({isFailing: true});
+    resumeRequests();
+    await expect(device.getText('Couldn’t load this roster')).toBeVisible();
+    await captureScreen('viewer-error');
+
+    server.setFaults({});
+    await device.getButton('Retry').click();
+    await expect(device.getText('by Skybound')).toBeVisible();
+    server.setFaults({isFailing: true});
+    await device.returnToForeground();
+    await expect(device.getText('Couldn’t check this roster for changes.')).toBeVisible();
+    await captureScreen('viewer-refresh-failed');
+
+    server.setFaults({});
     await receiveLink(device, 'rollcall://r/0000000000');
     await expect(device.getText('Roster no longer available')).toBeVisible();
     await captureScreen('viewer-unavailable');
@@ -126,9 +148,26 @@ test('viewer and squad planner', async ({device, page, server, captureScreen}) =
     await receiveLink(device, 'rollcall://r/1111111111');
     await expect(device.getText('You’re offline')).toBeVisible();
     await captureScreen('viewer-offline');
+});
 
+test('an empty roster', async ({device, page, server, captureScreen}) => {
     await device.launch();
+    await signIn(device, server);
     await createRoster(device, 'Sky patrol');
     await chooseRosterAction(device, 'Plan a squad');
+    await expect(page.getByRole('alert')).toBeHidden();
     await captureScreen('squad-no-characters');
+    await device.goBack();
+
+    await chooseRosterAction(device, 'Share link');
+    const url = await readShareUrl(device);
+    await closeSheet(device);
+    await getRosterNameField(device).fill('Night patrol');
+    await chooseRosterAction(device, 'Share link');
+    await expect(page.getByRole('alert')).toBeHidden();
+    await captureScreen('sharing-link-unsaved');
+
+    await receiveLink(device, url);
+    await expect(device.getText('No cards yet')).toBeVisible();
+    await captureScreen('viewer-empty');
 });

@@ -46,8 +46,17 @@ export async function fetchPublishedUrl(server, rosterName) {
     return `${server.url}/r/${rosters[0].slug}`;
 }
 
+/** Without `characterName` it matches every tile of the squad planner. */
 export function getCandidate({page}, characterName) {
     return page.getByRole('group', {name: 'Characters'}).getByRole('checkbox', {name: characterName});
+}
+
+/** Scrolls the threat limits to just below the collapsed header, which leaves the summary and the tiles in view. */
+export function scrollToSquadSummary({page}) {
+    return page.getByRole('radiogroup', {name: 'Threat limit'}).evaluate((element) => {
+        element.style.scrollMarginTop = '110px';
+        element.scrollIntoView();
+    });
 }
 
 export async function pickSquad(device, threatLimit, characterNames) {

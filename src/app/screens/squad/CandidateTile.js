@@ -7,16 +7,21 @@ import {useSelector} from 'react-redux';
 import {Artwork} from 'app/components/art/Artwork';
 import {EntryBadge} from 'app/components/EntryBadge';
 import {Icon} from 'app/components/Icon';
+import {Span} from 'app/components/Span';
 import {Text} from 'app/components/Text';
 import {ThreatBadge} from 'app/components/ThreatBadge';
 import {Touchable} from 'app/components/Touchable';
 import {joinDetails} from 'app/i18n/describeEntry';
 import {selectCatalog} from 'app/store/catalogSlice';
 import {createStylesHook} from 'app/theme/createStylesHook';
+import {useTheme} from 'app/theme/ThemeProvider';
 import {FONTS, RADIUS} from 'app/theme/tokens';
 import {getDistinguishingAlterEgo} from 'core/catalog/getDistinguishingAlterEgo';
 
 const BORDER_WIDTH = 2;
+
+/** Large text needs wide tiles. Artwork of that width would push the last rows too far from the summary. */
+const LARGE_TEXT_ARTWORK_SIZE = 64;
 
 const APPEARANCES = {
     selected: {icon: Check, iconColor: 'onAccent'},
@@ -27,38 +32,41 @@ const APPEARANCES = {
 };
 
 /** A character that can join the squad. One that does not fit is dimmed but selectable, because card text can override the squad rules. */
-export function CandidateTile({entry, status, size, maxTextScale, onToggle, onOpen}) {
+export function CandidateTile({entry, status, width, maxTextScale, onToggle, onOpen}) {
     const {t} = useTranslation('sharing');
+    const {isLargeText} = useTheme();
     const styles = useStyles();
     const alterEgo = useSelector((state) => getDistinguishingAlterEgo(entry, selectCatalog(state)));
     const {name, color, imagePath, threat} = entry;
     const {icon, iconColor, isDimmed, labelKey} = APPEARANCES[status];
-    const title = alterEgo ? `${name} (${alterEgo})` : name;
-    const artworkSize = size - 2 * BORDER_WIDTH;
+    const artworkSize = isLargeText ? LARGE_TEXT_ARTWORK_SIZE : width - 2 * BORDER_WIDTH;
 
     return (
         <Touchable
             role="checkbox"
             aria-checked={status === 'selected'}
-            aria-label={joinDetails([title, entry.isCustom && t('common:entry.custom'), t('common:threat', {threat}), labelKey && t(labelKey)])}
+            aria-label={joinDetails([name, alterEgo, entry.isCustom && t('common:entry.custom'), t('common:threat', {threat}), labelKey && t(labelKey)])}
             accessibilityActions={[{name: 'openCard', label: t('squad.openCard')}]}
             onAccessibilityAction={onOpen}
             onPress={onToggle}
             onLongPress={onOpen}
-            style={{width: size}}>
-            <View style={[styles.frame, status === 'selected' && styles.selectedFrame, isDimmed && styles.dimmed]}>
-                <Artwork name={name} color={color} imagePath={imagePath} height={artworkSize} initialsSize={artworkSize * 0.38} />
-                <View style={styles.threat}>
-                    <ThreatBadge threat={threat} variant="onArt" size={26} />
+            style={{width}}>
+            <View style={styles.portrait}>
+                <View style={[styles.frame, status === 'selected' && styles.selectedFrame, isDimmed && styles.dimmed]}>
+                    <Artwork name={name} color={color} imagePath={imagePath} height={artworkSize} initialsSize={artworkSize * 0.38} />
+                    <View style={styles.threat}>
+                        <ThreatBadge threat={threat} variant="onArt" size={26} />
+                    </View>
                 </View>
+                {icon && (
+                    <View style={[styles.mark, styles[status]]}>
+                        <Icon icon={icon} size={13} color={iconColor} strokeWidth={3.5} />
+                    </View>
+                )}
             </View>
-            {icon && (
-                <View style={[styles.mark, styles[status]]}>
-                    <Icon icon={icon} size={13} color={iconColor} strokeWidth={3.5} />
-                </View>
-            )}
-            <Text variant="caption" color={isDimmed ? 'textSecondary' : 'text'} maxScale={maxTextScale} numberOfLines={2} style={styles.name}>
-                {title}
+            <Text variant="caption" color={isDimmed ? 'textSecondary' : 'text'} maxScale={maxTextScale} style={styles.name}>
+                {name}
+                {alterEgo && <Span color="textSecondary">{`\n${alterEgo}`}</Span>}
             </Text>
             {entry.isCustom && (
                 <View style={styles.badge}>
@@ -70,6 +78,7 @@ export function CandidateTile({entry, status, size, maxTextScale, onToggle, onOp
 }
 
 const useStyles = createStylesHook(({colors}) => ({
+    portrait: {alignSelf: 'center'},
     frame: {padding: BORDER_WIDTH, borderRadius: RADIUS.thumbnail + BORDER_WIDTH},
     selectedFrame: {backgroundColor: colors.accent},
     dimmed: {opacity: 0.35},

@@ -14,7 +14,7 @@ export function SquadAffiliations({squad: {affiliations, members}, onOpenAffilia
     const {t} = useTranslation('sharing');
 
     return (
-        <Section title={t('squad.affiliation')} detail={affiliations.length > 1 && t('squad.chooseOne')}>
+        <Section title={t('squad.affiliation')} detail={affiliations.length > 1 && t('squad.severalAffiliations')}>
             <Panel>
                 {affiliations.length === 0 && (
                     <ListRow

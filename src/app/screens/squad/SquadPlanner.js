@@ -1,3 +1,4 @@
+import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from 'app/components/EmptyState';
@@ -11,14 +12,16 @@ import {SquadTactics} from './SquadTactics';
 import {ThreatLimitPicker} from './ThreatLimitPicker';
 import {useSquad} from './useSquad';
 
-export function SquadPlanner({roster, rosterKey, onOpenAffiliation, onOpenEntry}) {
+/** `onAddCharacters` is set for a roster that the player can edit. */
+export function SquadPlanner({roster, rosterKey, onAddCharacters, onOpenAffiliation, onOpenEntry}) {
     const {t} = useTranslation('sharing');
     const showToast = useShowToast();
     const {squad, threatLimits, setThreatLimit, setMembers, toggleMember} = useSquad(roster, rosterKey);
     const {candidates, members, threatLimit} = squad;
 
     if (candidates.length === 0) {
-        return <EmptyState icon={Users} title={t('squad.emptyTitle')} message={t('squad.emptyMessage')} />;
+        const action = onAddCharacters && {label: t('squad.emptyAction'), icon: Plus, onPress: onAddCharacters};
+        return <EmptyState isCompact icon={Users} title={t('squad.emptyTitle')} message={t('squad.emptyMessage')} action={action} />;
     }
 
     function clearSquad() {
@@ -33,7 +36,7 @@ export function SquadPlanner({roster, rosterKey, onOpenAffiliation, onOpenEntry}
             <CandidateGrid candidates={candidates} onToggle={toggleMember} onOpenEntry={onOpenEntry} />
             {members.length > 0 && <SquadAffiliations squad={squad} onOpenAffiliation={onOpenAffiliation} />}
             <EntrySection title={t('squad.members')} entries={members} onOpenEntry={onOpenEntry} />
-            <SquadTactics squad={squad} format={roster.format} onOpenEntry={onOpenEntry} />
+            {members.length > 0 && <SquadTactics squad={squad} format={roster.format} onOpenEntry={onOpenEntry} />}
             <EntrySection title={t('squad.crises', {threatLimit})} entries={listCrisesWithLimit(roster, threatLimit)} onOpenEntry={onOpenEntry} />
         </>
     );

@@ -8,7 +8,7 @@ export function RosterCards({roster, onOpenEntry}) {
     const {t} = useTranslation('sharing');
 
     if (roster.items.length === 0) {
-        return <EmptyState icon={Layers} title={t('viewer.emptyTitle')} message={t('viewer.emptyMessage')} />;
+        return <EmptyState isCompact icon={Layers} title={t('viewer.emptyTitle')} message={t('viewer.emptyMessage')} />;
     }
     return (
         <>

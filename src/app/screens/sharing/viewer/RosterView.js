@@ -11,7 +11,7 @@ import {RosterCards} from './RosterCards';
 const VIEW_NAMES = ['cards', 'squad'];
 
 /** A resolved roster, read-only: its cards below `cardsHeader`, or the squad planner, which stores its selection under `rosterKey`. */
-export function RosterView({roster, rosterKey, initialViewName, cardsHeader, onOpenAffiliation, onOpenEntry, ...detailViewProps}) {
+export function RosterView({roster, rosterKey, initialViewName, cardsHeader, onAddCharacters, onOpenAffiliation, onOpenEntry, ...detailViewProps}) {
     const {t} = useTranslation('sharing');
     const [viewName, setViewName] = useState(initialViewName);
     const {affiliation, format} = roster;
@@ -29,7 +29,15 @@ export function RosterView({roster, rosterKey, initialViewName, cardsHeader, onO
             <SegmentedControl label={t('viewer.viewSwitch')} options={viewOptions} value={viewName} onChange={setViewName} />
             {viewName === 'cards' && cardsHeader}
             {viewName === 'cards' && <RosterCards roster={roster} onOpenEntry={onOpenEntry} />}
-            {viewName === 'squad' && <SquadPlanner roster={roster} rosterKey={rosterKey} onOpenAffiliation={onOpenAffiliation} onOpenEntry={onOpenEntry} />}
+            {viewName === 'squad' && (
+                <SquadPlanner
+                    roster={roster}
+                    rosterKey={rosterKey}
+                    onAddCharacters={onAddCharacters}
+                    onOpenAffiliation={onOpenAffiliation}
+                    onOpenEntry={onOpenEntry}
+                />
+            )}
         </EntryDetailView>
     );
 }

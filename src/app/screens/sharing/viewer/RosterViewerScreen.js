@@ -50,7 +50,7 @@ export function RosterViewerScreen({slug, onBack, ...linkProps}) {
 
     return (
         <Screen>
-            <StackHeader title={sharedRoster?.content.name} onBack={onBack} />
+            <StackHeader title={sharedRoster?.content.name ?? t('viewer.title')} onBack={onBack} />
             {sharedRoster ? <CatalogGate skeleton={<RosterViewSkeleton />} /> : <ScreenScrollView hasBottomInset>{renderRequestState()}</ScreenScrollView>}
         </Screen>
     );

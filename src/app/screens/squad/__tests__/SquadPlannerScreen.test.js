@@ -9,16 +9,16 @@ const getCandidate = (name) => screen.getByLabelText(name, {exact: false});
 
 /** The limit starts at 17. */
 async function renderPlanner(memberNames, characterIds = CHARACTER_IDS) {
-    const onOpenEntry = jest.fn();
+    const callbacks = {onAddCharacters: jest.fn(), onOpenEntry: jest.fn()};
     const rosters = [{id: 'roster-1', content: buildRosterContent({characterRefs: buildCharacterRefs(characterIds)})}];
-    const {user} = await renderWithProviders(<SquadPlannerScreen rosterId="roster-1" onOpenEntry={onOpenEntry} />, {
+    const {user} = await renderWithProviders(<SquadPlannerScreen rosterId="roster-1" {...callbacks} />, {
         tables: buildRosterTables(),
         account: {rosters},
     });
     for (const name of memberNames) {
         await user.press(getCandidate(name));
     }
-    return {user, onOpenEntry};
+    return {user, ...callbacks};
 }
 
 describe('SquadPlannerScreen', () => {
@@ -70,12 +70,20 @@ describe('SquadPlannerScreen', () => {
     it('names the affiliation that an unusable tactic requires', async () => {
         await renderPlanner(['Old Fang']);
 
-        expect(screen.getByLabelText('Not with this squad')).toHaveTextContent(/Air Cover.*Requires affiliation Skywatch/);
+        expect(screen.getByLabelText('Unusable tactics')).toHaveTextContent(/Air Cover.*Requires affiliation Skywatch/);
     });
 
-    it('explains a roster without characters', async () => {
-        await renderPlanner([], []);
+    it('shows the whole name and alter ego of characters that share a name', async () => {
+        await renderPlanner([]);
 
-        expect(screen.getByText('No characters to pick from')).toBeOnTheScreen();
+        expect(screen.getByText('Vigil Ruth Vance')).not.toHaveProp('numberOfLines');
+    });
+
+    it('offers to add characters to a roster without any', async () => {
+        const {user, onAddCharacters} = await renderPlanner([], []);
+
+        await user.press(screen.getByRole('button', {name: 'Add characters'}));
+
+        expect(onAddCharacters).toHaveBeenCalled();
     });
 });
