@@ -1,5 +1,5 @@
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
-import FileOutput from 'lucide-react-native/icons/file-output';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo from 'lucide-react-native/icons/undo-2';
 import Users from 'lucide-react-native/icons/users';
@@ -14,7 +14,6 @@ import {ShareSheet} from 'app/screens/sharing/share/ShareSheet';
 import {VISIBILITY_ACTION_NAMES, VisibilityDialog} from 'app/screens/sharing/share/VisibilityDialog';
 import {selectCatalog} from 'app/store/catalogSlice';
 import {selectResolvedRoster} from 'app/store/rosterSelectors';
-import {selectSessionId} from 'app/store/sessionSlice';
 import {describeInvalidity, getRosterTitle} from '../describeRoster';
 import {ExportSheet} from '../export/ExportSheet';
 import {DeleteRosterDialog} from './DeleteRosterDialog';
@@ -26,7 +25,6 @@ import {useDuplicateRoster} from './useDuplicateRoster';
 export function RosterMenu({workingCopy, isOpen, onClose, onOpenRoster, onPlanSquad, onSave, onBeforeDelete}) {
     const {t} = useTranslation('rosters');
     const catalog = useSelector(selectCatalog);
-    const sessionId = useSelector(selectSessionId);
     const roster = useSelector((state) => selectResolvedRoster(state, workingCopy.content));
     const duplicateRoster = useDuplicateRoster(onOpenRoster);
     const [overlayName, setOverlayName] = useState(null);
@@ -62,7 +60,7 @@ export function RosterMenu({workingCopy, isOpen, onClose, onOpenRoster, onPlanSq
                 <Panel>
                     <MenuRow icon={Users} label={t('sharing:menu.planSquad')} hint={t('sharing:menu.planSquadHint')} onPress={handlePlanSquadPress} />
                     <MenuRow
-                        icon={FileOutput}
+                        icon={FileUp}
                         label={t('menu.export')}
                         hint={t('menu.exportHint')}
                         disabledReason={invalidityReason}
@@ -91,10 +89,7 @@ export function RosterMenu({workingCopy, isOpen, onClose, onOpenRoster, onPlanSq
                     onStopSharing={() => setOverlayName('stopSharing')}
                 />
             )}
-            {/* The key clears the dialog's 401 error after a new sign-in. */}
-            {record && VISIBILITY_ACTION_NAMES.includes(overlayName) && (
-                <VisibilityDialog key={sessionId} actionName={overlayName} record={record} onClose={closeOverlay} />
-            )}
+            {record && VISIBILITY_ACTION_NAMES.includes(overlayName) && <VisibilityDialog actionName={overlayName} record={record} onClose={closeOverlay} />}
             {record && <RevertRosterDialog record={record} isOpen={overlayName === 'revert'} onClose={closeOverlay} />}
             <DeleteRosterDialog workingCopy={workingCopy} isOpen={overlayName === 'delete'} onClose={closeOverlay} onBeforeDelete={onBeforeDelete} />
         </>
