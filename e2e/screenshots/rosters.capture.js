@@ -3,15 +3,18 @@ import {
     CHARACTER_NAMES,
     chooseAffiliation,
     chooseRosterAction,
+    closeOverlay,
     getRosterCard,
     getRosterNameField,
     importRoster,
     openRosterMenu,
     pickCard,
     reviewRosterText,
+    saveRoster,
+    scrollToElement,
     SECURE_NAMES,
 } from '../support/rosters';
-import {SAMPLE_EMAIL, signIn} from '../support/signIn';
+import {completeSignIn, openSignIn, SAMPLE_EMAIL, signIn} from '../support/signIn';
 import {expect, test} from './fixtures';
 
 const TYPED_LIST = [
@@ -26,14 +29,6 @@ const TYPED_LIST = [
     'ion storm',
     'penguins',
 ];
-
-function scrollToElement(locator) {
-    return locator.evaluate((element) => element.scrollIntoView({block: 'start'}));
-}
-
-function closeOverlay(page) {
-    return page.mouse.click(10, 10);
-}
 
 test('building a roster', async ({device, page, captureScreen}) => {
     await device.launch();
@@ -117,13 +112,23 @@ test('importing a roster', async ({device, page, captureScreen}) => {
     await reviewRosterText(device, TYPED_LIST.join('\n'));
     await captureScreen('rosters-import-review');
     await page.getByRole('radio', {name: 'Odessa'}).click();
-    await scrollToElement(device.getText('Close matches'));
+    await device.getButton('The Night Manager').click();
+    await captureScreen('rosters-import-search-empty');
+    await page.getByRole('searchbox').fill('night');
+    await captureScreen('rosters-import-search');
+    await page.getByRole('searchbox').fill('curfew');
+    await page.getByRole('dialog').getByRole('button', {name: 'Dr. Curfew'}).first().click();
+    await scrollToElement(device.getText('Not found'));
     await captureScreen('rosters-import-close-matches');
     await device.goBack();
     await captureScreen('rosters-import-text');
     await page.getByRole('textbox').fill('See you at eight?');
     await device.getButton('Review').click();
     await captureScreen('rosters-import-no-cards');
+    await device.getButton('Edit text').click();
+    await device.getButton('Clear').click();
+    await device.getButton('Review').click();
+    await captureScreen('rosters-import-empty');
 });
 
 test('a full roster', async ({device, page, captureScreen}) => {
@@ -140,4 +145,34 @@ test('a full roster', async ({device, page, captureScreen}) => {
     await page.mouse.move(x + 22, y + 80, {steps: 10});
     await captureScreen('rosters-editor-drag');
     await page.mouse.up();
+});
+
+test('rosters without a connection', async ({device, page, server, captureScreen}) => {
+    const pullUrl = `${server.url}/rosters?*`;
+    const pendingRoutes = [];
+    await device.launch();
+    await page.route(pullUrl, (route) => pendingRoutes.push(route));
+    await openSignIn(device);
+    await completeSignIn(device, server, SAMPLE_EMAIL);
+    await device.openTab('Rosters');
+    await captureScreen('rosters-loading');
+
+    await device.goOffline();
+    await Promise.all(pendingRoutes.map((route) => route.abort()));
+    await page.unroute(pullUrl);
+    await expect(device.getText('Couldn’t load your rosters')).toBeVisible();
+    await captureScreen('rosters-load-failed');
+
+    await device.goOnline();
+    await getRosterCard(device, 'Heavy metal').click();
+    await device.goOffline();
+    await getRosterNameField(device).fill('Heavier metal');
+    await saveRoster(device);
+    await device.goBack();
+    await getRosterCard(device, 'League night').click();
+    await chooseAffiliation(device, 'Wildkin');
+    await captureScreen('rosters-editor-hidden');
+    await device.goBack();
+    await device.getButton('Keep as draft').click();
+    await captureScreen('rosters-offline');
 });

@@ -1,14 +1,63 @@
-import {scrollList} from '../../support/catalog';
-import {reviewRosterText} from '../../support/rosters';
+import {chooseAffiliation, chooseRosterAction, closeOverlay, importRoster, openRosterMenu, reviewRosterText, scrollToElement} from '../../support/rosters';
 import {test} from '../fixtures';
-import {fetchLongestRosterNames} from './fetchLongestNames';
+import {fetchLongestNames} from './fetchLongestNames';
 
-test('importing and editing a roster of the longest names', async ({device, page, server, captureScreen}) => {
+const LONGEST_ROSTER_NAME = 'The longest night of the league season, second half (final)';
+
+async function fetchNames(server, sql) {
+    return (await server.query(sql)).rows.map(({name}) => name);
+}
+
+/** Returns the longest character and crisis names that make a valid Classic roster. */
+async function fetchValidRosterNames(server) {
+    return [
+        ...(await fetchNames(server, 'SELECT name FROM characters GROUP BY name HAVING count(*) = 1 ORDER BY length(name) DESC, name LIMIT 10')),
+        ...(await fetchLongestNames(server, 'crisis_secure', 3)),
+        ...(await fetchLongestNames(server, 'crisis_extract', 3)),
+    ];
+}
+
+test('importing an untitled list with ambiguous and misspelled names', async ({device, page, server, captureScreen}) => {
+    const [sharedName] = await fetchNames(server, 'SELECT name FROM characters GROUP BY name ORDER BY count(*) DESC, length(name) DESC LIMIT 1');
+    const [firstName, ...otherNames] = await fetchValidRosterNames(server);
     await device.launch();
-    await reviewRosterText(device, ['Longest names', ...(await fetchLongestRosterNames(server))].join('\n'));
+    await reviewRosterText(device, [firstName, sharedName, 'Qwxz', ...otherNames.map((name) => name.slice(1))].join('\n'));
     await captureScreen('rosters-any-import');
-    await device.getButton(/^Import \d+ cards?$/).click();
+    await scrollToElement(device.getText('Not found'));
+    await captureScreen('rosters-any-import-close-matches');
+    await device.getButton('Qwxz').click();
+    await page.getByRole('searchbox').fill(sharedName);
+    await captureScreen('rosters-any-import-search');
+});
+
+test('a roster of the longest names', async ({device, page, server, captureScreen}) => {
+    const [affiliationName] = await fetchNames(server, 'SELECT name FROM affiliations ORDER BY length(name) DESC LIMIT 1');
+    const [tacticName] = await fetchNames(server, 'SELECT name FROM cards ORDER BY cardinality(restriction_affiliation_ids) DESC, length(name) DESC LIMIT 1');
+    await device.launch();
+    await importRoster(device, LONGEST_ROSTER_NAME, await fetchValidRosterNames(server));
+    await chooseAffiliation(device, affiliationName);
+    await chooseRosterAction(device, 'Export');
+    await page.getByRole('tab', {name: 'Tournament'}).click();
+    await captureScreen('rosters-any-export');
+    await closeOverlay(page);
+
+    await device.getButton(/^Characters:/).click();
+    await captureScreen('rosters-any-picker-characters');
+    await page.getByRole('tab', {name: 'Secure crises:'}).click();
+    await captureScreen('rosters-any-picker-crises');
+    await page.getByRole('tab', {name: 'Tactics:'}).click();
+    await page.getByRole('searchbox').fill(tacticName);
+    await page.getByRole('checkbox').first().click();
+    await device.getButton('Done').click();
+
+    await device.getButton(/to fix before export/).click();
     await captureScreen('rosters-any-editor');
-    await scrollList(page, 1200);
-    await captureScreen('rosters-any-editor-scrolled');
+    await scrollToElement(device.getButton('Add characters'));
+    await captureScreen('rosters-any-editor-crises');
+    await openRosterMenu(device);
+    await captureScreen('rosters-any-menu');
+    await closeOverlay(page);
+    await device.goBack();
+    await device.getButton('Keep as draft').click();
+    await captureScreen('rosters-any-list');
 });

@@ -3,7 +3,7 @@ import {selectWorkingCopy} from 'app/store/rosterSelectors';
 import {editRosterDraft} from 'app/store/rosterThunks';
 import {getEntry} from 'core/catalog/entries';
 import {buildCatalog} from 'test/builders/catalog';
-import {buildCharacterRefs, buildRosterContent, buildRosterTables} from 'test/builders/roster';
+import {buildCharacterRefs, buildRosterContent, buildRosterTables, SECURE_IDS} from 'test/builders/roster';
 import {renderWithProviders} from 'test/renderWithProviders';
 import {AddToRosterButton} from '../cardDetail/AddToRosterButton';
 import {RostersWithCardSection} from '../cardDetail/RostersWithCardSection';
@@ -25,7 +25,7 @@ async function renderCardActions(entryId, {entryType = 'character', visibility} 
         await user.press(screen.getByRole('button', {name: 'Add to roster'}));
         await user.press(await screen.findByRole('button', {name}));
     }
-    return {store, addToRoster, onOpenRoster: props.onOpenRoster};
+    return {store, user, addToRoster, onOpenRoster: props.onOpenRoster};
 }
 
 describe('AddToRosterButton', () => {
@@ -56,6 +56,14 @@ describe('AddToRosterButton', () => {
         await addToRoster(/League night/);
 
         expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+    });
+
+    it('marks a roster whose section is full', async () => {
+        const {user} = await renderCardActions(SECURE_IDS[3], {entryType: 'crisis'});
+
+        await user.press(screen.getByRole('button', {name: 'Add to roster'}));
+
+        expect(await screen.findByRole('button', {name: /League night/})).toHaveTextContent(/Full$/);
     });
 
     it('refuses a duplicate with a message', async () => {

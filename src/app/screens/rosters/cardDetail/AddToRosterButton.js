@@ -1,27 +1,22 @@
-import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {Button} from 'app/components/Button';
-import {Icon} from 'app/components/Icon';
 import {Sheet} from 'app/components/Sheet';
 import {Text} from 'app/components/Text';
 import {selectWorkingCopies} from 'app/store/rosterSelectors';
-import {hasReference} from 'core/roster/editRoster';
 import {getEntryReference} from 'core/roster/entryReferences';
 import {PagedPanel} from '../parts/PagedPanel';
-import {RosterRow} from './RosterRow';
+import {AddToRosterRow} from './AddToRosterRow';
 import {useAddToRoster} from './useAddToRoster';
 
 /** "Add to roster" for a character, tactic, crisis or custom entry, with the sheet that picks the roster. */
-export function AddToRosterButton({entry, onOpenRoster, style}) {
+export function AddToRosterButton({entry, onOpenRoster, ...buttonProps}) {
     const {t} = useTranslation('rosters');
     const workingCopies = useSelector(selectWorkingCopies);
     const {addToRoster, addToNewRoster} = useAddToRoster(entry, onOpenRoster);
     const [isOpen, setIsOpen] = useState(false);
-    const reference = getEntryReference(entry);
-    const {section} = reference;
 
     function handleRosterPress(workingCopy) {
         if (addToRoster(workingCopy)) {
@@ -34,27 +29,18 @@ export function AddToRosterButton({entry, onOpenRoster, style}) {
         addToNewRoster();
     }
 
-    function renderRow(workingCopy) {
-        const hasCard = hasReference(workingCopy.content, reference);
-        const getSubtitle = ({sections, limits}) =>
-            hasCard
-                ? t('cardDetail.alreadyIn')
-                : t('sectionCount', {section: t(`sections.${section}`), count: sections[section].length, limit: limits[section]});
-
-        return (
-            <RosterRow
-                key={workingCopy.id}
-                workingCopy={workingCopy}
-                getSubtitle={getSubtitle}
-                trailing={<Icon icon={hasCard ? Check : Plus} color={hasCard ? 'success' : 'textSecondary'} />}
-                onPress={() => handleRosterPress(workingCopy)}
-            />
-        );
-    }
+    const renderRow = (workingCopy) => (
+        <AddToRosterRow
+            key={workingCopy.id}
+            content={workingCopy.content}
+            reference={getEntryReference(entry)}
+            onPress={() => handleRosterPress(workingCopy)}
+        />
+    );
 
     return (
         <>
-            <Button icon={Plus} label={t('cardDetail.add')} onPress={() => setIsOpen(true)} style={style} />
+            <Button icon={Plus} label={t('cardDetail.add')} onPress={() => setIsOpen(true)} {...buttonProps} />
             <Sheet
                 isOpen={isOpen}
                 onClose={() => setIsOpen(false)}

@@ -4,7 +4,6 @@ import {Section} from 'app/components/Section';
 import {selectWorkingCopies} from 'app/store/rosterSelectors';
 import {hasReference} from 'core/roster/editRoster';
 import {getEntryReference} from 'core/roster/entryReferences';
-import {describeRoster} from '../describeRoster';
 import {PagedPanel} from '../parts/PagedPanel';
 import {RosterRow} from './RosterRow';
 
@@ -16,15 +15,7 @@ export function RostersWithCardSection({entry, onOpenRoster}) {
     const reference = getEntryReference(entry);
     const workingCopies = useSelector(selectWorkingCopies).filter(({content}) => hasReference(content, reference));
 
-    const renderRow = (workingCopy) => (
-        <RosterRow
-            key={workingCopy.id}
-            workingCopy={workingCopy}
-            getSubtitle={(roster) => describeRoster(roster, t)}
-            hasChevron
-            onPress={() => onOpenRoster(workingCopy.id)}
-        />
-    );
+    const renderRow = ({id, content}) => <RosterRow key={id} content={content} hasChevron onPress={() => onOpenRoster(id)} />;
 
     if (workingCopies.length === 0) {
         return null;

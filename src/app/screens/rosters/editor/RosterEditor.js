@@ -52,7 +52,9 @@ export function RosterEditor({workingCopy, leaveGuard, onBack, onOpenEntry, onOp
             <Panel>
                 <RosterCounters roster={roster} onSectionPress={onOpenPicker} />
             </Panel>
-            <ValiditySummary roster={roster} onOpenPicker={onOpenPicker} onOpenSetting={setOpenSettingField} onRemoveItem={removeItemWithUndo} />
+            {roster.items.length > 0 && (
+                <ValiditySummary roster={roster} onOpenPicker={onOpenPicker} onOpenSetting={setOpenSettingField} onRemoveItem={removeItemWithUndo} />
+            )}
             <RosterNotices roster={roster} record={record} onRemoveItem={removeItemWithUndo} onOpenErrata={onOpenErrata} />
         </>
     );

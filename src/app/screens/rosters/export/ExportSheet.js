@@ -1,4 +1,3 @@
-import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -56,8 +55,7 @@ export function ExportSheet({roster, isOpen, onClose}) {
             headerAction={rosterCode && <TextButton label={t('export.copyCode')} onPress={copyRosterCode} />}
             footer={<ExportActions title={name} text={text} />}>
             <SegmentedControl label={t('export.format')} options={formatOptions} value={exportFormat} onChange={setExportFormat} />
-            {omittedNames.length > 0 && <Banner icon={Info} message={describeOmission(exportFormat, omittedNames, t)} />}
-            <ExportPreview key={exportFormat} text={text} />
+            <ExportPreview key={exportFormat} text={text} notice={omittedNames.length > 0 && describeOmission(exportFormat, omittedNames, t)} />
         </Sheet>
     );
 }

@@ -2,17 +2,16 @@ import Ban from 'lucide-react-native/icons/ban';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
-import {CheckMark} from 'app/components/CheckMark';
 import {EntryRow} from 'app/components/EntryRow';
 import {IconTile} from 'app/components/IconTile';
 import {ListRow} from 'app/components/ListRow';
 import {Panel} from 'app/components/Panel';
 import {Text} from 'app/components/Text';
-import {ThreatBadge} from 'app/components/ThreatBadge';
 import {describeEntry, joinDetails} from 'app/i18n/describeEntry';
 import {selectCatalog} from 'app/store/catalogSlice';
 import {GAP} from 'app/theme/tokens';
 import {ROSTER_ARTWORK_SIZE} from '../parts/RosterItemRow';
+import {ThreatCheckMark} from '../parts/ThreatCheckMark';
 
 function describeCandidate(entry, catalog, t) {
     const typeLabel = entry.type === 'crisis' ? describeEntry(entry, catalog, t) : t(`common:entry.types.${entry.type}`);
@@ -28,12 +27,7 @@ export function ImportQuestion({item, choice, onChoose}) {
     const getRadioProps = (entry) => ({
         role: 'radio',
         'aria-checked': choice === entry,
-        trailing: (
-            <>
-                {entry !== null && entry.threat !== null && <ThreatBadge threat={entry.threat} />}
-                <CheckMark isRound isChecked={choice === entry} />
-            </>
-        ),
+        trailing: <ThreatCheckMark isRound threat={entry?.threat ?? null} isChecked={choice === entry} />,
         onPress: () => onChoose(entry),
     });
 

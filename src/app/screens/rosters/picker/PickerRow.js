@@ -4,11 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Artwork} from 'app/components/art/Artwork';
-import {CheckMark} from 'app/components/CheckMark';
 import {Icon} from 'app/components/Icon';
 import {EntryResultRow} from 'app/components/search/EntryResultRow';
 import {Span} from 'app/components/Span';
-import {ThreatBadge} from 'app/components/ThreatBadge';
 import {Touchable} from 'app/components/Touchable';
 import {selectCatalog} from 'app/store/catalogSlice';
 import {selectIsItemMissing} from 'app/store/rosterSelectors';
@@ -18,6 +16,7 @@ import {getEntryReference} from 'core/roster/entryReferences';
 import {findMatchingPassage} from 'core/search/findMatchingPassage';
 import {describeItem} from '../describeItem';
 import {ROSTER_ARTWORK_SIZE} from '../parts/RosterItemRow';
+import {ThreatCheckMark} from '../parts/ThreatCheckMark';
 
 /** A checkbox row whose artwork opens the card. `problemText` says why the card would make the roster invalid. */
 export const PickerRow = memo(function PickerRowContent({entry, queryText, affiliationId, isSelected, isRestricted, problemText, onToggle, onOpen}) {
@@ -60,12 +59,7 @@ export const PickerRow = memo(function PickerRowContent({entry, queryText, affil
                     </View>
                 </Touchable>
             }
-            trailing={
-                <>
-                    {entry.threat !== null && <ThreatBadge threat={entry.threat} />}
-                    <CheckMark isChecked={isSelected} />
-                </>
-            }
+            trailing={<ThreatCheckMark threat={entry.threat} isChecked={isSelected} />}
             onPress={() => onToggle({entry, reference: getEntryReference(entry)})}
             {...getSubtitleProps()}
         />
