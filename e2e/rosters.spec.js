@@ -82,7 +82,7 @@ test("a guest's draft survives an offline restart", async ({device}) => {
     await device.launch();
     await device.openTab('Rosters');
 
-    await expect(getRosterCard(device, 'Sky patrol')).toContainText(/1 character.*Draft/);
+    await expect(getRosterCard(device, 'Sky patrol')).toContainText(/1\scharacter.*Draft/);
 });
 
 test("a guest's Save from the prompt completes after sign-in", async ({device, server}) => {

@@ -1,6 +1,6 @@
 import groupBy from 'lodash/groupBy';
 
-const GROUP_ORDER = ['affiliated', 'unrestricted', 'custom', 'other'];
+const GROUP_ORDER = ['pinned', 'affiliated', 'unrestricted', 'custom', 'other'];
 
 function getGroupId(entry, affiliationId) {
     if (entry.affiliationIds.includes(affiliationId)) {
@@ -12,8 +12,8 @@ function getGroupId(entry, affiliationId) {
     return entry.isCustom ? 'custom' : 'other';
 }
 
-/** Returns the non-empty groups of `entries` as `{id, entries}`, with the cards of `affiliationId` first. */
-export function groupPickerEntries(entries, affiliationId) {
-    const entriesByGroupId = groupBy(entries, (entry) => getGroupId(entry, affiliationId));
+/** Returns the non-empty groups of `entries` as `{id, entries}`, those of `pinnedKeys` first and then the cards of `affiliationId`. */
+export function groupPickerEntries(entries, affiliationId, pinnedKeys) {
+    const entriesByGroupId = groupBy(entries, (entry) => (pinnedKeys.includes(entry.key) ? 'pinned' : getGroupId(entry, affiliationId)));
     return GROUP_ORDER.filter((id) => entriesByGroupId[id]).map((id) => ({id, entries: entriesByGroupId[id]}));
 }

@@ -6,12 +6,12 @@ const {entriesByType} = buildCatalog(buildRosterTables());
 
 describe('groupPickerEntries', () => {
     it("orders tactics by the roster's affiliation, then unrestricted, then other affiliations", () => {
-        const groups = groupPickerEntries(entriesByType.tactic, 'wildkin');
+        const groups = groupPickerEntries(entriesByType.tactic, 'wildkin', []);
 
         expect(groups.map(({entries}) => entries.map(({name}) => name))).toEqual([['Call the Hunt'], ['Downlink', 'Plan B', 'Kestrel'], ['Air Cover']]);
     });
 
     it('returns one group of characters when affiliationId is null', () => {
-        expect(groupPickerEntries(entriesByType.character, null)).toEqual([{id: 'other', entries: entriesByType.character}]);
+        expect(groupPickerEntries(entriesByType.character, null, [])).toEqual([{id: 'other', entries: entriesByType.character}]);
     });
 });

@@ -21,6 +21,12 @@ describe('RosterPickerScreen', () => {
         expect(screen.getAllByRole('checkbox')[0]).toHaveTextContent(/Old Fang/);
     });
 
+    it('lists the cards of a full section first', async () => {
+        await renderPicker('secure');
+
+        expect(screen.getAllByRole('checkbox')[1]).toHaveTextContent(/Ion Storm/);
+    });
+
     it('marks the cards that the roster holds', async () => {
         await renderPicker('tactics');
 

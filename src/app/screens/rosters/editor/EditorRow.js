@@ -27,7 +27,7 @@ export const EditorRow = memo(function EditorRowContent({item, onRemove, ...rowP
     const artwork = (
         <View>
             <Artwork name={name} color={color} imagePath={imagePath} height={ROSTER_ARTWORK_SIZE} />
-            <View style={styles.threat}>
+            <View style={textScale > 1 ? styles.threatBelow : styles.threatInCorner}>
                 <ThreatBadge threat={threat} size={26} />
             </View>
         </View>
@@ -36,5 +36,7 @@ export const EditorRow = memo(function EditorRowContent({item, onRemove, ...rowP
 });
 
 const styles = StyleSheet.create({
-    threat: {position: 'absolute', right: -6, bottom: -6},
+    threatInCorner: {position: 'absolute', right: -8, bottom: -8},
+    // The badge grows with the text, and would cover the artwork.
+    threatBelow: {alignSelf: 'center', marginTop: -10},
 });

@@ -1,3 +1,4 @@
+import truncate from 'lodash/truncate';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -15,6 +16,8 @@ import {ExportActions} from './ExportActions';
 import {ExportPreview} from './ExportPreview';
 
 const EXPORTERS = {tabletop: exportForTabletop, tournament: exportForTournament};
+/** The preview starts with the whole name. */
+const MAX_TITLE_NAME_LENGTH = 24;
 
 function describeOmission(exportFormat, names, t) {
     return t(`export.omitted.${exportFormat}`, {count: names.length, name: names[0], otherCount: names.length - 1, names: names.join(', ')});
@@ -28,7 +31,7 @@ export function ExportSheet({roster, isOpen, onClose}) {
     const catalog = useSelector(selectCatalog);
     const [exportFormat, setExportFormat] = useState('tabletop');
     const name = getRosterTitle(roster, t);
-    const sheetProps = {isOpen, onClose, title: t('export.title', {name})};
+    const sheetProps = {isOpen, onClose, title: t('export.title', {name: truncate(name, {length: MAX_TITLE_NAME_LENGTH, separator: ' ', omission: '…'})})};
 
     if (!isOpen) {
         return <Sheet {...sheetProps} />;

@@ -13,7 +13,7 @@ import {searchEntries} from 'core/search/searchEntries';
 import {ROSTER_ARTWORK_SIZE} from '../parts/RosterItemRow';
 
 const MAX_RESULT_COUNT = 5;
-const ROW_HEIGHT = 64;
+const ROW_HEIGHT = 80;
 
 /** Searches the cards that a roster can hold. `onChoose` receives an entry. */
 export function CardSearch({inputRef, onChoose}) {

@@ -21,7 +21,7 @@ export function RosterCard({roster, badges, footnote, cornerControl, onPress, on
     const content = (
         <>
             <View style={styles.titleLine}>
-                <Text variant="heading" numberOfLines={2} style={styles.title}>
+                <Text variant="heading" style={styles.title}>
                     {getRosterTitle(roster, t)}
                 </Text>
                 <View style={styles.badges}>{badges}</View>

@@ -23,22 +23,22 @@ const getRowKey = ({key}) => key;
 const getRowType = ({entry}) => (entry ? 'entry' : 'header');
 
 /** Search results keep their rank, so they are not grouped. A single group needs no header. */
-function listRows(entries, affiliationId, isSearching) {
-    const groups = isSearching ? [{entries}] : groupPickerEntries(entries, affiliationId);
+function listRows(entries, affiliationId, pinnedKeys, isSearching) {
+    const groups = isSearching ? [{entries}] : groupPickerEntries(entries, affiliationId, pinnedKeys);
     return groups.flatMap((group) => [
         ...(groups.length > 1 ? [{key: group.id, groupId: group.id}] : []),
         ...group.entries.map((entry, index) => ({key: entry.key, entry, isFirst: index === 0, isLast: index === group.entries.length - 1})),
     ]);
 }
 
-export function PickerList({workingCopy: {id, content}, roster, section, entries, queryText, filters, onOpenEntry}) {
+export function PickerList({workingCopy: {id, content}, roster, section, entries, pinnedKeys, queryText, filters, onOpenEntry}) {
     const {t} = useTranslation('rosters');
     const catalog = useSelector(selectCatalog);
     const customEntriesById = useSelector(selectCustomEntriesById);
     const {toggleItem} = useRosterEdits(id);
     const listRef = useRef(null);
     const isSearching = queryText.trim() !== '';
-    const rows = useMemo(() => listRows(entries, content.affiliationId, isSearching), [entries, content.affiliationId, isSearching]);
+    const rows = useMemo(() => listRows(entries, content.affiliationId, pinnedKeys, isSearching), [entries, content.affiliationId, pinnedKeys, isSearching]);
     const openEntry = useCallback(
         (entry) =>
             onOpenEntry(

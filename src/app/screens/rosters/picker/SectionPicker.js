@@ -21,13 +21,20 @@ import {PickerList} from './PickerList';
 /** The section already fixes a crisis's card type. */
 const CRISIS_FACETS = ['threatLimit', 'owned'];
 
+/** A full section takes a card only after one is removed, so its cards are listed first. */
+function listPinnedKeys({sections, limits}, section) {
+    return sections[section].length >= limits[section] ? sections[section].map(({entry}) => entry.key) : [];
+}
+
 /** The search field, filters and cards of one roster section. */
-export function SectionPicker({section, ...listProps}) {
+export function SectionPicker({roster, section, ...listProps}) {
     const {t} = useTranslation('rosters');
     const catalog = useSelector(selectCatalog);
     const customEntries = useSelector(selectCustomEntries);
     const [queryText, setQueryText] = useState('');
     const [filters, setFilters] = useState([]);
+    // Read once, so that no row moves when it is tapped.
+    const [pinnedKeys] = useState(() => listPinnedKeys(roster, section));
     const entryType = ENTRY_TYPE_BY_SECTION[section];
 
     const entries = useMemo(
@@ -58,7 +65,15 @@ export function SectionPicker({section, ...listProps}) {
                 />
             </View>
             {filteredItems.length > 0 ? (
-                <PickerList section={section} entries={filteredItems} queryText={queryText} filters={filters} {...listProps} />
+                <PickerList
+                    roster={roster}
+                    section={section}
+                    entries={filteredItems}
+                    pinnedKeys={pinnedKeys}
+                    queryText={queryText}
+                    filters={filters}
+                    {...listProps}
+                />
             ) : (
                 <ScreenScrollView>
                     <NoMatches
