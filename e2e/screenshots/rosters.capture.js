@@ -3,7 +3,6 @@ import {
     CHARACTER_NAMES,
     chooseAffiliation,
     chooseRosterAction,
-    closeOverlay,
     getRosterCard,
     getRosterNameField,
     importRoster,
@@ -14,6 +13,7 @@ import {
     scrollToElement,
     SECURE_NAMES,
 } from '../support/rosters';
+import {closeSheet} from '../support/sharing';
 import {completeSignIn, openSignIn, SAMPLE_EMAIL, signIn} from '../support/signIn';
 import {expect, test} from './fixtures';
 
@@ -51,6 +51,8 @@ test('building a roster', async ({device, page, captureScreen}) => {
     await pickCard(device, 'Call the Hunt');
     await page.getByRole('searchbox').fill('the');
     await captureScreen('rosters-picker-search');
+    await page.getByRole('searchbox').fill('qwxz');
+    await captureScreen('rosters-picker-no-matches');
     await device.getButton('Done').click();
     await addCards(device, 'Secure crises', SECURE_NAMES);
     await scrollToElement(device.getButton('Add tactics'));
@@ -62,13 +64,13 @@ test('building a roster', async ({device, page, captureScreen}) => {
     await captureScreen('rosters-editor-problems');
     await device.getButton(/^Affiliation:/).click();
     await captureScreen('rosters-editor-affiliation');
-    await closeOverlay(page);
+    await closeSheet(device);
     await device.getButton(/^Format:/).click();
     await captureScreen('rosters-editor-format');
-    await closeOverlay(page);
+    await closeSheet(device);
     await openRosterMenu(device);
     await captureScreen('rosters-menu-invalid');
-    await closeOverlay(page);
+    await closeSheet(device);
     await device.goBack();
     await captureScreen('rosters-editor-unsaved');
 });
@@ -83,7 +85,12 @@ test('saved rosters', async ({device, page, server, captureScreen}) => {
     await captureScreen('rosters-export-tabletop');
     await page.getByRole('tab', {name: 'Tournament'}).click();
     await captureScreen('rosters-export-tournament');
-    await closeOverlay(page);
+    await server.query(`update cards set export_code = null where id = 'stat-kestrel'`);
+    await device.returnToForeground();
+    await page.getByRole('tab', {name: 'Virtual tabletop'}).click();
+    await expect(device.getText('Kestrel has no code')).toBeVisible();
+    await captureScreen('rosters-export-notice');
+    await closeSheet(device);
     await device.goBack();
 
     await server.query(`delete from cards where id = 'tactic-masked-ball'`);
@@ -118,7 +125,7 @@ test('importing a roster', async ({device, page, captureScreen}) => {
     await captureScreen('rosters-import-search');
     await page.getByRole('searchbox').fill('curfew');
     await page.getByRole('dialog').getByRole('button', {name: 'Dr. Curfew'}).first().click();
-    await scrollToElement(device.getText('Not found'));
+    await scrollToElement(device.getText('Unknown names'));
     await captureScreen('rosters-import-close-matches');
     await device.goBack();
     await captureScreen('rosters-import-text');
@@ -135,7 +142,8 @@ test('a full roster', async ({device, page, captureScreen}) => {
     await device.launch();
     await importRoster(device, 'The longest night of the league season, second half (final)', CHARACTER_NAMES);
     await device.getButton('Add characters').click();
-    await page.getByRole('checkbox', {checked: false}).first().click();
+    await captureScreen('rosters-picker-full');
+    await pickCard(device, 'Contrail');
     await captureScreen('rosters-picker-refusal');
     await device.getButton('Done').click();
     await device.getButton('Reorder Kestrel').hover();

@@ -95,9 +95,3 @@ export async function chooseRosterAction(device, actionName) {
 export function scrollToElement(locator) {
     return locator.evaluate((element) => element.scrollIntoView({block: 'start'}));
 }
-
-/** Taps the backdrop of the open sheet. */
-export async function closeOverlay(page) {
-    await page.mouse.click(10, 10);
-    await expect(page.getByRole('dialog')).toBeHidden();
-}

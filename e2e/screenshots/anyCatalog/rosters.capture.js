@@ -1,4 +1,5 @@
-import {chooseAffiliation, chooseRosterAction, closeOverlay, importRoster, openRosterMenu, reviewRosterText, scrollToElement} from '../../support/rosters';
+import {chooseAffiliation, chooseRosterAction, importRoster, openRosterMenu, reviewRosterText, scrollToElement} from '../../support/rosters';
+import {closeSheet} from '../../support/sharing';
 import {test} from '../fixtures';
 import {fetchLongestNames} from './fetchLongestNames';
 
@@ -23,7 +24,7 @@ test('importing an untitled list with ambiguous and misspelled names', async ({d
     await device.launch();
     await reviewRosterText(device, [firstName, sharedName, 'Qwxz', ...otherNames.map((name) => name.slice(1))].join('\n'));
     await captureScreen('rosters-any-import');
-    await scrollToElement(device.getText('Not found'));
+    await scrollToElement(device.getText('Unknown names'));
     await captureScreen('rosters-any-import-close-matches');
     await device.getButton('Qwxz').click();
     await page.getByRole('searchbox').fill(sharedName);
@@ -39,7 +40,7 @@ test('a roster of the longest names', async ({device, page, server, captureScree
     await chooseRosterAction(device, 'Export');
     await page.getByRole('tab', {name: 'Tournament'}).click();
     await captureScreen('rosters-any-export');
-    await closeOverlay(page);
+    await closeSheet(device);
 
     await device.getButton(/^Characters:/).click();
     await captureScreen('rosters-any-picker-characters');
@@ -56,7 +57,7 @@ test('a roster of the longest names', async ({device, page, server, captureScree
     await captureScreen('rosters-any-editor-crises');
     await openRosterMenu(device);
     await captureScreen('rosters-any-menu');
-    await closeOverlay(page);
+    await closeSheet(device);
     await device.goBack();
     await device.getButton('Keep as draft').click();
     await captureScreen('rosters-any-list');

@@ -3,7 +3,7 @@ import min from 'lodash/min';
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 import {rewriteWord} from 'core/search/rewriteWord';
-import {canContainTerm, countPrefixTypos, countTypos, createTypoTerm} from 'core/search/typoTerms';
+import {countPrefixTypos, countTypos, createTypoTerm} from 'core/search/typoTerms';
 import {findSimilarSuffixes, findSuffixesByPrefix} from './nameIndex';
 
 /** The words of an attached item. A line with more extra words is prose. */
@@ -34,7 +34,7 @@ function findByPartialName({words, compactName}, nameIndex) {
 /** Finds a whole name or alter ego with typos ("stormcaler"). */
 function findByMisspelledName({compactName}, nameIndex) {
     const term = createTypoTerm(compactName);
-    const records = findSimilarSuffixes(compactName, nameIndex).filter(({suffix, isWholeName}) => isWholeName && canContainTerm(term, suffix));
+    const records = findSimilarSuffixes(compactName, nameIndex).filter(({isWholeName}) => isWholeName);
     return findClosestEntries(records, ({suffix}) => countTypos(term, suffix));
 }
 

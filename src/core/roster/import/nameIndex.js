@@ -13,6 +13,7 @@ import {splitWords} from 'core/search/normalizeText';
  * @property {string[]} allSuffixes Those of the name and of the alter ego.
  */
 
+/** An empty `key` is not indexed. */
 function appendToGroup(valuesByKey, key, value) {
     const values = valuesByKey.get(key);
     if (values) {
@@ -46,7 +47,10 @@ function indexSuffixes(nameRecords) {
     return groupsByKey;
 }
 
-/** Indexes `entries` by compact name: without case, accents, punctuation or spaces. Only close matches need the suffixes, so they are indexed on first use. */
+/**
+ * Indexes `entries` by compact name: without case, accents, punctuation or spaces.
+ * Only close matches need the suffixes, so they are indexed on first use.
+ */
 export function createNameIndex(entries) {
     const nameRecords = entries.map((entry) => ({entry, nameWords: splitWords(entry.name), alterEgoWords: splitWords(entry.row.alterEgo ?? '')}));
     const entriesByName = new Map();

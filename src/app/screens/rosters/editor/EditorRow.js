@@ -16,7 +16,7 @@ const MIN_WIDTH_FOR_THREAT_COLUMN = 350;
 /** A RosterItemRow with a remove button. */
 export const EditorRow = memo(function EditorRowContent({item, onRemove, ...rowProps}) {
     const {t} = useTranslation('rosters');
-    const {textScale} = useTheme();
+    const {textScale, isLargeText} = useTheme();
     const isNarrow = useContentWidth() / textScale < MIN_WIDTH_FOR_THREAT_COLUMN;
     const {name, color, imagePath, threat} = item.entry;
     const removeButton = <IconButton icon={X} color="textSecondary" label={t('editor.remove', {name: getItemName(item, t)})} onPress={() => onRemove(item)} />;
@@ -27,7 +27,7 @@ export const EditorRow = memo(function EditorRowContent({item, onRemove, ...rowP
     const artwork = (
         <View>
             <Artwork name={name} color={color} imagePath={imagePath} height={ROSTER_ARTWORK_SIZE} />
-            <View style={textScale > 1 ? styles.threatBelow : styles.threatInCorner}>
+            <View style={isLargeText ? styles.threatBelow : styles.threatInCorner}>
                 <ThreatBadge threat={threat} size={26} />
             </View>
         </View>
@@ -36,7 +36,7 @@ export const EditorRow = memo(function EditorRowContent({item, onRemove, ...rowP
 });
 
 const styles = StyleSheet.create({
-    threatInCorner: {position: 'absolute', right: -8, bottom: -8},
+    threatInCorner: {position: 'absolute', right: -6, bottom: -8},
     // The badge grows with the text, and would cover the artwork.
     threatBelow: {alignSelf: 'center', marginTop: -10},
 });

@@ -33,7 +33,7 @@ export function RosterItemRow({item, format, affiliationId, onPress, ...listRowP
             hasOwnedMark={false}
             title={getItemName(item, t)}
             subtitle={subtitle}
-            subtitleLineCount={problem ? 4 : 2}
+            subtitleLineCount={problem ? 4 : undefined}
             badge={updatedCardId ? <Badge label={t('common:entry.updated')} /> : entry.isCustom && <EntryBadge entry={entry} />}
             onPress={isAvailable ? onPress : undefined}
             {...listRowProps}

@@ -4,14 +4,12 @@ import {ThreatBadge} from 'app/components/ThreatBadge';
 import {useTheme} from 'app/theme/ThemeProvider';
 import {GAP} from 'app/theme/tokens';
 
-const MIN_STACKED_TEXT_SCALE = 1.5;
-
 /** The end of a selectable card row: its `threat`, unless null, and a CheckMark. At large text they are stacked, to leave room for the name. */
 export function ThreatCheckMark({threat, ...checkMarkProps}) {
-    const isStacked = useTheme().textScale >= MIN_STACKED_TEXT_SCALE;
+    const {isLargeText} = useTheme();
 
     return (
-        <View style={isStacked ? styles.column : styles.row}>
+        <View style={isLargeText ? styles.column : styles.row}>
             {threat !== null && <ThreatBadge threat={threat} />}
             <CheckMark {...checkMarkProps} />
         </View>
