@@ -69,6 +69,7 @@ test('signed in', async ({device, server, page, captureScreen}) => {
     await device.getButton('Sync now').click();
     await expect(device.getText('Couldn’t sync')).toBeVisible();
     await captureScreen('account-sync-failed');
+    await expect(device.getText('The server is having trouble')).toBeHidden();
 
     server.setFaults({isUnauthorized: true});
     await device.returnToForeground();
