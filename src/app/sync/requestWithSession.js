@@ -28,7 +28,7 @@ export const requestWithSession =
     };
 
 const clearDeletedAccount = () => async (dispatch) => {
-    // The last step of sign-in shows the user.
+    // The prompt's welcome step cannot render without a user.
     dispatch(closeSignInPrompt());
     await dispatch(signOut());
     dispatch(setSessionEndReason('deleted'));
