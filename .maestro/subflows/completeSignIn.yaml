@@ -7,3 +7,9 @@ appId: com.rollcall.app
 - assertVisible: Check your email
 - inputText: ${MAESTRO_CODE}
 - assertNotVisible: Check your email
+# The first sign-in creates the account and offers a display name, which Enter accepts.
+- runFlow:
+    when:
+      visible: You’re on the team
+    commands:
+      - pressKey: Enter

@@ -3,17 +3,15 @@ appId: com.rollcall.app
 ---
 - tapOn: Rosters
 - tapOn: Import a roster
-- tapOn: Paste it here, or type one card a line
-- inputText: |-
-    League night
-    Stormcaller
-    Kestrel
-    Ion Storm Hits the Grid
-    The Levee Gives Way
-    Standoff on Tollgate Bridge
-    Vault Breach Downtown
-    Penguins Loose on the Metro
-    Meteorite in the Reservoir
+# On iOS, the label of a multiline field precedes its placeholder.
+- tapOn: .*Paste it here, or type one card a line
+- inputText: League night
+- pressKey: Enter
+- inputText: Stormcaller, Kestrel
+- pressKey: Enter
+- inputText: Ion Storm Hits the Grid, The Levee Gives Way, Standoff on Tollgate Bridge
+- pressKey: Enter
+- inputText: Vault Breach Downtown, Penguins Loose on the Metro, Meteorite in the Reservoir
 - tapOn: Review
 - tapOn: Import 8 cards
 - assertVisible: Valid in Classic format.*
