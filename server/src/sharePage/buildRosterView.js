@@ -52,7 +52,7 @@ function buildRow(reference, content, catalog, customCardsById) {
     return {
         name,
         threat,
-        imagePath,
+        imageUrl: imagePath && `/images/${encodeURI(imagePath)}`,
         initials: getInitials(name),
         color: CRISIS_COLORS[kind] ?? getAffiliationColor(affiliations[0]),
         caption: [isLeader && 'Leader', alterEgo || affiliationNames.join(', ')].filter(Boolean).join(' · '),
@@ -80,7 +80,7 @@ export function buildRosterView({slug, ownerDisplayName, content, customCards, s
         affiliationName: affiliation?.name,
         formatName: getRosterFormat(content.formatId, catalog).name,
         notice: STATUS_NOTICES[status],
-        cover: characterRows.find((row) => row.imagePath) ?? {color: getAffiliationColor(affiliation), initials: getInitials(content.name)},
+        cover: characterRows.find((row) => row.imageUrl) ?? {color: getAffiliationColor(affiliation), initials: getInitials(content.name)},
         characterNames: characterRows.map((row) => row.name),
         sections: sections.filter(({rows}) => rows.length > 0),
     };

@@ -48,6 +48,12 @@ it('percent-encodes the URL of the preview image', async () => {
     expect(await renderPage({characterIds: ['rook']})).toMatch(/property="og:image" content="[^"]+\/images\/cards\/new%20rook\.jpg"/);
 });
 
+it('keeps a quote in an image path inside its CSS URL', async () => {
+    await server.testDatabase.query(`update cards set image_path = 'exile").jpg' where character_id = 'ktharr'`);
+
+    expect(await renderPage({characterIds: ['ktharr']})).toContain('url(&quot;/images/exile%22).jpg&quot;)');
+});
+
 it('is sent to a link preview crawler that accepts any type', async () => {
     const {shareSlug} = await createSharedRoster(client);
 
@@ -99,7 +105,7 @@ it('shows ids that the catalog never had as unknown cards', async () => {
 });
 
 it('says that an empty roster has no cards', async () => {
-    expect(await renderPage({characterIds: [], crisisCardIds: []})).toContain('This roster has no cards yet.');
+    expect(await renderPage({characterIds: [], crisisCardIds: []})).toContain('No cards yet');
 });
 
 it('serves every asset that it links to', async () => {

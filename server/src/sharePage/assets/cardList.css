@@ -1,4 +1,4 @@
-h2 {
+section h2 {
     display: flex;
     justify-content: space-between;
     margin-bottom: 8px;
@@ -42,14 +42,7 @@ h4,
     border-radius: 12px;
     font: italic 800 24px/52px var(--condensed-font);
     text-align: center;
-}
-
-.thumbnail img {
-    position: absolute;
-    inset: 0;
-    width: 100%;
-    height: 100%;
-    object-fit: cover;
+    white-space: nowrap;
 }
 
 .caption {
@@ -75,11 +68,11 @@ h4,
 
 .threat {
     flex: none;
-    width: 32px;
+    width: 1.6em;
     background: var(--text);
     clip-path: polygon(50% 0, 100% 25%, 100% 75%, 50% 100%, 0 75%, 0 25%);
     color: var(--surface);
-    font: 700 20px/36px var(--condensed-font);
+    font: 700 calc(12px + 0.5rem) / 1.8 var(--condensed-font);
     text-align: center;
 }
 
@@ -92,13 +85,13 @@ summary {
     color: var(--link);
     font-size: 0.875rem;
     font-weight: 700;
-    line-height: 20px;
+    line-height: 1.25rem;
     cursor: pointer;
 }
 
 .stats {
     display: grid;
-    grid-template-columns: repeat(3, 1fr);
+    grid-template-columns: repeat(auto-fit, minmax(max(30%, 3.5rem), 1fr));
     gap: 8px;
     margin-bottom: 12px;
     padding: 12px;

@@ -67,7 +67,7 @@ main {
 footer {
     position: sticky;
     bottom: 0;
-    padding: 12px 16px calc(12px + env(safe-area-inset-bottom));
+    padding: 12px 16px;
     border-top: 1px solid var(--border);
     background: var(--background);
 }
@@ -99,74 +99,11 @@ footer {
     color: #ffffff;
 }
 
-.hero {
-    --art-size: min(240px, 58vw);
-    --center: calc(100% + 20px - var(--art-size) / 2) 50%;
-    display: flex;
-    flex-direction: column;
-    justify-content: space-between;
-    gap: 24px;
-    min-height: 240px;
-    padding: 16px;
-    isolation: isolate;
-}
-
-/* Keeps the title's contrast where it overlaps the image. */
-.hero::after {
-    content: '';
+/* A background that fails to load leaves the initials below it visible, without a broken-image icon. */
+.art-image {
     position: absolute;
     inset: 0;
-    z-index: -1;
-    background: linear-gradient(to right, #00000059, transparent 70%);
-}
-
-.hero-image,
-.hero-initials {
-    position: absolute;
-    top: 50%;
-    right: -20px;
-    z-index: -1;
-    width: var(--art-size);
-    height: var(--art-size);
-    translate: 0 -50%;
-}
-
-.hero-image {
-    object-fit: cover;
-    mask-image: radial-gradient(closest-side, #000000 80%, transparent);
-}
-
-.hero-initials {
-    display: grid;
-    place-items: center;
-    font: italic 800 calc(var(--art-size) * 0.4) var(--condensed-font);
-    text-shadow: 4px 4px 0 #0000004d;
-}
-
-.hero-text {
-    max-width: calc(100% - var(--art-size) * 0.68);
-}
-
-.wordmark {
-    color: var(--accent);
-    font: italic 800 1.25rem var(--condensed-font);
-    letter-spacing: 0.04em;
-    text-transform: uppercase;
-}
-
-.chips {
-    display: flex;
-    flex-wrap: wrap;
-    gap: 6px;
-    margin-top: 10px;
-}
-
-.chips li {
-    padding: 4px 10px;
-    border-radius: 14px;
-    background: #00000059;
-    font-size: 0.8125rem;
-    font-weight: 700;
+    background: center / cover;
 }
 
 .notice {
@@ -188,10 +125,20 @@ footer {
     max-width: 360px;
     margin: 0 auto;
     text-align: center;
+    text-wrap: balance;
+}
+
+.empty-state h2 {
+    font: 700 1.5rem/1.2 var(--condensed-font);
 }
 
 .empty-state p {
     color: var(--text-secondary);
+}
+
+.empty-state .button {
+    min-width: 160px;
+    margin-top: 8px;
 }
 
 .app-icon {
@@ -200,12 +147,4 @@ footer {
     border-radius: 24px;
     font: italic 800 60px/96px var(--condensed-font);
     text-shadow: 3px 3px 0 #0000004d;
-}
-
-@media (min-width: 700px) {
-    .hero {
-        margin: 16px 16px 0;
-        padding: 24px;
-        border-radius: 24px;
-    }
 }
