@@ -78,7 +78,7 @@ test('keeps the query and the filters through a visit to a card', async ({device
     await searchCatalog(page, 'storm');
 
     await device.getButton(/^Stormcaller Character/).click();
-    await device.getButton('Back', {exact: true}).click();
+    await device.goBack();
 
     await expect(getSearchField(page)).toHaveValue('storm');
     await expect(device.getButton('Remove Skywatch')).toBeVisible();
@@ -89,7 +89,7 @@ test('keeps the scroll position through a visit to a card', async ({device, page
     const expectedBox = await getEntry(page, 'Kestrel').boundingBox();
 
     await getEntry(page, 'Kestrel').click();
-    await device.getButton('Back', {exact: true}).click();
+    await device.goBack();
 
     await expect.poll(() => getEntry(page, 'Kestrel').boundingBox()).toEqual(expectedBox);
 });

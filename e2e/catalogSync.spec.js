@@ -49,6 +49,19 @@ test('a card edited with SQL arrives as a one-row update', async ({device, page,
     await expect(device.getText('Reworded at the console.')).toBeVisible();
 });
 
+test('an update is still there after a restart offline', async ({device, server}) => {
+    await device.launch();
+    await expect(device.getText(CATALOG_COUNT)).toBeVisible();
+    await server.query("UPDATE characters SET name = 'Aphelion' WHERE name = 'Apogee'");
+    await device.returnToForeground();
+    await expect(device.getText('Aphelion')).toBeVisible();
+
+    await device.goOffline();
+    await device.launch();
+
+    await expect(device.getText('Aphelion')).toBeVisible();
+});
+
 test('the image of a card that was never opened shows offline', async ({device, page}) => {
     // Box set images are prefetched after every card's.
     const imageRequest = page.waitForEvent('requestfinished', {predicate: (request) => request.url().includes('/images/box-'), timeout: 0});

@@ -57,6 +57,10 @@ test('catalog search', async ({device, page, captureScreen}) => {
     await captureScreen('catalog-search-rules');
     await searchCatalog(page, 'captian');
     await captureScreen('catalog-search-typo');
+    await searchCatalog(page, 'stelth wildkin');
+    await captureScreen('catalog-search-corrected');
+    await searchCatalog(page, 'how does cover work');
+    await captureScreen('catalog-search-question');
     await searchCatalog(page, 'stamina');
     await page.keyboard.press('Enter');
     await page.getByRole('radio', {name: /^Errata/}).click();
@@ -99,6 +103,13 @@ test('catalog sync states', async ({device, page, server, captureScreen}) => {
     await device.goOffline();
     await device.getButton('Show as grid').click();
     await captureScreen('catalog-offline');
+});
+
+test('a segment without entries', async ({device, page, server, captureScreen}) => {
+    await server.query('DELETE FROM box_sets');
+    await device.launch();
+    await openSegment(page, 'Box Sets');
+    await captureScreen('catalog-empty-segment');
 });
 
 test('catalog of a player with a collection', async ({device, server, captureScreen}) => {
