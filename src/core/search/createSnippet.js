@@ -1,13 +1,21 @@
 import maxBy from 'lodash/maxBy';
 import {findMatchRanges} from './matchRanges';
-import {MIN_INFIX_LENGTH} from './parseQuery';
+import {normalizeText} from './normalizeText';
+import {MIN_INFIX_LENGTH, parseQuery} from './parseQuery';
+import {removeFillerWords} from './removeFillerWords';
 
 const ELLIPSIS = '…';
 /** Short enough that the match is on the first line of a narrow row. */
 const MAX_LEADING_LENGTH = 20;
 const MAX_TRAILING_LENGTH = 120;
+const EMPTY_RANGE = {start: 0, end: 0};
 
 const getLength = ({start, end}) => end - start;
+
+function hasQuerySubject(title, queryText) {
+    const normalizedTitle = normalizeText(title);
+    return removeFillerWords(parseQuery(queryText).words).every((word) => normalizedTitle.includes(word));
+}
 
 function findExcerptStart(text, matchStart) {
     if (matchStart <= MAX_LEADING_LENGTH) {
@@ -27,15 +35,17 @@ function findExcerptEnd(text, matchEnd) {
 }
 
 /**
- * Cuts plain text, at word boundaries, to a one-paragraph excerpt around its longest match. Without a match, the excerpt is its start.
+ * Cuts plain text, at word boundaries, to a one-paragraph excerpt around its longest match.
+ * Without a match, or when the text's `title` has the query's subject, the excerpt is its start.
  *
  * @returns {{text: string, ranges: import('./matchRanges').Range[]}}
  */
-export function createSnippet(plainText, queryText) {
+export function createSnippet(plainText, queryText, title = '') {
     const paragraph = plainText.replace(/\s+/g, ' ').trim();
-    const longestRange = maxBy(findMatchRanges(paragraph, queryText), getLength) ?? {start: 0, end: 0};
-    const start = findExcerptStart(paragraph, longestRange.start);
-    const end = findExcerptEnd(paragraph, longestRange.end);
+    const longestRange = maxBy(findMatchRanges(paragraph, queryText), getLength) ?? EMPTY_RANGE;
+    const anchorRange = hasQuerySubject(title, queryText) ? EMPTY_RANGE : longestRange;
+    const start = findExcerptStart(paragraph, anchorRange.start);
+    const end = findExcerptEnd(paragraph, anchorRange.end);
     const text = `${start > 0 ? ELLIPSIS : ''}${paragraph.slice(start, end)}${end < paragraph.length ? ELLIPSIS : ''}`;
     // Beside a longer match, every "of" and "a" of the query would only be noise.
     const minLength = Math.min(getLength(longestRange), MIN_INFIX_LENGTH);

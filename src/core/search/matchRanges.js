@@ -2,6 +2,7 @@ import once from 'lodash/once';
 import {indexInitials} from './indexInitials';
 import {getSourceOffsets, normalizeText, separateWords, splitWords} from './normalizeText';
 import {MIN_INFIX_LENGTH, parseQuery} from './parseQuery';
+import {removeFillerWords} from './removeFillerWords';
 import {rewriteWord} from './rewriteWord';
 
 /** @typedef {{start: number, end: number}} Range Offsets in the original text. `end` is exclusive. */
@@ -69,7 +70,7 @@ function mergeRanges(ranges) {
 }
 
 /**
- * Returns the ranges to highlight in a search result: the whole query where it occurs as a phrase, else each of its words.
+ * Returns the ranges to highlight in a search result: the whole query where it occurs as a phrase, else each word of its subject.
  *
  * @returns {Range[]} Sorted and disjoint.
  */
@@ -77,7 +78,7 @@ export function findMatchRanges(text, queryText) {
     const {words} = parseQuery(queryText);
     const indexedText = indexText(text);
     const phraseRanges = words.length > 1 ? findPhraseRanges(indexedText, queryText) : [];
-    return mergeRanges(phraseRanges.length > 0 ? phraseRanges : words.flatMap((word) => findTypedOrRewrittenRanges(indexedText, word)));
+    return mergeRanges(phraseRanges.length > 0 ? phraseRanges : removeFillerWords(words).flatMap((word) => findTypedOrRewrittenRanges(indexedText, word)));
 }
 
 function findInitialsRanges(name, queryText) {

@@ -1,10 +1,7 @@
 import {splitWords} from './normalizeText';
 
-/** A shorter query word matches only at the start of a word, because it occurs inside almost any text. */
+/** A shorter query word occurs inside almost any text, so it matches only the start of a word there, and only a whole word of a tag. */
 export const MIN_INFIX_LENGTH = 3;
-
-/** A shorter query word must be a whole word of a tag, so that "2" does not match a threat of 20. */
-const MIN_TAG_PREFIX_LENGTH = 4;
 
 /** Bounds the size of the regular expressions that are built from a query. A pasted passage is found by its start. */
 const MAX_QUERY_LENGTH = 500;
@@ -15,13 +12,8 @@ let cachedQuery = null;
 function createTerm(word) {
     const wholeWord = ` ${word} `;
     const prefix = ` ${word}`;
-    return {
-        wholeWord,
-        prefix,
-        substring: word.length < MIN_INFIX_LENGTH ? prefix : word,
-        tag: word.length < MIN_TAG_PREFIX_LENGTH ? wholeWord : prefix,
-        isNumber: /^\d+$/.test(word),
-    };
+    const isShort = word.length < MIN_INFIX_LENGTH;
+    return {wholeWord, prefix, substring: isShort ? prefix : word, tag: isShort ? wholeWord : prefix, isNumber: /^\d+$/.test(word)};
 }
 
 function createQuery(text) {

@@ -11,8 +11,8 @@ const REPLACEMENTS_BY_WORD = new Map([
     ['miss', 'ms'],
 ]);
 
-/** "threat 3", "threat limit 17", "t3" or "3 threat". */
-const THREAT_PATTERN = /\b(?:threat ?(?:limit |level |value )?|t)(\d+)\b|\b(\d+) ?threat\b/;
+/** "threat 3", "threat limit 17", "t3" or "3 threat", which may be unfinished. */
+const THREAT_PATTERN = /\b(?:threat ?(?:limit |level |value )?|t)(\d+)\b|\b(\d+) ?threa?t?\b/;
 
 /** Plurals, then past tenses; the first matching pattern applies. Normalization has removed the apostrophe, so a possessive looks like a plural. */
 const SUFFIX_RULES = [

@@ -13,7 +13,7 @@ export function PassageSnippet({title, text, queryText}) {
                 </Span>
             )}
             {Boolean(title && text) && ': '}
-            <HighlightedText {...createSnippet(convertToPlainText(text), queryText)} />
+            <HighlightedText {...createSnippet(convertToPlainText(text), queryText, title ?? '')} />
         </>
     );
 }

@@ -39,7 +39,7 @@ export function RulesResultRow({item, queryText, onOpenRule, onOpen}) {
                 <>
                     <Span font="semiBold">{t(`search.types.${item.type}`)}</Span>
                     {item.text !== '' && ' · '}
-                    <HighlightedText {...createSnippet(item.text, queryText)} />
+                    <HighlightedText {...createSnippet(item.text, queryText, item.name)} />
                 </>
             }
             subtitleLineCount={snippetLineCount}

@@ -23,6 +23,10 @@ describe('createSnippet', () => {
         expect(createSnippet('A line at the edge of it.', 'line of sight').ranges).toEqual([{start: 2, end: 6}]);
     });
 
+    it('returns the start of a text whose title has the query', () => {
+        expect(createSnippet('A character cannot see through a storm.', 'storm', 'Storm Token').text).toBe('A character cannot see through a storm.');
+    });
+
     it('returns the start of a text that has no match', () => {
         expect(createSnippet('Roll one die.', 'storm')).toEqual({text: 'Roll one die.', ranges: []});
     });

@@ -18,6 +18,7 @@ describe('findMatchRanges', () => {
         ['text after a letter that folds to two', 'Weiß storm', 'storm', ['storm']],
         ['text after an emoji', '🔥 storm', 'storm', ['storm']],
         ['the rewritten form of a word', 'Doctor Quell’s Drone', 'drones quell', ['Quell', 'Drone']],
+        ['only the subject of a question', 'Show the Burn token', 'how does burn work', ['Burn']],
         ['nothing for punctuation', 'Roll (again)', '(', []],
     ])('marks %s', (_description, text, queryText, expectedMatches) => {
         expect(sliceRanges(text, findMatchRanges(text, queryText))).toEqual(expectedMatches);

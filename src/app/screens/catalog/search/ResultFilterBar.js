@@ -16,28 +16,26 @@ export function ResultFilterBar({kind, kindCounts, filters, resultCount, onChang
     const {t} = useTranslation('catalog');
     const {entries} = useSelector(selectCatalog);
     const [isSheetOpen, setIsSheetOpen] = useState(false);
-    const options = [{kind: null, count: sumBy(kindCounts, 'count')}, ...kindCounts];
+    const hasResults = kindCounts.length > 0;
+    const filterChips = <ActiveFilterChips filters={filters} onChange={onChangeFilters} />;
+    const kindChips = [{kind: null, count: sumBy(kindCounts, 'count')}, ...kindCounts].map((option) => (
+        <Chip
+            key={String(option.kind)}
+            role="radio"
+            aria-checked={option.kind === kind}
+            label={t('search.kindCount', {kind: t(`kinds.${option.kind ?? 'all'}`), count: option.count})}
+            isSelected={option.kind === kind}
+            onPress={() => onChangeKind(option.kind)}
+        />
+    ));
 
     return (
         <View style={styles.bar}>
             <ChipRow>
                 <FilterButton filterCount={filters.length} onPress={() => setIsSheetOpen(true)} />
-                {options.map((option) => (
-                    <Chip
-                        key={String(option.kind)}
-                        role="radio"
-                        aria-checked={option.kind === kind}
-                        label={t('search.kindCount', {kind: t(`kinds.${option.kind ?? 'all'}`), count: option.count})}
-                        isSelected={option.kind === kind}
-                        onPress={() => onChangeKind(option.kind)}
-                    />
-                ))}
+                {hasResults ? kindChips : filterChips}
             </ChipRow>
-            {filters.length > 0 && (
-                <ChipRow>
-                    <ActiveFilterChips filters={filters} onChange={onChangeFilters} />
-                </ChipRow>
-            )}
+            {hasResults && filters.length > 0 && <ChipRow>{filterChips}</ChipRow>}
             <FilterSheet
                 isOpen={isSheetOpen}
                 facets={listFacets(null)}
