@@ -68,7 +68,7 @@ function matchLabelsOrText({item, names, labels, content, spacedOffset}, query, 
     if (hasPhrase(content, query)) {
         return createResult(item, 'text', Rank.PHRASE);
     }
-    if (!otherTerms.every(({substring}) => content.includes(substring, spacedOffset))) {
+    if (!otherTerms.every(({substring, compound}) => content.includes(substring, spacedOffset) || content.includes(compound, spacedOffset))) {
         return null;
     }
     if (hasTermInName) {
@@ -81,8 +81,8 @@ function matchLabelsOrText({item, names, labels, content, spacedOffset}, query, 
 function matchWordsAcrossFields(record, query) {
     const {item, names, aliases, initials, tags} = record;
     const isInTags = ({tag}) => tags.includes(tag);
-    if (query.terms.every(isInTags)) {
-        return createTagResult(record, query.terms);
+    if (query.majorTerms.length > 0 && query.majorTerms.every(isInTags)) {
+        return createTagResult(record, query.majorTerms);
     }
 
     const termsOutsideName = query.terms.filter(({prefix, wholeWord}) => !names.suffixes.includes(prefix) && !initials.includes(wholeWord));

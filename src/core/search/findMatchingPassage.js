@@ -6,9 +6,10 @@ import {parseQuery} from './parseQuery';
 import {searchItems} from './searchItems';
 
 function listWordsOutsideName(name, queryText) {
-    const {words, terms} = parseQuery(queryText);
     const names = indexNames([name]);
-    return words.filter((_word, index) => matchTerms(names, [terms[index]]) === NameMatch.NONE);
+    return parseQuery(queryText)
+        .terms.filter((term) => matchTerms(names, [term]) === NameMatch.NONE)
+        .map(({word}) => word);
 }
 
 /**

@@ -1,7 +1,7 @@
 import once from 'lodash/once';
 import {indexInitials} from './indexInitials';
 import {getSourceOffsets, normalizeText, separateWords, splitWords} from './normalizeText';
-import {MIN_INFIX_LENGTH, parseQuery} from './parseQuery';
+import {parseQuery} from './parseQuery';
 import {removeFillerWords} from './removeFillerWords';
 import {rewriteWord} from './rewriteWord';
 
@@ -42,18 +42,18 @@ export function findPhraseRanges(indexedText, queryText) {
     return words.length > 0 && indexedText.normalizedText.includes(words[0]) ? findPatternRanges(indexedText, phrasePattern) : [];
 }
 
-function findWordRanges(indexedText, word) {
-    if (word.length >= MIN_INFIX_LENGTH && indexedText.normalizedText.includes(word)) {
+function findWordRanges(indexedText, word, minInfixLength) {
+    if (word.length >= minInfixLength && indexedText.normalizedText.includes(word)) {
         return findPatternRanges(indexedText, new RegExp(`(${word})`, 'g'));
     }
     // "ashwalker" also matches "Ash Walker".
     return findPatternRanges(indexedText, new RegExp(`(?:^| )(${[...word].join(' ?')})`, 'g'));
 }
 
-function findTypedOrRewrittenRanges(indexedText, word) {
-    const ranges = findWordRanges(indexedText, word);
+function findTypedOrRewrittenRanges(indexedText, word, minInfixLength) {
+    const ranges = findWordRanges(indexedText, word, minInfixLength);
     const rewrittenWord = rewriteWord(word);
-    return ranges.length > 0 || rewrittenWord === word || rewrittenWord === '' ? ranges : findWordRanges(indexedText, rewrittenWord);
+    return ranges.length > 0 || rewrittenWord === word || rewrittenWord === '' ? ranges : findWordRanges(indexedText, rewrittenWord, minInfixLength);
 }
 
 function mergeRanges(ranges) {
@@ -75,10 +75,12 @@ function mergeRanges(ranges) {
  * @returns {Range[]} Sorted and disjoint.
  */
 export function findMatchRanges(text, queryText) {
-    const {words} = parseQuery(queryText);
+    const {words, minInfixLength} = parseQuery(queryText);
     const indexedText = indexText(text);
     const phraseRanges = words.length > 1 ? findPhraseRanges(indexedText, queryText) : [];
-    return mergeRanges(phraseRanges.length > 0 ? phraseRanges : removeFillerWords(words).flatMap((word) => findTypedOrRewrittenRanges(indexedText, word)));
+    return mergeRanges(
+        phraseRanges.length > 0 ? phraseRanges : removeFillerWords(words).flatMap((word) => findTypedOrRewrittenRanges(indexedText, word, minInfixLength)),
+    );
 }
 
 function findInitialsRanges(name, queryText) {

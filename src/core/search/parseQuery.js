@@ -1,7 +1,10 @@
 import {splitWords} from './normalizeText';
+import {MINOR_WORDS} from './rewriteWord';
 
-/** A shorter query word occurs inside almost any text, so it matches only the start of a word there, and only a whole word of a tag. */
+/** A shorter word occurs inside almost any text, so it matches only the start of a word there, and only a whole word of a tag. */
 export const MIN_INFIX_LENGTH = 3;
+/** The same in a query of several words, where "tin cat" must not find "Tin Syndicate". */
+const MIN_MULTI_WORD_INFIX_LENGTH = 5;
 
 /** Bounds the size of the regular expressions that are built from a query. A pasted passage is found by its start. */
 const MAX_QUERY_LENGTH = 500;
@@ -9,11 +12,19 @@ const MAX_QUERY_LENGTH = 500;
 let cachedQuery = null;
 
 /** Returns the strings that find `word`: as a whole word, at the start of a word, wherever it may match in a text, and in a tag. */
-function createTerm(word) {
+function createTerm(word, previousWord, minInfixLength) {
     const wholeWord = ` ${word} `;
     const prefix = ` ${word}`;
-    const isShort = word.length < MIN_INFIX_LENGTH;
-    return {wholeWord, prefix, substring: isShort ? prefix : word, tag: isShort ? wholeWord : prefix, isNumber: /^\d+$/.test(word)};
+    return {
+        word,
+        wholeWord,
+        prefix,
+        substring: word.length < minInfixLength ? prefix : word,
+        // Normalized text has no hyphens, so "zero day" must also find "zeroday".
+        compound: ` ${previousWord}${word}`,
+        tag: word.length < MIN_INFIX_LENGTH ? wholeWord : prefix,
+        isNumber: /^\d+$/.test(word),
+    };
 }
 
 function createQuery(text) {
@@ -21,6 +32,8 @@ function createQuery(text) {
     const compact = orderedWords.join('');
     // Longest first: a long word is the likeliest to reject a record.
     const words = [...new Set(orderedWords)].sort((first, second) => second.length - first.length);
+    const minInfixLength = words.length > 1 ? MIN_MULTI_WORD_INFIX_LENGTH : MIN_INFIX_LENGTH;
+    const terms = words.map((word) => createTerm(word, orderedWords[orderedWords.indexOf(word) - 1] ?? '', minInfixLength));
     // Words hold only letters and digits, so they need no escaping.
     const phraseSource = orderedWords.join(' *');
 
@@ -28,7 +41,9 @@ function createQuery(text) {
         text,
         orderedWords,
         words,
-        terms: words.map(createTerm),
+        minInfixLength,
+        terms,
+        majorTerms: terms.filter(({word}) => !MINOR_WORDS.has(word)),
         compact,
         compactWord: ` ${compact}`,
         phrasePattern: new RegExp(`(${phraseSource})`, 'g'),

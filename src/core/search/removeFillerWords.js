@@ -1,3 +1,5 @@
+import {MINOR_WORDS} from './rewriteWord';
+
 const QUESTION_WORDS = [
     'what',
     'whats',
@@ -18,7 +20,7 @@ const QUESTION_WORDS = [
     'mean',
     'means',
 ];
-const CONNECTING_WORDS = ['a', 'an', 'i', 'my', 'to', 'for', 'with'];
+const CONNECTING_WORDS = [...MINOR_WORDS, 'a', 'an', 'i', 'my', 'to', 'for', 'with'];
 const GENERIC_NOUNS = ['card', 'cards', 'rule', 'rules', 'stat', 'stats'];
 const FILLER_WORDS = new Set([...QUESTION_WORDS, ...CONNECTING_WORDS, ...GENERIC_NOUNS]);
 

@@ -50,6 +50,16 @@ describe('groupResults', () => {
         expect(findSectionNames([item], 'storm')).toEqual([expectedSection]);
     });
 
+    it('lists the members of an affiliation that has "of the" in its name', () => {
+        const items = [
+            {type: 'affiliation', name: 'Court of the Storm'},
+            {type: 'character', tags: [['Court of the Storm']], texts: ['Push one of the tokens.']},
+            {type: 'miniature', tags: [['Court of the Storm']]},
+        ];
+
+        expect(findSectionNames(items, 'court of the storm')).toEqual(['names', 'tags', 'products']);
+    });
+
     it('lists the start of a glossary term with the rules when a card has the name', () => {
         const items = [
             {type: 'term', name: 'Storm Token'},

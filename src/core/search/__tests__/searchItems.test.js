@@ -48,6 +48,10 @@ describe('searchItems', () => {
             expect(findNames([{name: 'Old Fang', texts: ['Then push the target.']}], 'oldfang push')).toEqual(['Old Fang']);
         });
 
+        it('finds a hyphenated name in text beside another word', () => {
+            expect(findNames([{name: 'Patch', texts: ['Zero-Day may move.']}], 'move zero day')).toEqual(['Patch']);
+        });
+
         it('finds a symbol by its word', () => {
             expect(findNames([{name: 'Recharge', texts: ['Gain 2{power}.']}], '2 power')).toEqual(['Recharge']);
         });
@@ -58,6 +62,10 @@ describe('searchItems', () => {
 
         it('matches a two-letter word only at the start of a word', () => {
             expect(findNames(['Stormcaller', 'Orbit'], 'or')).toEqual(['Orbit']);
+        });
+
+        it('matches a short word beside another only at the start of a word', () => {
+            expect(findNames(['Tin Cat', 'Tin Syndicate'], 'tin cat')).toEqual(['Tin Cat']);
         });
 
         it('does not match from the middle of one word into the next', () => {
