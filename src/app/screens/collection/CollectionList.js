@@ -1,7 +1,7 @@
-import {FlashList} from '@shopify/flash-list';
 import {useCallback, useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {PanelItem} from 'app/components/PanelItem';
+import {RecyclerList} from 'app/components/RecyclerList';
 import {useSyncRefreshControl} from 'app/sync/useSyncRefreshControl';
 import {GAP, SCREEN_MARGIN} from 'app/theme/tokens';
 import {BoxSetRow} from './BoxSetRow';
@@ -53,7 +53,7 @@ export function CollectionList({listRef, isFocused, onOpenEntry, onOpenCustomCar
     );
 
     return (
-        <FlashList
+        <RecyclerList
             ref={listRef}
             data={entries}
             keyExtractor={getEntryKey}

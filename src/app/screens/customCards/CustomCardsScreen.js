@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
 import Plus from 'lucide-react-native/icons/plus';
@@ -11,6 +10,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {Button} from 'app/components/Button';
 import {EmptyState} from 'app/components/EmptyState';
 import {PanelItem} from 'app/components/PanelItem';
+import {RecyclerList} from 'app/components/RecyclerList';
 import {Screen} from 'app/components/Screen';
 import {ScreenScrollView} from 'app/components/ScreenScrollView';
 import {NoMatches} from 'app/components/search/NoMatches';
@@ -76,7 +76,7 @@ export function CustomCardsScreen({onBack, onCreateCard, onEditCard}) {
                     {renderEmptyState()}
                 </ScreenScrollView>
             ) : (
-                <FlashList
+                <RecyclerList
                     data={entries}
                     keyExtractor={(entry) => entry.key}
                     renderItem={renderRow}

@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import Layers from 'lucide-react-native/icons/layers';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -13,6 +12,7 @@ import {OwnedOnlyChip} from 'app/components/filters/OwnedOnlyChip';
 import {useOwnedFilter} from 'app/components/filters/useOwnedFilter';
 import {Panel} from 'app/components/Panel';
 import {PanelItem} from 'app/components/PanelItem';
+import {RecyclerList} from 'app/components/RecyclerList';
 import {Screen} from 'app/components/Screen';
 import {SectionHeader} from 'app/components/SectionHeader';
 import {StackHeader} from 'app/components/StackHeader';
@@ -69,7 +69,7 @@ export function TermMentionsScreen({termId, onBack, onOpenEntry}) {
     return (
         <Screen>
             <StackHeader title={glossaryTerm.term} onBack={onBack} />
-            <FlashList
+            <RecyclerList
                 data={entries}
                 keyExtractor={({key}) => key}
                 renderItem={renderEntry}

@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -13,6 +12,7 @@ import {NoOwnedMatches} from 'app/components/filters/NoOwnedMatches';
 import {OwnedOnlyChip} from 'app/components/filters/OwnedOnlyChip';
 import {useOwnedFilter} from 'app/components/filters/useOwnedFilter';
 import {PanelItem} from 'app/components/PanelItem';
+import {RecyclerList} from 'app/components/RecyclerList';
 import {ScreenScrollView} from 'app/components/ScreenScrollView';
 import {SectionHeader} from 'app/components/SectionHeader';
 import {useRefreshControl} from 'app/hooks/useRefreshControl';
@@ -101,7 +101,7 @@ export function ChangeList({onBack, onOpenCard}) {
     );
 
     return (
-        <FlashList
+        <RecyclerList
             data={items}
             keyExtractor={({key}) => key}
             getItemType={({type}) => type}

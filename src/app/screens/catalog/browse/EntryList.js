@@ -1,8 +1,8 @@
-import {FlashList} from '@shopify/flash-list';
 import {useCallback, useImperativeHandle, useMemo, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {EntryRow} from 'app/components/EntryRow';
 import {PanelItem} from 'app/components/PanelItem';
+import {RecyclerList} from 'app/components/RecyclerList';
 import {useSyncRefreshControl} from 'app/sync/useSyncRefreshControl';
 import {GAP, SCREEN_MARGIN} from 'app/theme/tokens';
 import {createListItems} from './createListItems';
@@ -50,7 +50,7 @@ export function EntryList({listRef, groups, columnCount, header, initialAnchorKe
     );
 
     return (
-        <FlashList
+        <RecyclerList
             ref={ownListRef}
             data={items}
             renderItem={renderItem}

@@ -1,9 +1,9 @@
-import {FlashList} from '@shopify/flash-list';
 import {useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {PanelItem} from 'app/components/PanelItem';
+import {RecyclerList} from 'app/components/RecyclerList';
 import {EntryResultRow} from 'app/components/search/EntryResultRow';
 import {RulesResultRow} from 'app/components/search/RulesResultRow';
 import {SectionHeader} from 'app/components/SectionHeader';
@@ -85,7 +85,7 @@ export function ResultList({listRef, results, queryText, searchKey, footer, onOp
     }
 
     return (
-        <FlashList
+        <RecyclerList
             ref={listRef}
             data={items}
             renderItem={renderItem}

@@ -1,7 +1,7 @@
-import {FlashList} from '@shopify/flash-list';
 import {useCallback, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
+import {RecyclerList} from 'app/components/RecyclerList';
 import {ScreenScrollView} from 'app/components/ScreenScrollView';
 import {selectWorkingCopies} from 'app/store/rosterSelectors';
 import {useSyncRefreshControl} from 'app/sync/useSyncRefreshControl';
@@ -33,7 +33,7 @@ export function MyRosters({listRef, onCreate, onImport, onOpenRoster, onPlanSqua
     }
     return (
         <>
-            <FlashList
+            <RecyclerList
                 ref={listRef}
                 data={workingCopies}
                 keyExtractor={getWorkingCopyId}

@@ -1,9 +1,9 @@
-import {FlashList} from '@shopify/flash-list';
 import {useCallback, useEffect, useMemo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {PanelItem} from 'app/components/PanelItem';
+import {RecyclerList} from 'app/components/RecyclerList';
 import {SectionHeader} from 'app/components/SectionHeader';
 import {selectCatalog} from 'app/store/catalogSlice';
 import {selectCustomEntriesById} from 'app/store/customCardSelectors';
@@ -76,7 +76,7 @@ export function PickerList({workingCopy: {id, content}, roster, section, entries
     }
 
     return (
-        <FlashList
+        <RecyclerList
             ref={listRef}
             data={rows}
             keyExtractor={getRowKey}

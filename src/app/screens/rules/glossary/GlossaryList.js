@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import {useEffect, useMemo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet} from 'react-native';
@@ -8,6 +7,7 @@ import {ChipRow} from 'app/components/ChipRow';
 import {useOpenGlossaryTerm} from 'app/components/glossary/GlossaryContext';
 import {ListRow} from 'app/components/ListRow';
 import {PanelItem} from 'app/components/PanelItem';
+import {RecyclerList} from 'app/components/RecyclerList';
 import {HighlightedText} from 'app/components/search/HighlightedText';
 import {NoMatches} from 'app/components/search/NoMatches';
 import {useSnippetLineCount} from 'app/components/search/useSnippetLineCount';
@@ -67,7 +67,7 @@ export function GlossaryList({queryText, onClearSearch}) {
     return (
         <>
             {!isSearching && <ChipRow>{rows.map(renderInitial)}</ChipRow>}
-            <FlashList
+            <RecyclerList
                 ref={listRef}
                 data={rows}
                 keyExtractor={(row) => row.key}

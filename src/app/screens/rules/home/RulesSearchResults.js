@@ -1,9 +1,9 @@
-import {FlashList} from '@shopify/flash-list';
 import {useEffect, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {PanelItem} from 'app/components/PanelItem';
+import {RecyclerList} from 'app/components/RecyclerList';
 import {NoMatches} from 'app/components/search/NoMatches';
 import {RulesResultRow} from 'app/components/search/RulesResultRow';
 import {SectionHeader} from 'app/components/SectionHeader';
@@ -27,7 +27,7 @@ export function RulesSearchResults({listRef, queryText, onOpenRule, onClearSearc
     );
 
     return (
-        <FlashList
+        <RecyclerList
             ref={listRef}
             data={items}
             keyExtractor={(item) => item.key}

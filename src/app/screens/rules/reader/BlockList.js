@@ -1,10 +1,10 @@
-import {FlashList} from '@shopify/flash-list';
 import groupBy from 'lodash/groupBy';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import {useCallback, useContext, useEffect, useImperativeHandle, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {EmptyState} from 'app/components/EmptyState';
+import {RecyclerList} from 'app/components/RecyclerList';
 import {useTheme} from 'app/theme/ThemeProvider';
 import {MarkdownBlock} from '../markdown/MarkdownBlock';
 import {DocumentContext} from '../markdown/markdownContexts';
@@ -65,7 +65,7 @@ export function BlockList({ref, initialPosition, matches, currentMatch, footer, 
     );
 
     return (
-        <FlashList
+        <RecyclerList
             ref={listRef}
             data={parsedDocument.blocks}
             keyExtractor={(block) => block.node.key}

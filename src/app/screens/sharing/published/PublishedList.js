@@ -1,8 +1,8 @@
-import {FlashList} from '@shopify/flash-list';
 import {useCallback, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
+import {RecyclerList} from 'app/components/RecyclerList';
 import {TextButton} from 'app/components/TextButton';
 import {selectIsOnline} from 'app/store/statusSlice';
 import {useTheme} from 'app/theme/ThemeProvider';
@@ -50,7 +50,7 @@ export function PublishedList({listRef, search, refreshControl, onOpenRoster}) {
     return (
         <>
             {isOnline && isError && !isFetchNextPageError && <RetryBanner message={t('published.refreshFailed')} onRetry={refetch} style={styles.banner} />}
-            <FlashList
+            <RecyclerList
                 ref={listRef}
                 data={rosters}
                 keyExtractor={getSlug}
