@@ -5,11 +5,9 @@ import {Banner} from 'app/components/Banner';
 import {EntryDetailView} from 'app/components/entryDetail/EntryDetailView';
 import {NotFoundView} from 'app/components/entryDetail/NotFoundView';
 import {Screen} from 'app/components/Screen';
-import {ScreenFooter} from 'app/components/ScreenFooter';
 import {selectCatalog} from 'app/store/catalogSlice';
 import {findCard} from 'core/catalog/cardEntries';
 import {getEntry} from 'core/catalog/entries';
-import {AddToRosterButton} from '../rosters/cardDetail/AddToRosterButton';
 import {CardChips} from './CardChips';
 import {CardDetailScreen} from './CardDetailScreen';
 import {CardRelations} from './CardRelations';
@@ -35,13 +33,11 @@ export function CharacterDetailScreen({characterId, ...callbacks}) {
                 entry={entry}
                 subtitle={getCardSubtitle(entry, t)}
                 chips={<CardChips entry={entry} onOpenAffiliation={onOpenAffiliation} />}
+                hasBottomInset
                 onBack={onBack}>
                 <Banner icon={Hourglass} message={t('notice.noCard')} />
                 <CardRelations entry={entry} onOpenEntry={onOpenEntry} onOpenRoster={onOpenRoster} />
             </EntryDetailView>
-            <ScreenFooter>
-                <AddToRosterButton entry={entry} onOpenRoster={onOpenRoster} />
-            </ScreenFooter>
         </Screen>
     );
 }
