@@ -10,6 +10,8 @@
 const BOLD_PATTERN = /\*\*([^]+?)\*\*/g;
 const SYMBOL_PATTERN = /\{ *([^\s{}][^{}\n]*?) *\}/g;
 const UNSPACED_SYMBOL_PATTERN = /[\w}](?=\{)|\}(?=\w)/g;
+/** A symbol beside its own word, as in `{hit} Hit` or `Hit {hit}`. */
+const CAPTIONED_SYMBOL_PATTERN = /\{(\w+)\} (?=\1\b)| \{(\w+)\}(?<=\b\2 \{\w+\})/gi;
 
 /** `String.split` puts the text of a pattern's one capture group at the odd indexes. */
 function isCaptureIndex(index) {
@@ -35,10 +37,13 @@ export function parseCardText(text) {
     return (text ?? '').split(BOLD_PATTERN).flatMap((part, index) => parseSymbols(part, isCaptureIndex(index)));
 }
 
-/** Removes the markup. Each symbol becomes a separate word, so `2{wild}{hit}` gives `2 wild hit`. */
+/** Removes the markup. Each symbol becomes a separate word, so `2{wild}{hit}` gives `2 wild hit`, unless that word already stands beside it. */
 export function convertToPlainText(text) {
     const markup = text ?? '';
     const textWithSymbols = markup.includes('**') ? markup.replace(BOLD_PATTERN, '$1') : markup;
 
-    return textWithSymbols.includes('{') ? textWithSymbols.replace(UNSPACED_SYMBOL_PATTERN, '$& ').replace(SYMBOL_PATTERN, '$1') : textWithSymbols;
+    if (!textWithSymbols.includes('{')) {
+        return textWithSymbols;
+    }
+    return textWithSymbols.replace(UNSPACED_SYMBOL_PATTERN, '$& ').replace(CAPTIONED_SYMBOL_PATTERN, '').replace(SYMBOL_PATTERN, '$1');
 }

@@ -46,6 +46,15 @@ describe('convertToPlainText', () => {
         expect(convertToPlainText('2{wild}{hit}x')).toBe('2 wild hit x');
     });
 
+    it.each([
+        ['Roll a {hit} Hit.', 'Roll a Hit.'],
+        ['Suffer 1 Damage {damage}.', 'Suffer 1 Damage.'],
+        ['Roll {hit} {hit}.', 'Roll hit hit.'],
+        ['A superpower {power}', 'A superpower power'],
+    ])('drops a symbol only beside its own word in %p', (text, expectedText) => {
+        expect(convertToPlainText(text)).toBe(expectedText);
+    });
+
     it('returns an empty string for null', () => {
         expect(convertToPlainText(null)).toBe('');
     });
