@@ -24,6 +24,14 @@ it('finds a term by its definition', async () => {
     expect(screen.queryByText('Burn')).toBeNull();
 });
 
+it('shows the start of the definition of a term found by its name', async () => {
+    const {user} = await renderScreen([buildGlossaryTerm({term: 'Shock', body: 'Roll one fewer die on every attack until you remove Shock.'})]);
+
+    await user.type(screen.getByPlaceholderText('Search the glossary'), 'shock');
+
+    expect(screen.getByText(/^Roll one fewer die/)).toBeOnTheScreen();
+});
+
 it('explains an empty glossary', async () => {
     await renderScreen([]);
 
