@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {GAP} from 'app/theme/tokens';
 import {splitIntoParagraphs} from 'core/cardText/paragraphs';
 import {Text} from '../Text';
 import {TokenSpan} from './TokenSpan';
@@ -13,7 +14,7 @@ export function TokenText({tokens, variant = 'body'}) {
         return null;
     }
     return (
-        <View style={styles.paragraphs}>
+        <View style={variant === 'reader' ? styles.readerParagraphs : styles.paragraphs}>
             {paragraphs.map((paragraph, paragraphIndex) => (
                 <View key={paragraphIndex} style={styles.paragraph}>
                     {paragraph.isListItem && (
@@ -51,7 +52,8 @@ function getSpokenText(tokens, t) {
 }
 
 const styles = StyleSheet.create({
-    paragraphs: {gap: 5},
+    paragraphs: {gap: 6},
+    readerParagraphs: {gap: GAP},
     paragraph: {flexDirection: 'row', gap: 8},
     text: {flex: 1, minWidth: 0},
 });

@@ -18,7 +18,7 @@ export function EntryDetailView({entry, subtitle, badgeLabel, chips, ...scrollVi
     const openViewer = imagePath ? () => setIsViewerOpen(true) : undefined;
 
     const badges = (
-        <View style={styles.badges}>
+        <View style={[styles.badges, entry.affiliationIds.length > 1 && styles.reservedBadges]}>
             {threat !== null && <ThreatBadge threat={threat} variant="accent" />}
             {badgeLabel && <Badge label={badgeLabel} tone="onArt" />}
         </View>
@@ -46,5 +46,7 @@ export function EntryDetailView({entry, subtitle, badgeLabel, chips, ...scrollVi
 
 const styles = StyleSheet.create({
     badges: {flexDirection: 'row', alignItems: 'center', gap: 8},
+    // Without a threat badge above the title, a second row of chips would push the first over the art.
+    reservedBadges: {minHeight: 38},
     chips: {maxWidth: '100%', marginBottom: -4},
 });
