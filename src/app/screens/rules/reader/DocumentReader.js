@@ -19,6 +19,7 @@ import {FindBar} from './FindBar';
 import {ReaderFooter} from './ReaderFooter';
 import {TextSizeSheet} from './TextSizeSheet';
 import {useFindInPage} from './useFindInPage';
+import {useIsCompact} from './useIsCompact';
 import {useReadingProgress} from './useReadingProgress';
 
 /** Opens at `headingSlug`, at the first match of `queryText` there, or without either at the saved position. */
@@ -33,6 +34,7 @@ export function DocumentReader({rulesDocument, headingSlug, queryText, hasBottom
     const {currentSection, getCurrentBlockIndex, trackPosition} = useReadingProgress(rulesDocument, start.position);
     const findInPage = useFindInPage(parsedDocument, start, getCurrentBlockIndex);
     const isCheatsheet = rulesDocument.kind === 'cheatsheet';
+    const isHeaderFull = useIsCompact() || isCheatsheet;
 
     function handleSectionSelect(section) {
         setIsContentsOpen(false);
@@ -48,13 +50,13 @@ export function DocumentReader({rulesDocument, headingSlug, queryText, hasBottom
                     <KeepAwakeToggle />
                 ) : (
                     <>
-                        {textSizeButton}
+                        {!isHeaderFull && textSizeButton}
                         <BookmarkButton location={createRulesLocation(rulesDocument, currentSection)} isForCurrentSection />
                         <IconButton icon={List} label={t('reader.contents')} onPress={() => setIsContentsOpen(true)} />
                     </>
                 )}
             </StackHeader>
-            <FindBar findInPage={findInPage} idleAction={isCheatsheet && textSizeButton} />
+            <FindBar findInPage={findInPage} idleAction={isHeaderFull && textSizeButton} />
             <DocumentProvider rulesDocument={rulesDocument} onOpenCard={onOpenCard} onOpenRule={onOpenRule}>
                 <BlockList
                     ref={blockListRef}
