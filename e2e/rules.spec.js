@@ -1,20 +1,14 @@
 import range from 'lodash/range';
 import {expect, test} from './support/fixtures';
-import {expectHeadingAtTop, getDistanceFromTop, jumpToHeading} from './support/rules';
+import {expectHeadingAtTop, getDistanceFromTop, jumpToHeading, launchRulesTab} from './support/rules';
 
 /** Longer than the reader waits before it saves a position. */
 const SAVE_DELAY_MS = 1000;
 
-async function openRulesTab(device) {
-    await device.launch();
-    await device.openTab('Rules');
-    await expect(device.getText('Rulebook')).toBeVisible();
-}
-
 async function restartOffline(device) {
     await device.page.waitForTimeout(SAVE_DELAY_MS);
     await device.goOffline();
-    await openRulesTab(device);
+    await launchRulesTab(device);
 }
 
 function openAttacks(device) {
@@ -23,7 +17,7 @@ function openAttacks(device) {
 
 test.describe('offline after a restart', () => {
     test.beforeEach(async ({device}) => {
-        await openRulesTab(device);
+        await launchRulesTab(device);
         await restartOffline(device);
     });
 
@@ -76,19 +70,19 @@ test.describe('offline after a restart', () => {
         await page.getByRole('switch', {name: 'Keep screen on'}).click();
         await expect(page.locator('body')).toHaveAttribute('data-keep-awake');
 
-        await device.getButton('Back').click();
+        await device.goBack();
         await expect(page.locator('body')).not.toHaveAttribute('data-keep-awake');
     });
 });
 
 test('Back from a link returns to the same position', async ({device, page}) => {
-    await openRulesTab(device);
+    await launchRulesTab(device);
     await openAttacks(device);
     await jumpToHeading(device, 'When it does not apply');
 
     await page.getByRole('link', {name: 'collision'}).click();
     await expectHeadingAtTop(page, 'Collisions');
-    await device.getButton('Back').click();
+    await device.goBack();
 
     await expectHeadingAtTop(page, 'When it does not apply');
 });
@@ -100,7 +94,7 @@ test.describe('a long chapter', () => {
     test.beforeEach(async ({device, server}) => {
         const bodyMarkdown = [...sections.slice(0, 70), wideTable, ...sections.slice(70)].join('\n\n');
         await server.query("UPDATE rules_docs SET body_markdown = $1 WHERE id = 'attacks'", [bodyMarkdown]);
-        await openRulesTab(device);
+        await launchRulesTab(device);
         await openAttacks(device);
     });
 

@@ -1,4 +1,4 @@
-import {getGlossarySheet, openSearchResult, publishErrata} from '../support/cards';
+import {getGlossarySheet, INSERT_CHARACTER_WITHOUT_CARDS, INSERT_STORMCALLER_ERRATA, openSearchResult, publishCatalogEdit} from '../support/cards';
 import {scrollList} from '../support/catalog';
 import {expect, test} from './fixtures';
 
@@ -54,7 +54,7 @@ test('card layouts', async ({device, page, captureScreen}) => {
 
 test('changed, malformed and retired cards', async ({device, page, server, captureScreen}) => {
     await device.launch();
-    await publishErrata(device, server);
+    await publishCatalogEdit(device, server, INSERT_STORMCALLER_ERRATA);
     await device.getButton('What changed').click();
     await expect(device.getText('New to you')).toBeVisible();
     await captureScreen('cards-what-changed');
@@ -83,4 +83,27 @@ test('changed, malformed and retired cards', async ({device, page, server, captu
     await device.returnToForeground();
     await expect(device.getText('Box set not found')).toBeVisible();
     await captureScreen('cards-not-found');
+});
+
+test('rows without content', async ({device, page, server, captureScreen}) => {
+    await server.query(`${INSERT_CHARACTER_WITHOUT_CARDS}; INSERT INTO box_sets (id, name, sku) VALUES ('box-dice-pack', 'Dice Pack', 'HC-99')`);
+    await device.launch();
+    await openSearchResult(page, 'Night Porter');
+    await captureScreen('cards-character-without-card');
+    await page.getByRole('group', {name: 'Miniatures'}).getByRole('button').click();
+    await captureScreen('cards-miniature-without-box');
+    await device.goBack();
+    await device.goBack();
+    await openSearchResult(page, 'Dice Pack');
+    await captureScreen('cards-box-set-empty');
+});
+
+test('What changed, offline', async ({device, page, captureScreen}) => {
+    await device.launch();
+    await device.getButton('What changed').click();
+    await expect(device.getText('You’re all caught up')).toBeVisible();
+    await device.goOffline();
+    await captureScreen('cards-what-changed-offline');
+    await page.getByRole('checkbox', {name: 'Owned only'}).click();
+    await captureScreen('cards-what-changed-none-owned');
 });

@@ -1,13 +1,8 @@
-import {jumpToHeading} from '../support/rules';
+import {jumpToHeading, launchRulesTab} from '../support/rules';
 import {test} from './fixtures';
 
-async function openRulesTab(device) {
-    await device.launch();
-    await device.openTab('Rules');
-}
-
 test('reader', async ({device, page, captureScreen}) => {
-    await openRulesTab(device);
+    await launchRulesTab(device);
     await device.getButton(/^5 Attacks/).click();
     await captureScreen('rules-reader');
     await jumpToHeading(device, 'Rolling');
@@ -31,7 +26,7 @@ test('reader', async ({device, page, captureScreen}) => {
     await device.getButton('Decrease text size').click();
     await captureScreen('rules-reader-text-size');
     await device.getButton('Done').click();
-    await device.getButton('Back').click();
+    await device.goBack();
     await device.getButton('Continue reading').scrollIntoViewIfNeeded();
     await captureScreen('rules-home');
     await device.getButton('Bookmarks').click();
@@ -39,8 +34,7 @@ test('reader', async ({device, page, captureScreen}) => {
 });
 
 test('home, search, glossary and cheatsheets', async ({device, page, captureScreen}) => {
-    await openRulesTab(device);
-    await page.getByRole('searchbox').waitFor();
+    await launchRulesTab(device);
     await captureScreen('rules-home-first-visit');
     await page.getByRole('searchbox').fill('cover');
     await captureScreen('rules-search');
@@ -54,12 +48,12 @@ test('home, search, glossary and cheatsheets', async ({device, page, captureScre
     await captureScreen('rules-glossary');
     await page.getByRole('searchbox').fill('reroll');
     await captureScreen('rules-glossary-search');
-    await device.getButton('Back', {exact: true}).click();
+    await device.goBack();
     await device.getButton('See all 6').click();
     await captureScreen('rules-cheatsheets');
     await device.getButton('Symbols').click();
     await captureScreen('rules-cheatsheet-symbols');
-    await device.getButton('Back').click();
+    await device.goBack();
     await device.getButton('Attack steps').click();
     await page.getByRole('switch').click();
     await captureScreen('rules-cheatsheet');
@@ -67,7 +61,7 @@ test('home, search, glossary and cheatsheets', async ({device, page, captureScre
 
 test('catalog without rules', async ({device, server, captureScreen}) => {
     await server.query('DELETE FROM rules_docs');
-    await openRulesTab(device);
+    await launchRulesTab(device);
     await device.getText('No rules yet').waitFor();
     await captureScreen('rules-home-empty');
 });
@@ -81,7 +75,7 @@ test('pasted, blank and removed chapters', async ({device, server, captureScreen
         '![A diagram that failed to load](missing.jpg)',
     ].join('\n\n');
     await server.query("UPDATE rules_docs SET body_markdown = $1 WHERE id = 'attacks'", [pastedMarkdown]);
-    await openRulesTab(device);
+    await launchRulesTab(device);
     await device.getButton(/^5 Attacks/).click();
     await captureScreen('rules-reader-pasted');
 
@@ -94,4 +88,21 @@ test('pasted, blank and removed chapters', async ({device, server, captureScreen
     await device.returnToForeground();
     await device.getButton('Go back').waitFor();
     await captureScreen('rules-reader-removed');
+});
+
+test('before the first download, and offline', async ({device, server, captureScreen}) => {
+    server.setFaults({isFailing: true});
+    await device.launch();
+    await device.openTab('Rules');
+    await device.getButton('Retry').waitFor();
+    await captureScreen('rules-home-no-catalog');
+
+    server.setFaults({delayMs: 6000});
+    await device.getButton('Retry').click();
+    await captureScreen('rules-home-loading');
+
+    server.setFaults({});
+    await device.getText('Rulebook').waitFor();
+    await device.goOffline();
+    await captureScreen('rules-home-offline');
 });

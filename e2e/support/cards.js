@@ -9,10 +9,13 @@ export function getGlossarySheet(page) {
     return page.getByRole('dialog', {name: 'Glossary'});
 }
 
-/** Opens the first result of a Catalog search for `name`. */
+/** Opens the top result of a Catalog search for `name`. The list recycles its rows, so their DOM order is not their order on screen. */
 export async function openSearchResult(page, name) {
+    const results = page.getByTestId('search-result').filter({hasText: name, visible: true});
     await searchCatalog(page, name);
-    await page.getByTestId('search-result').filter({hasText: name, visible: true}).first().click();
+    await results.first().waitFor();
+    const rowTops = await results.evaluateAll((rows) => rows.map((row) => row.getBoundingClientRect().top));
+    await results.nth(rowTops.indexOf(Math.min(...rowTops))).click();
     await expect(getHeading(page, name).first()).toBeVisible();
 }
 
@@ -25,13 +28,19 @@ export async function dragAcrossScreen(page, {x = 0, y = 0}) {
     await page.mouse.up();
 }
 
-/** Adds errata to the card Stormcaller as an editor would, after the device's first sync, and triggers the next sync. */
-export async function publishErrata(device, server) {
+/** Runs `statement` as an editor would, after the device's first sync, and triggers the next sync. */
+export async function publishCatalogEdit(device, server, statement) {
     await expect(device.page.getByTestId('catalog-entry').first()).toBeVisible();
-    await server.query(
-        `INSERT INTO errata (id, card_id, date, summary, previous_text, text)
-         VALUES ('arc-lash-range', 'stat-stormcaller', '2027-01-01', 'Arc Lash reaches further', $1, $2)`,
-        ['Gain 1 {power} on a {hit}.', 'Gain 2 {power} on a {wild} if the target is within {range} 3.'],
-    );
+    await server.query(statement);
     await device.returnToForeground();
 }
+
+export const INSERT_STORMCALLER_ERRATA = `
+    INSERT INTO errata (id, card_id, date, summary, previous_text, text)
+    VALUES ('arc-lash-range', 'stat-stormcaller', '2027-01-01', 'Arc Lash reaches further',
+            'Gain 1 {power} on a {hit}.', 'Gain 2 {power} on a {wild} if the target is within {range} 3.')`;
+
+export const INSERT_CHARACTER_WITHOUT_CARDS = `
+    INSERT INTO characters (id, name, alter_ego, card_ids, affiliation_ids, threat)
+    VALUES ('night-porter', 'Night Porter', 'Odile Fenn', '{}', '{skywatch}', 3);
+    INSERT INTO miniatures (id, name, character_ids) VALUES ('miniature-night-porter', 'Night Porter', '{night-porter}')`;

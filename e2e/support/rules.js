@@ -1,5 +1,11 @@
 import {expect} from '@playwright/test';
 
+export async function launchRulesTab(device) {
+    await device.launch();
+    await device.openTab('Rules');
+    await expect(device.page.getByRole('searchbox', {name: 'Search rules'})).toBeVisible();
+}
+
 export async function jumpToHeading(device, name) {
     await device.getButton('Contents').click();
     await device.page.getByRole('dialog').getByRole('button', {name}).last().click();
