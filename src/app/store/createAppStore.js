@@ -44,15 +44,11 @@ export async function createAppStore(services) {
         return config.storage.setItem(key, store.getState()[key]).catch(config.writeFailHandler);
     }
 
-    function getFailedKeys() {
-        return selectFailedStorageKeys(store.getState()).filter((key) => !(key in catalogReducers));
-    }
-
     /** Resolves once the player's data is on disk, and rejects if a write failed. The catalog can be downloaded again, so it is exempt. */
     async function flushStorage() {
         await persistor.flush();
-        await Promise.all(getFailedKeys().map(retryWrite));
-        const failedKeys = getFailedKeys();
+        await Promise.all(selectFailedStorageKeys(store.getState()).map(retryWrite));
+        const failedKeys = selectFailedStorageKeys(store.getState()).filter((key) => !(key in catalogReducers));
         if (failedKeys.length > 0) {
             throw new Error(`storage write failed for keys: ${failedKeys.join(', ')}`);
         }
