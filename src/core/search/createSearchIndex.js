@@ -1,4 +1,5 @@
 import castArray from 'lodash/castArray';
+import {getCharacterMask} from './characterMask';
 import {indexInitials} from './indexInitials';
 import {indexTags} from './indexTags';
 import {indexNames} from './matchNames';
@@ -26,7 +27,8 @@ export function createSearchRecord(item, fields) {
     const compactText = names.compact + aliases.compact + labels.compact + (initials + tags).replaceAll(' ', '|');
     // One string holds every field, so that one scan rejects a record. From `spacedOffset` on, spaces separate its words.
     const content = [compactText, names.spaced, aliases.spaced, labels.spaced, '| ', normalizeText((fields.texts ?? []).join(' '))].join('');
-    return {item, names, aliases, labels, initials, tags, content, spacedOffset: compactText.length};
+    const characterMask = getCharacterMask(names.compact + aliases.compact);
+    return {item, names, aliases, labels, initials, tags, characterMask, content, spacedOffset: compactText.length};
 }
 
 /**

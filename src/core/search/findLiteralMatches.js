@@ -11,7 +11,11 @@ function createNameResult(item, names, rank, matchType = 'name') {
     return createResult(item, matchType, rank, names.compact.indexOf('|', 1));
 }
 
-function matchNameFields({item, names, aliases, labels, initials}, query) {
+function matchNameFields({item, names, aliases, labels, initials, content, spacedOffset}, query) {
+    // Most candidates have the word only in their text, and one scan rules out the four fields below.
+    if (content.lastIndexOf(query.words[0], spacedOffset) === -1) {
+        return null;
+    }
     const nameMatch = matchNames(names, query);
     if (nameMatch < NameMatch.INFIX) {
         return createNameResult(item, names, Rank.NAME + nameMatch);

@@ -1,3 +1,4 @@
+import {canMaskContainTerm} from './characterMask';
 import {Rank} from './ranks';
 import {canContainTerm, countPrefixTypos, countTypos, createTypoTerm} from './typoTerms';
 
@@ -35,6 +36,7 @@ export function findTypoMatches(index, query) {
         spaced !== '' && (canContainTerm(wordTerms[0], compact) || (wholeTerm.text !== wordTerms[0].text && canContainTerm(wholeTerm, compact)));
 
     return index
+        .filter(({characterMask}) => canMaskContainTerm(wordTerms[0], characterMask) || canMaskContainTerm(wholeTerm, characterMask))
         .filter(({names, aliases}) => canMatch(names) || canMatch(aliases))
         .map(({item, names, aliases}) => ({
             item,

@@ -9,7 +9,7 @@ export function indexInitials(words) {
         majorInitials += MINOR_WORDS.has(word) ? '' : word[0];
     }
     // Two letters stand only for a name of two words.
-    if (majorInitials.length > 2) {
+    if (majorInitials.length > 2 && majorInitials !== allInitials) {
         return ` ${allInitials} ${majorInitials} `;
     }
     return words.length > 1 ? ` ${allInitials} ` : '';

@@ -1,6 +1,7 @@
 import {distance} from 'fastest-levenshtein';
 import times from 'lodash/times';
 import uniq from 'lodash/uniq';
+import {getCharacterMask} from './characterMask';
 
 const MIN_LENGTH_FOR_ONE_TYPO = 4;
 const MIN_LENGTH_FOR_TWO_TYPOS = 9;
@@ -20,7 +21,7 @@ export function createTypoTerm(text) {
     const maxTypoCount = getMaxTypoCount(text);
     const stride = (text.length + 1) / (maxTypoCount + 1);
     const fragments = times(maxTypoCount + 1, (index) => text.slice(Math.round(index * stride), Math.round((index + 1) * stride) - 1));
-    return {text, maxTypoCount, fragments, characters: uniq([...text])};
+    return {text, maxTypoCount, fragments, characters: uniq([...text]), characterMask: getCharacterMask(text)};
 }
 
 function hasFragment(fragments, candidate) {
