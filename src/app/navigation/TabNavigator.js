@@ -3,7 +3,7 @@ import {AccountTab} from './routes/account/AccountTab';
 import {CatalogTab} from './routes/catalogRoutes';
 import {CollectionTab} from './routes/collectionRoutes';
 import {RostersTab} from './routes/rosterRoutes';
-import {RulesTab} from './routes/rulesRoutes';
+import {RulesTab} from './routes/rules/RulesTab';
 import {TabBar} from './TabBar';
 
 const Tabs = createBottomTabNavigator();
