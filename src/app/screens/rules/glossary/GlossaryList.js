@@ -16,7 +16,6 @@ import {selectGlossarySearchIndex} from 'app/store/rulesSelectors';
 import {GAP, SCREEN_MARGIN} from 'app/theme/tokens';
 import {groupByInitial} from 'core/rules/glossary';
 import {createSnippet} from 'core/search/createSnippet';
-import {findNameRanges} from 'core/search/matchRanges';
 import {filterByQuery} from 'core/search/searchItems';
 
 function createGroupRows(title, items) {
@@ -53,13 +52,11 @@ export function GlossaryList({queryText, onClearSearch}) {
         if (row.type === 'header') {
             return <SectionHeader title={row.title} style={styles.header} />;
         }
-
-        const isNameMatch = findNameRanges(row.name, queryText).length > 0;
         return (
             <PanelItem isFirst={row.isFirst} isLast={row.isLast}>
                 <ListRow
                     title={<HighlightedText text={row.name} queryText={queryText} />}
-                    subtitle={<HighlightedText {...createSnippet(row.text, isNameMatch ? '' : queryText)} />}
+                    subtitle={<HighlightedText {...createSnippet(row.text, queryText, row.name)} />}
                     subtitleLineCount={snippetLineCount}
                     onPress={() => openGlossaryTerm(row.termId)}
                 />
