@@ -46,7 +46,7 @@ const Fist = createIcon(
     'M4 5.5a1.2 1.2 0 0 1 2.4 0V10H4ZM8.5 3.5a1.2 1.2 0 0 1 2.4 0V8.5H8.5ZM13 2.8a1.2 1.2 0 0 1 2.4 0V8H13ZM17.5 4a1.2 1.2 0 0 1 2.4 0V8h-2.4Z' +
         'M11.5 10.2H20V14l-3.5 4.5v4h-9v-4L4 14.5V12.2H8Q8.5 15 11.5 15H15V12.8H11.5a1.3 1.3 0 0 1 0-2.6Z',
 );
-const Dumbbell = createIcon('M1 8.5h1.5v7H1ZM4.5 4.5H8v6.3h8V4.5h3.5v15H16v-6.3H8v6.3H4.5ZM21.5 8.5H23v7h-1.5Z');
+const Dumbbell = createIcon('M1 9h2.5V6.5h3v4.7h11V6.5h3V9H23v6h-2.5v2.5h-3v-4.7h-11v4.7h-3V15H1Z');
 const Tornado = createIcon('M2.5 3.5q9.5 3 19 0M4.5 8.5q7 2.4 14 0M8 13.2q5 1.8 10 0M11 17.5q3 1 6 0M10.5 21.5H13', {isFilled: false});
 const LetterS = createIcon(`${LETTER_FRAME_PATH}M15 8.5C14 6.5 9 6.5 9 9.5s6 2 6 5-5 3-6 1`, {isFilled: false});
 const LetterM = createIcon(`${LETTER_FRAME_PATH}M7.5 16.5v-9l4.5 6 4.5-6v9`, {isFilled: false});
