@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import QRCodeSvg from 'react-native-qrcode-svg';
 import {MyRosters} from 'app/screens/rosters/list/MyRosters';
 import {selectRoster} from 'app/store/recordSelectors';
@@ -139,6 +139,21 @@ describe('Publish', () => {
         await pressButton('Publish');
 
         expect(await screen.findByText(/isn’t valid with the latest catalog/)).toBeOnTheScreen();
+    });
+
+    it('learns that the server published a roster although the request timed out', async () => {
+        const buildPage = (records) => ({records, cursor: 2, hasMore: false});
+        const handlers = {
+            'POST /rosters/{id}/publish': () => Promise.reject(new ApiError({code: 'timeout'})),
+            'GET /custom-cards': () => buildPage([]),
+            'GET /rosters': () => buildPage([buildServerRecord({...SHARED_ROSTER, visibility: 'public'})]),
+        };
+        const {store, pressButton} = await renderMenu(PRIVATE_ROSTER, {handlers});
+        await pressButton(/^Publish/);
+
+        await pressButton('Publish');
+
+        await waitFor(() => expect(selectRoster(store.getState(), 'roster-1').visibility).toBe('public'));
     });
 
     it('offers Unpublish for a published roster that is no longer valid', async () => {

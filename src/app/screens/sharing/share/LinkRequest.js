@@ -1,3 +1,4 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Link from 'lucide-react-native/icons/link';
 import Lock from 'lucide-react-native/icons/lock';
@@ -6,6 +7,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {EmptyState} from 'app/components/EmptyState';
 import {Text} from 'app/components/Text';
+import {ART_COLORS} from 'server/domain/artColors';
 import {describeSharingError} from '../describeSharingError';
 import {QrCode} from './QrCode';
 
@@ -25,7 +27,8 @@ export function LinkRequest({isPending, error, onCreateLink}) {
     }
     if (error) {
         const retryAction = {label: t('common:retry'), icon: RefreshCw, onPress: onCreateLink};
-        return <EmptyState icon={CloudOff} title={t('link.failedTitle')} message={describeSharingError(error, t)} action={retryAction} />;
+        const artProps = error.code === 'offline' ? {icon: CloudOff} : {icon: CloudAlert, color: ART_COLORS.orange};
+        return <EmptyState {...artProps} title={t('link.failedTitle')} message={describeSharingError(error, t)} action={retryAction} />;
     }
     const createAction = {label: t('link.create'), icon: Link, onPress: onCreateLink};
     return <EmptyState icon={Lock} title={t('link.privateTitle')} message={t('link.privateMessage')} action={createAction} />;

@@ -1,4 +1,3 @@
-import noop from 'lodash/noop';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import {useEffect, useEffectEvent} from 'react';
@@ -6,18 +5,17 @@ import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {Banner} from 'app/components/Banner';
 import {TextButton} from 'app/components/TextButton';
-import {useRequest} from 'app/hooks/useRequest';
-import {requestRosterAction} from 'app/sync/recordThunks';
 import {syncUserData} from 'app/sync/syncThunks';
 import {LinkRequest} from './LinkRequest';
 import {LinkSheet} from './LinkSheet';
+import {useRosterRequest} from './useRosterRequest';
 
 /** The owner's LinkSheet for a saved roster. Opening it creates the link of a private roster. An existing link shows offline too. */
 export function ShareSheet({workingCopy: {id, draft, record}, roster, isOpen, onClose, onSave, onStopSharing}) {
     const {t} = useTranslation('sharing');
     const dispatch = useDispatch();
-    const {isPending, error, sendRequest} = useRequest();
-    const createLink = () => sendRequest(requestRosterAction('POST', '/rosters/{id}/share', id), {onSuccess: noop});
+    const {isPending, error, sendRosterRequest} = useRosterRequest(id);
+    const createLink = () => sendRosterRequest({method: 'POST', path: '/rosters/{id}/share'});
 
     // The sync reveals a link that another device has revoked.
     const handleOpen = useEffectEvent(() => (record.shareSlug ? dispatch(syncUserData()) : createLink()));

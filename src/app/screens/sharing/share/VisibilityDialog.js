@@ -1,15 +1,13 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import {useTranslation} from 'react-i18next';
-import {useDispatch, useSelector} from 'react-redux';
+import {useSelector} from 'react-redux';
 import {Banner} from 'app/components/Banner';
 import {Button} from 'app/components/Button';
 import {Dialog} from 'app/components/Dialog';
-import {useRequest} from 'app/hooks/useRequest';
 import {useShowToast} from 'app/providers/ToastProvider';
 import {selectUser} from 'app/store/sessionSlice';
-import {requestRosterAction} from 'app/sync/recordThunks';
-import {syncCatalog} from 'app/sync/syncCatalog';
 import {describeSharingError} from '../describeSharingError';
+import {useRosterRequest} from './useRosterRequest';
 
 const ACTIONS = {
     publish: {method: 'POST', path: '/rosters/{id}/publish', buttonVariant: 'primary'},
@@ -22,22 +20,14 @@ export const VISIBILITY_ACTION_NAMES = Object.keys(ACTIONS);
 /** Confirms and sends one of VISIBILITY_ACTION_NAMES. It stays open until the server answers, so the player always learns the outcome. */
 export function VisibilityDialog({actionName, record, onClose}) {
     const {t} = useTranslation('sharing');
-    const dispatch = useDispatch();
     const showToast = useShowToast();
     const displayName = useSelector((state) => selectUser(state)?.displayName);
-    const {isPending, error, sendRequest} = useRequest();
+    const {isPending, error, sendRosterRequest} = useRosterRequest(record.id);
     const {method, path, buttonVariant} = ACTIONS[actionName];
 
     function handleSuccess() {
         onClose();
         showToast({message: t(`${actionName}.done`)});
-    }
-
-    /** The app offers Publish for a valid roster only, so `roster_invalid` means that the server has a newer catalog. */
-    function handleError({code}) {
-        if (code === 'roster_invalid') {
-            dispatch(syncCatalog());
-        }
     }
 
     function handleClose() {
@@ -46,7 +36,7 @@ export function VisibilityDialog({actionName, record, onClose}) {
         }
     }
 
-    const sendAction = () => sendRequest(requestRosterAction(method, path, record.id), {onSuccess: handleSuccess, onError: handleError});
+    const sendAction = () => sendRosterRequest({method, path, onSuccess: handleSuccess});
 
     return (
         <Dialog

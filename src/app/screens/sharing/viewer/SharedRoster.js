@@ -29,7 +29,7 @@ export function SharedRoster({sharedRoster, hasRefreshFailed, onRefresh, onOpenR
     const cardsHeader = (
         <>
             {hasRefreshFailed && <RetryBanner message={t('viewer.refreshFailed')} onRetry={onRefresh} />}
-            <SharedRosterActions roster={roster} slug={slug} />
+            {roster.items.length > 0 && <SharedRosterActions roster={roster} slug={slug} />}
         </>
     );
 
