@@ -72,7 +72,7 @@ test('saved custom cards', async ({device, server, captureScreen}) => {
     await captureScreen('custom-delete');
     await device.getButton('Cancel').click();
 
-    await getCardNameField(device).fill('Brass Jackal');
+    await getCardNameField(device).fill('Rust Jackal');
     await device.goBack();
     await device.getButton('Keep as draft').click();
     await device.getButton('Tin Jackal').click();

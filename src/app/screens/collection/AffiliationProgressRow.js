@@ -1,4 +1,3 @@
-import compact from 'lodash/compact';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
@@ -10,14 +9,12 @@ import {Touchable} from 'app/components/Touchable';
 import {joinDetails} from 'app/i18n/describeEntry';
 import {selectCatalog} from 'app/store/catalogSlice';
 import {createStylesHook} from 'app/theme/createStylesHook';
-import {useTheme} from 'app/theme/ThemeProvider';
 import {GAP} from 'app/theme/tokens';
 import {getEntry} from 'core/catalog/entries';
 import {getAffiliationColor} from 'server/domain/artColors';
 
 export function AffiliationProgressRow({affiliation, characters, tactics, percentage, onPress}) {
     const {t} = useTranslation('collection');
-    const {isLargeText} = useTheme();
     const styles = useStyles();
     const leader = useSelector((state) => getEntry(selectCatalog(state), 'character', affiliation.leaderIds[0]));
     const isComplete = percentage === 100;
@@ -42,7 +39,7 @@ export function AffiliationProgressRow({affiliation, characters, tactics, percen
                     )}
                 </View>
                 <Text variant="caption" color="textSecondary">
-                    {isLargeText ? compact(details).join('\n') : joinDetails(details)}
+                    {joinDetails(details)}
                 </Text>
                 <Meter value={percentage} maxValue={100} color={isComplete ? 'success' : 'accent'} style={styles.meter} />
             </View>

@@ -21,7 +21,7 @@ import {getDistinguishingAlterEgo} from 'core/catalog/getDistinguishingAlterEgo'
 const BORDER_WIDTH = 2;
 
 /** Large text needs wide tiles. Artwork of that width would push the last rows too far from the summary. */
-const LARGE_TEXT_ARTWORK_SIZE = 64;
+const LARGE_TEXT_ARTWORK_SIZE = 84;
 
 const APPEARANCES = {
     selected: {icon: Check, iconColor: 'onAccent'},

@@ -10,21 +10,23 @@ import {useTheme} from 'app/theme/ThemeProvider';
 import {SCREEN_MARGIN} from 'app/theme/tokens';
 
 const MIN_HEIGHT = 116;
+const LARGE_TEXT_MIN_HEIGHT = 136;
 const IMAGE_SIZE = 160;
 const INITIALS_WIDTH = 112;
-const INITIALS_OFFSET = 32;
+const INITIALS_HEIGHT = 82;
 const LONG_NAME_LENGTH = 20;
 
 /** The art and the name at the top of the preview. Its children stand in the top right corner. */
 export function PreviewHeader({entry, children}) {
     const {t} = useTranslation();
-    const {getTextStyle} = useTheme();
+    const {isLargeText, getTextStyle} = useTheme();
     const width = useContentWidth() - 2 * SCREEN_MARGIN;
-    const [height, setHeight] = useState(MIN_HEIGHT);
+    const minHeight = isLargeText ? LARGE_TEXT_MIN_HEIGHT : MIN_HEIGHT;
+    const [height, setHeight] = useState(minHeight);
     const fontSize = getTextStyle('screenTitle').fontSize * (entry.name.length > LONG_NAME_LENGTH ? 0.68 : 0.92);
 
     return (
-        <View onLayout={({nativeEvent}) => setHeight(Math.max(Math.ceil(nativeEvent.layout.height), MIN_HEIGHT))} style={styles.header}>
+        <View onLayout={({nativeEvent}) => setHeight(Math.max(Math.ceil(nativeEvent.layout.height), minHeight))} style={[styles.header, {minHeight}]}>
             <HeroArt
                 name={entry.name}
                 color={entry.color}
@@ -32,7 +34,7 @@ export function PreviewHeader({entry, children}) {
                 width={width}
                 height={height}
                 centerX={width - INITIALS_WIDTH / 2 - 6}
-                centerY={(height + INITIALS_OFFSET) / 2}
+                centerY={height - INITIALS_HEIGHT / 2}
                 imageSize={IMAGE_SIZE}
             />
             <View style={styles.badges}>
@@ -48,7 +50,7 @@ export function PreviewHeader({entry, children}) {
 }
 
 const styles = StyleSheet.create({
-    header: {minHeight: MIN_HEIGHT, paddingHorizontal: 14, paddingTop: 5, paddingBottom: 11, justifyContent: 'space-between'},
+    header: {paddingHorizontal: 14, paddingTop: 5, paddingBottom: 11, justifyContent: 'space-between'},
     badges: {minHeight: 44, flexDirection: 'row', alignItems: 'center', gap: 8},
     corner: {marginLeft: 'auto'},
     name: {marginRight: INITIALS_WIDTH - 14},
