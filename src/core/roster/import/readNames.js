@@ -57,13 +57,16 @@ function splitSegments(line, isName) {
  */
 export function readNames(line, context) {
     const isName = (text) => findExactEntries(text, context.sections, context.nameIndex).length > 0;
-    const readSegment = (segment) => splitAtConjunctions(segment, isName).map((name) => readName(name, context));
+    const readEach = (names) => names.map((name) => readName(name, context));
     if (!NAME_SEPARATORS.test(line) || isName(line)) {
-        return readSegment(line);
+        return readEach(splitAtConjunctions(line, isName));
     }
     const lineItem = readName(line, context);
-    const segmentItems = splitSegments(line, isName).flatMap(readSegment);
+    const segments = splitSegments(line, isName).flatMap((segment) => splitAtConjunctions(segment, isName));
     // Commas also separate a character's attached items, so only whole names can split a line that matches a card.
-    const matchedItems = segmentItems.filter(({sourceText, skipReason}) => (lineItem.skipReason ? skipReason === null : isName(sourceText)));
-    return matchedItems.length >= 2 ? segmentItems : [lineItem];
+    if (lineItem.skipReason === null && segments.filter(isName).length < 2) {
+        return [lineItem];
+    }
+    const segmentItems = readEach(segments);
+    return segmentItems.filter(({skipReason}) => skipReason === null).length < 2 ? [lineItem] : segmentItems;
 }
