@@ -13,14 +13,14 @@ export function getEntryReference(entry) {
     return {section: getEntrySection(entry), id: entry.id, isCustom: Boolean(entry.isCustom)};
 }
 
-/** Returns the catalog entries that a roster can hold. */
+/** Returns the catalog entries that a roster can hold, which excludes a character without a stat card. */
 export function listRosterEntries({entriesByType}) {
-    return [...entriesByType.character, ...entriesByType.tactic, ...entriesByType.crisis];
+    return [...entriesByType.character, ...entriesByType.tactic, ...entriesByType.crisis].filter(({cardId}) => cardId !== null);
 }
 
 /** Returns the catalog entries that a roster can hold in `section`. */
 export function listSectionEntries(section, catalog) {
-    return catalog.entriesByType[ENTRY_TYPE_BY_SECTION[section]].filter((entry) => getEntrySection(entry) === section);
+    return listRosterEntries(catalog).filter((entry) => getEntrySection(entry) === section);
 }
 
 /**

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {selectWorkingCopy} from 'app/store/rosterSelectors';
-import {buildRosterFormat} from 'test/builders/catalog';
+import {buildCharacter, buildRosterFormat} from 'test/builders/catalog';
 import {buildCustomCard} from 'test/builders/customCard';
 import {buildRosterContent, buildRosterTables} from 'test/builders/roster';
 import {renderWithProviders} from 'test/renderWithProviders';
@@ -25,6 +25,12 @@ describe('RosterPickerScreen', () => {
         await renderPicker('secure');
 
         expect(screen.getAllByRole('checkbox')[1]).toHaveTextContent(/Ion Storm/);
+    });
+
+    it('omits a character without a stat card', async () => {
+        await renderPicker('characters', {tables: {characters: [buildCharacter(), buildCharacter({name: 'Apogee', cardIds: []})]}});
+
+        expect(screen.getByRole('checkbox')).toHaveTextContent(/Stormcaller/);
     });
 
     it('marks the cards that the roster holds', async () => {
