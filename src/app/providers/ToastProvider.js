@@ -14,7 +14,9 @@ export function ToastProvider({children}) {
 
     const showToast = useCallback((content) => {
         AccessibilityInfo.announceForAccessibility(content.message);
-        setToast({id: uniqueId(), content});
+        const id = uniqueId();
+        setToast({id, content});
+        return () => setToast((currentToast) => (currentToast?.id === id ? null : currentToast));
     }, []);
 
     useEffect(() => {
@@ -36,7 +38,10 @@ export function ToastProvider({children}) {
     );
 }
 
-/** @returns {(content: {message: string, tone?: 'success'|'error'|'info', action?: {label: string, onPress: Function}}) => void} */
+/**
+ * Returns `showToast(content)`, whose result is a function that hides that toast.
+ * @returns {(content: {message: string, tone?: 'success'|'error'|'info', action?: {label: string, onPress: Function}}) => Function}
+ */
 export function useShowToast() {
     return useContext(ToastContext);
 }

@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {useEffect, useMemo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'react-redux';
 import {useShowToast} from 'app/providers/ToastProvider';
@@ -13,6 +13,10 @@ export function useRosterEdits(rosterId) {
     const {t} = useTranslation('rosters');
     const {dispatch, getState} = useStore();
     const showToast = useShowToast();
+    const hideUndoToastRef = useRef(null);
+
+    // After the editor closes, Undo would edit a roster that the player cannot see.
+    useEffect(() => () => hideUndoToastRef.current?.(), []);
 
     return useMemo(() => {
         const getContent = () => selectWorkingCopy(getState(), rosterId)?.content;
@@ -40,7 +44,10 @@ export function useRosterEdits(rosterId) {
                 }
             }
 
-            showToast({message: t('editor.removed', {name: getItemName(item, t)}), action: {label: t('common:undo'), onPress: undoRemoval}});
+            hideUndoToastRef.current = showToast({
+                message: t('editor.removed', {name: getItemName(item, t)}),
+                action: {label: t('common:undo'), onPress: undoRemoval},
+            });
         }
 
         return {

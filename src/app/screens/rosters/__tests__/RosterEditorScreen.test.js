@@ -138,6 +138,15 @@ describe('RosterEditorScreen cards', () => {
         expect(getWorkingCopy().content.characterRefs).toHaveLength(11);
     });
 
+    it('stops offering Undo when the editor closes', async () => {
+        const {pressButton} = await renderEditor();
+        await pressButton('Remove Stormcaller');
+
+        await screen.rerenderAsync(<></>);
+
+        expect(screen.queryByRole('button', {name: 'Undo'})).toBeNull();
+    });
+
     it('moves a character with a screen reader action', async () => {
         const {getWorkingCopy} = await renderEditor({content: {characterRefs}});
 
