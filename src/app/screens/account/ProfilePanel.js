@@ -6,20 +6,18 @@ import {Dialog} from 'app/components/Dialog';
 import {Panel} from 'app/components/Panel';
 import {Text} from 'app/components/Text';
 import {TextButton} from 'app/components/TextButton';
-import {useContentWidth} from 'app/hooks/useContentWidth';
+import {useIsNarrow} from 'app/hooks/useIsNarrow';
 import {useShowToast} from 'app/providers/ToastProvider';
 import {createStylesHook} from 'app/theme/createStylesHook';
 import {GAP} from 'app/theme/tokens';
 import {Avatar} from './Avatar';
 import {DisplayNameForm} from './DisplayNameForm';
 
-const MIN_WIDTH_FOR_LARGE_NAME = 360;
-
 export function ProfilePanel({user: {displayName, email}}) {
     const {t} = useTranslation('account');
     const styles = useStyles();
     const showToast = useShowToast();
-    const nameVariant = useContentWidth() < MIN_WIDTH_FOR_LARGE_NAME ? 'rowTitle' : 'heading';
+    const nameVariant = useIsNarrow() ? 'rowTitle' : 'heading';
     const [isEditing, setIsEditing] = useState(false);
 
     const handleClose = () => setIsEditing(false);

@@ -6,7 +6,7 @@ import {useOwnedQuantity} from 'app/components/collection/useOwnedQuantity';
 import {EntryResultRow} from 'app/components/search/EntryResultRow';
 import {Span} from 'app/components/Span';
 import {Stepper} from 'app/components/Stepper';
-import {useContentWidth} from 'app/hooks/useContentWidth';
+import {useIsNarrow} from 'app/hooks/useIsNarrow';
 import {formatNames} from 'app/i18n/formatNames';
 import {selectCatalog} from 'app/store/catalogSlice';
 import {useTheme} from 'app/theme/ThemeProvider';
@@ -14,15 +14,14 @@ import {GAP} from 'app/theme/tokens';
 import {getMiniatureBoxSets} from 'core/catalog/relatedEntries';
 import {findMatchingPassage} from 'core/search/findMatchingPassage';
 
-/** Below this width the artwork shrinks, so that a long word fits beside the stepper. */
-const MIN_WIDTH_FOR_FULL_ARTWORK = 360;
+/** On a narrow phone the artwork shrinks, so that a long word fits beside the stepper. */
 const SMALL_ARTWORK_SIZE = 36;
 
 /** The row of a miniature or a card. Large text needs the whole width, so the stepper then stands below it. */
 export const QuantityRow = memo(function QuantityRowContent({entry, queryText, onOpenEntry}) {
     const {t} = useTranslation('collection');
     const {isLargeText} = useTheme();
-    const isNarrow = useContentWidth() < MIN_WIDTH_FOR_FULL_ARTWORK;
+    const isNarrow = useIsNarrow();
     const catalog = useSelector(selectCatalog);
     const {sourceText, stepperProps} = useOwnedQuantity(entry);
 

@@ -2,15 +2,13 @@ import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {IconTile} from 'app/components/IconTile';
 import {ListRow} from 'app/components/ListRow';
 import {TextButton} from 'app/components/TextButton';
-import {useContentWidth} from 'app/hooks/useContentWidth';
+import {useIsNarrow} from 'app/hooks/useIsNarrow';
 import {useTheme} from 'app/theme/ThemeProvider';
-
-const MIN_WIDTH_FOR_TRAILING_ACTION = 360;
 
 /** A row without an `icon` shows a spinner. `action` holds the props of a TextButton, which moves below the text where the row is too narrow. */
 export function StatusRow({icon, iconColor, title, subtitle, action}) {
     const {colors, isLargeText} = useTheme();
-    const isStacked = useContentWidth() < MIN_WIDTH_FOR_TRAILING_ACTION || isLargeText;
+    const isStacked = useIsNarrow() || isLargeText;
     const button = action && <TextButton {...action} style={isStacked ? styles.stackedButton : styles.trailingButton} />;
     const tile = (
         <IconTile icon={icon} color={iconColor}>
