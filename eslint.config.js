@@ -10,6 +10,7 @@ const INFRA_IMPORTS = {regex: '^(\\.\\./)*infra/', message: 'Adapters are passed
 const REACT_IMPORTS = {regex: '^@?react', message: 'core is pure JavaScript.'};
 const NAVIGATION_IMPORTS = {regex: '^@react-navigation/', message: 'Only src/app/navigation imports React Navigation.'};
 const BARREL_IMPORTS = {regex: '^(lodash|date-fns|lucide-react-native)$', message: 'Import the single module: Metro does not tree-shake.'};
+const FLASH_LIST_IMPORTS = {regex: '^@shopify/flash-list$', importNames: ['FlashList'], message: 'Use RecyclerList.'};
 
 const HERMES_MESSAGE = 'Hermes does not implement this API.';
 
@@ -77,6 +78,7 @@ module.exports = [
     restrictLayerImports('src/core', [APP_IMPORTS, INFRA_IMPORTS, REACT_IMPORTS]),
     restrictLayerImports('src/infra', [APP_IMPORTS]),
     restrictLayerImports('src/app', [INFRA_IMPORTS, NAVIGATION_IMPORTS]),
+    restrictLayerImports('src/app/screens', [INFRA_IMPORTS, NAVIGATION_IMPORTS, FLASH_LIST_IMPORTS]),
     restrictLayerImports('src/app/navigation', [INFRA_IMPORTS]),
     restrictImports('server/src', [DEVELOPMENT_IMPORTS]),
     restrictImports('server/domain', [{regex: '^(?!\\./)', message: 'server/domain has no dependencies, because the app imports it too.'}]),

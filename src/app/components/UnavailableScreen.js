@@ -7,7 +7,7 @@ import {StackHeader} from './StackHeader';
 
 /** Replaces a screen whose record has been deleted. */
 export function UnavailableScreen({title, message, onBack}) {
-    const {t} = useTranslation('cards');
+    const {t} = useTranslation();
 
     return (
         <Screen>

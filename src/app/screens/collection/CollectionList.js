@@ -13,9 +13,6 @@ import {useListedEntries} from './useListedEntries';
 
 const INITIAL_OPTIONS = {itemType: 'box', ownershipFilter: 'all', queryText: '', isSearching: false};
 
-/** FlashList otherwise follows the first visible row when a search reorders the list. */
-const NO_SCROLL_ANCHORING = {disabled: true};
-
 const getEntryKey = (entry) => entry.key;
 
 export function CollectionList({listRef, isFocused, onOpenEntry, onOpenCustomCards}) {
@@ -60,9 +57,6 @@ export function CollectionList({listRef, isFocused, onOpenEntry, onOpenCustomCar
             renderItem={renderRow}
             ListHeaderComponent={header}
             ListEmptyComponent={<CollectionEmptyState options={options} hiddenCount={countsByFilter.all} onChange={updateOptions} />}
-            maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-            keyboardDismissMode="on-drag"
-            keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={styles.content}
         />

@@ -85,9 +85,6 @@ export function CustomCardsScreen({onBack, onCreateCard, onEditCard}) {
                             {t('list.hint')}
                         </Text>
                     }
-                    maintainVisibleContentPosition={{disabled: true}}
-                    keyboardDismissMode="on-drag"
-                    keyboardShouldPersistTaps="handled"
                     refreshControl={refreshControl}
                     contentContainerStyle={[styles.list, {paddingBottom: insets.bottom}]}
                 />

@@ -62,7 +62,7 @@ export function TermMentionsScreen({termId, onBack, onOpenEntry}) {
             icon={Layers}
             title={t('glossary.noMentionsTitle')}
             message={t('glossary.noMentionsMessage')}
-            action={{label: t('goBack'), onPress: onBack}}
+            action={{label: t('common:goBack'), onPress: onBack}}
         />
     );
 

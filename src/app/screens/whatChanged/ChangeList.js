@@ -22,9 +22,6 @@ import {GAP, SCREEN_MARGIN} from 'app/theme/tokens';
 import {formatCalendarDate} from 'core/catalog/calendarDate';
 import {ChangeRow} from './ChangeRow';
 
-/** Unseen changes appear at the top, where the list's default scroll anchoring would leave them out of view. */
-const SCROLL_ANCHORING = {disabled: true};
-
 /** Returns the list items of one section. The unseen section has a null `date`. */
 function createSectionItems(date, changes) {
     const header = {key: date ?? 'unseen', type: 'header', date, cards: uniq(changes.map(({card}) => card))};
@@ -87,7 +84,7 @@ export function ChangeList({onBack, onOpenCard}) {
                     icon={RotateCcwClock}
                     title={t('whatChanged.emptyTitle')}
                     message={t('whatChanged.emptyMessage')}
-                    action={{label: t('goBack'), onPress: onBack}}
+                    action={{label: t('common:goBack'), onPress: onBack}}
                 />
             </ScreenScrollView>
         );
@@ -107,7 +104,6 @@ export function ChangeList({onBack, onOpenCard}) {
             getItemType={({type}) => type}
             renderItem={({item}) => (item.type === 'header' ? renderSectionHeader(item) : renderChange(item))}
             refreshControl={refreshControl}
-            maintainVisibleContentPosition={SCROLL_ANCHORING}
             ListHeaderComponent={listHeader}
             ListEmptyComponent={<NoOwnedMatches hiddenCount={changeCount} onRemoveFilter={toggleOwnedOnly} />}
             contentContainerStyle={{paddingHorizontal: SCREEN_MARGIN, paddingBottom: insets.bottom + SCREEN_MARGIN}}

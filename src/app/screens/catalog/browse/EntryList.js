@@ -51,6 +51,7 @@ export function EntryList({listRef, groups, columnCount, header, initialAnchorKe
 
     return (
         <RecyclerList
+            isScrollAnchored
             ref={ownListRef}
             data={items}
             renderItem={renderItem}

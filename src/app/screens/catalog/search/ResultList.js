@@ -14,9 +14,6 @@ import {AffiliationResultRow} from './AffiliationResultRow';
 import {createResultItems} from './createResultItems';
 import {ErrataResultRow} from './ErrataResultRow';
 
-/** New results start at the top, so the list must not follow a row that was also among the previous ones. */
-const FIXED_SCROLL_POSITION = {disabled: true};
-
 const getItemKey = ({key}) => key;
 const getItemType = ({type}) => type;
 
@@ -92,9 +89,6 @@ export function ResultList({listRef, results, queryText, searchKey, footer, onOp
             keyExtractor={getItemKey}
             getItemType={getItemType}
             ListFooterComponent={footer}
-            maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
-            keyboardShouldPersistTaps="handled"
-            onScrollBeginDrag={() => Keyboard.dismiss()}
             contentContainerStyle={styles.content}
         />
     );

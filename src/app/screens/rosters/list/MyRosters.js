@@ -10,9 +10,6 @@ import {MyRosterCard} from './MyRosterCard';
 import {MyRosterMenu} from './MyRosterMenu';
 import {NoRosters} from './NoRosters';
 
-/** An edited roster moves to the top, and the list must not follow the card that was there. */
-const SCROLL_ANCHORING = {disabled: true};
-
 const getWorkingCopyId = ({id}) => id;
 
 export function MyRosters({listRef, onCreate, onImport, onOpenRoster, onPlanSquad}) {
@@ -39,7 +36,6 @@ export function MyRosters({listRef, onCreate, onImport, onOpenRoster, onPlanSqua
                 keyExtractor={getWorkingCopyId}
                 renderItem={renderCard}
                 refreshControl={refreshControl}
-                maintainVisibleContentPosition={SCROLL_ANCHORING}
                 contentContainerStyle={styles.content}
             />
             {menuWorkingCopy && (

@@ -16,9 +16,6 @@ import {describeCardProblem} from '../describeRoster';
 import {useRosterEdits} from '../useRosterEdits';
 import {PickerRow} from './PickerRow';
 
-/** New results start at the top instead of following a row that was visible. */
-const SCROLL_ANCHORING = {disabled: true};
-
 const getRowKey = ({key}) => key;
 const getRowType = ({entry}) => (entry ? 'entry' : 'header');
 
@@ -82,9 +79,6 @@ export function PickerList({workingCopy: {id, content}, roster, section, entries
             keyExtractor={getRowKey}
             getItemType={getRowType}
             renderItem={renderRow}
-            maintainVisibleContentPosition={SCROLL_ANCHORING}
-            keyboardDismissMode="on-drag"
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
         />
     );

@@ -1,6 +1,6 @@
 import {useEffect, useMemo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Chip} from 'app/components/Chip';
 import {ChipRow} from 'app/components/ChipRow';
@@ -74,9 +74,6 @@ export function GlossaryList({queryText, onClearSearch}) {
                 getItemType={(row) => row.type}
                 renderItem={renderRow}
                 ListEmptyComponent={<NoMatches queryText={queryText} onClearSearch={onClearSearch} />}
-                maintainVisibleContentPosition={{disabled: true}}
-                keyboardShouldPersistTaps="handled"
-                onScrollBeginDrag={Keyboard.dismiss}
                 contentContainerStyle={styles.content}
             />
         </>

@@ -34,9 +34,6 @@ export function RulesSearchResults({listRef, queryText, onOpenRule, onClearSearc
             renderItem={renderItem}
             ListHeaderComponent={items.length > 0 ? <SectionHeader title={t('search.resultCount', {count: items.length})} /> : null}
             ListEmptyComponent={<NoMatches queryText={queryText} onClearSearch={onClearSearch} />}
-            maintainVisibleContentPosition={{disabled: true}}
-            keyboardShouldPersistTaps="handled"
-            onScrollBeginDrag={Keyboard.dismiss}
             contentContainerStyle={styles.content}
         />
     );

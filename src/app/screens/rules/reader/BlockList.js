@@ -66,6 +66,7 @@ export function BlockList({ref, initialPosition, matches, currentMatch, footer, 
 
     return (
         <RecyclerList
+            isScrollAnchored
             ref={listRef}
             data={parsedDocument.blocks}
             keyExtractor={(block) => block.node.key}
@@ -76,7 +77,6 @@ export function BlockList({ref, initialPosition, matches, currentMatch, footer, 
             ListEmptyComponent={<EmptyState icon={BookOpen} title={t('reader.blankTitle')} message={t('reader.blankMessage')} />}
             ListFooterComponent={footer}
             ListFooterComponentStyle={{minHeight: minFooterHeight}}
-            keyboardShouldPersistTaps="handled"
             onLoad={handleLoad}
             onCommitLayoutEffect={controller.alignTarget}
             onContentSizeChange={controller.alignTarget}

@@ -10,9 +10,6 @@ import {GAP, SCREEN_MARGIN, TOUCH_TARGET_SIZE} from 'app/theme/tokens';
 import {RetryBanner} from '../RetryBanner';
 import {PublishedRosterCard} from './PublishedRosterCard';
 
-/** A refresh puts new rosters at the top, where they must come into view. */
-const NO_SCROLL_ANCHORING = {disabled: true};
-
 const getSlug = ({slug}) => slug;
 
 /** `search` is the result of `usePublishedRosters`. Nearing the end of the list loads the next page. */
@@ -59,9 +56,6 @@ export function PublishedList({listRef, search, refreshControl, onOpenRoster}) {
                 onEndReached={handleEndReached}
                 onEndReachedThreshold={1}
                 refreshControl={refreshControl}
-                maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-                keyboardDismissMode="on-drag"
-                keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.content}
             />
         </>
