@@ -15,6 +15,7 @@ export function RosterView({roster, rosterKey, initialViewName, cardsHeader, onA
     const {t} = useTranslation('sharing');
     const [viewName, setViewName] = useState(initialViewName);
     const {affiliation, format} = roster;
+    const heroEntry = {name: getRosterTitle(roster, t), threat: null, affiliationIds: affiliation ? [affiliation.id] : [], ...getRosterArt(roster)};
     const viewOptions = VIEW_NAMES.map((value) => ({value, label: t(`viewer.${value}`)}));
 
     const chips = (
@@ -25,7 +26,7 @@ export function RosterView({roster, rosterKey, initialViewName, cardsHeader, onA
     );
 
     return (
-        <EntryDetailView entry={{name: getRosterTitle(roster, t), threat: null, ...getRosterArt(roster)}} chips={chips} {...detailViewProps}>
+        <EntryDetailView entry={heroEntry} chips={chips} {...detailViewProps}>
             <SegmentedControl label={t('viewer.viewSwitch')} options={viewOptions} value={viewName} onChange={setViewName} />
             {viewName === 'cards' && cardsHeader}
             {viewName === 'cards' && <RosterCards roster={roster} onOpenEntry={onOpenEntry} />}
