@@ -1,7 +1,8 @@
 import {Router} from 'express';
+import {reindexListings} from '../sharing/updateListings.js';
 import {normalizeDisplayName} from './displayName.js';
 
-export function createAccountRouter({userRepository, requireUser}) {
+export function createAccountRouter({userRepository, recordRepository, requireUser}) {
     const router = Router();
 
     router.get('/account', requireUser, (request, response) => {
@@ -11,6 +12,7 @@ export function createAccountRouter({userRepository, requireUser}) {
     router.patch('/account', requireUser, async (request, response) => {
         const displayName = normalizeDisplayName(request.body.displayName);
         await userRepository.updateDisplayName(request.user.id, displayName);
+        await recordRepository.runOwnerTransaction(request.user.id, reindexListings);
         response.json({...request.user, displayName});
     });
 
