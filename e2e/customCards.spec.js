@@ -17,6 +17,11 @@ async function openSampleCard(device, server) {
     await device.getButton('Tin Jackal').click();
 }
 
+async function editSampleCard(device, server) {
+    await openSampleCard(device, server);
+    await device.getButton('Edit', {exact: true}).click();
+}
+
 test.beforeEach(({device}) => device.launch());
 
 test('acceptance check 10: a custom card needs a name, is listed, and joins a roster as Custom', async ({device, server}) => {
@@ -115,8 +120,17 @@ test('symbol buttons insert at the caret and typing continues after them', async
     await expect(textField).toHaveValue('Gain 1{power} on {wild}{hit}.');
 });
 
-test('a glossary term in the preview opens its definition', async ({device, page, server}) => {
+test('a saved card joins a roster from the list of custom cards', async ({device, server}) => {
     await openSampleCard(device, server);
+
+    await device.getButton('Add to roster').click();
+    await device.getButton('New Roster').click();
+
+    await expect(device.getButton('Remove Tin Jackal')).toBeVisible();
+});
+
+test('a glossary term in the preview opens its definition', async ({device, page, server}) => {
+    await editSampleCard(device, server);
 
     await page.getByRole('group', {name: 'Preview'}).getByText('Bleed', {exact: true}).click();
 
@@ -124,17 +138,19 @@ test('a glossary term in the preview opens its definition', async ({device, page
 });
 
 test('leaving the editor asks before it discards changes', async ({device, server}) => {
-    await openSampleCard(device, server);
+    await editSampleCard(device, server);
     await getCardNameField(device).fill('Brass Jackal');
 
     await device.goBack();
     await device.getButton('Discard changes').click();
+    await expect(getCardNameField(device)).toBeHidden();
+    await device.goBack();
 
     await expect(device.getButton('Tin Jackal Custom Iron Syndicate')).toBeVisible();
 });
 
 test('deleting a custom card names its roster, which keeps a flagged slot', async ({device, page, server}) => {
-    await openSampleCard(device, server);
+    await editSampleCard(device, server);
 
     await device.getButton('Delete', {exact: true}).click();
     await expect(page.getByRole('dialog')).toContainText('“Heavy metal”');

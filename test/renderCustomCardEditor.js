@@ -11,7 +11,7 @@ export const CUSTOM_CARD_ID = buildCustomCard().id;
 /** Renders the editor of the card `CUSTOM_CARD_ID`, which is new unless `account` holds it. A null `account` is a guest. */
 export async function renderCustomCardEditor({account = {}, services, sourceCardId} = {}) {
     const leaveGuard = createFakeLeaveGuard();
-    const editor = <CustomCardEditorScreen customCardId={CUSTOM_CARD_ID} sourceCardId={sourceCardId} leaveGuard={leaveGuard} />;
+    const editor = <CustomCardEditorScreen customCardId={CUSTOM_CARD_ID} sourceCardId={sourceCardId} leaveGuard={leaveGuard} onDeleted={leaveGuard.leave} />;
     const rendered = await renderWithProviders(editor, {tables: buildCollectionTables(), account, services});
 
     return {

@@ -54,6 +54,7 @@ test('saved custom cards', async ({device, server, captureScreen}) => {
     await captureScreen('custom-list');
 
     await device.getButton('Tin Jackal').click();
+    await device.getButton('Edit', {exact: true}).click();
     await captureScreen('custom-editor');
     await device.getButton('Add ability').scrollIntoViewIfNeeded();
     await captureScreen('custom-abilities');
@@ -75,6 +76,6 @@ test('saved custom cards', async ({device, server, captureScreen}) => {
     await getCardNameField(device).fill('Rust Jackal');
     await device.goBack();
     await device.getButton('Keep as draft').click();
-    await device.getButton('Tin Jackal').click();
+    await device.getButton('Edit', {exact: true}).click();
     await captureScreen('custom-unsaved-changes');
 });

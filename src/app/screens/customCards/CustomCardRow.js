@@ -7,7 +7,10 @@ import {getPreviewName} from './previewContent';
 
 const COLORS_BY_STATUS = {draft: 'link', unsaved: 'link', local: 'textSecondary', conflict: 'error'};
 
-export function CustomCardRow({entry, queryText, onEditCard}) {
+/** A card with one of these statuses needs saving, so its row opens the editor instead of the card. */
+const EDITOR_STATUSES = ['draft', 'unsaved', 'conflict'];
+
+export function CustomCardRow({entry, queryText, onOpenEntry, onEditCard}) {
     const {t} = useTranslation('customCards');
     const status = useSelector((state) => selectCustomCardStatus(state, entry.id));
 
@@ -17,7 +20,7 @@ export function CustomCardRow({entry, queryText, onEditCard}) {
             queryText={queryText}
             {...(status === 'draft' && {title: getPreviewName(entry.name, t)})}
             {...(status !== 'synced' && {subtitle: <Span color={COLORS_BY_STATUS[status]}>{t(`list.${status}`)}</Span>})}
-            onPress={() => onEditCard(entry.id)}
+            onPress={() => (EDITOR_STATUSES.includes(status) ? onEditCard(entry.id) : onOpenEntry(entry))}
         />
     );
 }

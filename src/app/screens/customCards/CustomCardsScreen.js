@@ -30,7 +30,7 @@ import {CustomCardRow} from './CustomCardRow';
 /** A shorter list fits on the screen. */
 const MIN_CARD_COUNT_FOR_SEARCH = 8;
 
-export function CustomCardsScreen({onBack, onCreateCard, onEditCard}) {
+export function CustomCardsScreen({onBack, onCreateCard, onOpenEntry, onEditCard}) {
     const {t} = useTranslation('customCards');
     const dispatch = useDispatch();
     const insets = useSafeAreaInsets();
@@ -42,7 +42,7 @@ export function CustomCardsScreen({onBack, onCreateCard, onEditCard}) {
 
     const renderRow = ({item: entry, index}) => (
         <PanelItem isFirst={index === 0} isLast={index === entries.length - 1}>
-            <CustomCardRow entry={entry} queryText={queryText} onEditCard={onEditCard} />
+            <CustomCardRow entry={entry} queryText={queryText} onOpenEntry={onOpenEntry} onEditCard={onEditCard} />
         </PanelItem>
     );
 

@@ -1,3 +1,4 @@
+import {CommonActions} from '@react-navigation/native';
 import {useState} from 'react';
 import {useServices} from 'app/providers/ServicesContext';
 import {CustomCardEditorScreen} from 'app/screens/customCards/editor/CustomCardEditorScreen';
@@ -11,12 +12,22 @@ export function CustomCardEditorRoute({navigation, route: {params}}) {
     const leaveGuard = useLeaveGuard();
     const [customCardId] = useState(() => params.customCardId ?? createId());
 
+    /** Also closes the card's detail screen below the editor, which would only report the deletion. */
+    function handleDeleted() {
+        navigation.dispatch((state) => {
+            const routes = state.routes.filter((route) => route.name !== 'CustomCardDetail' || route.params.customCard.id !== customCardId);
+            return CommonActions.reset({...state, routes, index: routes.length - 1});
+        });
+        leaveGuard.leave();
+    }
+
     return (
         <CustomCardEditorScreen
             customCardId={customCardId}
             sourceCardId={params.sourceCardId}
             leaveGuard={leaveGuard}
             onBack={links.goBack}
+            onDeleted={handleDeleted}
             onOpenPreview={(customCard) => navigation.push('CustomCardPreview', {customCard})}
         />
     );

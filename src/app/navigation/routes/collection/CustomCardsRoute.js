@@ -3,5 +3,12 @@ import {useLinks} from '../../useLinks';
 
 export function CustomCardsRoute() {
     const links = useLinks();
-    return <CustomCardsScreen onBack={links.goBack} onCreateCard={() => links.createCustomCard()} onEditCard={links.editCustomCard} />;
+    return (
+        <CustomCardsScreen
+            onBack={links.goBack}
+            onCreateCard={() => links.createCustomCard()}
+            onOpenEntry={links.openEntry}
+            onEditCard={links.editCustomCard}
+        />
+    );
 }

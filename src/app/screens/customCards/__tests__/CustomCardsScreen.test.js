@@ -10,7 +10,7 @@ import {renderWithProviders} from 'test/renderWithProviders';
 import {CustomCardsScreen} from '../CustomCardsScreen';
 
 async function renderScreen(customCards) {
-    const callbacks = {onCreateCard: jest.fn(), onEditCard: jest.fn()};
+    const callbacks = {onCreateCard: jest.fn(), onOpenEntry: jest.fn(), onEditCard: jest.fn()};
     const {store, user} = await renderWithProviders(<CustomCardsScreen {...callbacks} />, {account: {customCards}});
     return {user, dispatch: (action) => act(async () => store.dispatch(action)), ...callbacks};
 }
@@ -32,8 +32,17 @@ describe('CustomCardsScreen', () => {
         expect(screen.getByRole('button', {name: 'Retry'})).toBeOnTheScreen();
     });
 
-    it('opens a card in the editor', async () => {
-        const {user, onEditCard} = await renderScreen([buildCustomCard()]);
+    it('opens the detail screen of a saved card', async () => {
+        const {user, onOpenEntry} = await renderScreen([buildCustomCard()]);
+
+        await user.press(screen.getByText('Tin Jackal'));
+
+        expect(onOpenEntry).toHaveBeenCalledWith(expect.objectContaining({id: 'custom-tin-jackal', isCustom: true}));
+    });
+
+    it('opens a card with unsaved changes in the editor', async () => {
+        const {user, dispatch, onEditCard} = await renderScreen([buildCustomCard()]);
+        await dispatch(setCustomCardDraft({...buildCustomCard({threat: 9}), baseRecord: buildCustomCard()}));
 
         await user.press(screen.getByText('Tin Jackal'));
 

@@ -29,9 +29,9 @@ const MIN_WIDTH_FOR_FULL_TITLE = 375;
 const SCROLL_ANCHORING = {minIndexForVisible: 0};
 
 /** Edits the card or draft with `customCardId`, or creates one with that id, from the catalog card `sourceCardId` if that is set. */
-export function CustomCardEditorScreen({customCardId, sourceCardId, leaveGuard, onBack, onOpenPreview}) {
+export function CustomCardEditorScreen({customCardId, sourceCardId, leaveGuard, onBack, onDeleted, onOpenPreview}) {
     const {t} = useTranslation('customCards');
-    const {formik, content, isNewCard, hasRestoredChanges, discardChanges} = useCustomCardForm({customCardId, sourceCardId});
+    const {formik, content, isNewCard, isSaved, hasRestoredChanges, discardChanges} = useCustomCardForm({customCardId, sourceCardId});
     const width = useContentWidth();
     const [expandedAbilityKeys, setExpandedAbilityKeys] = useState([]);
     const previewCard = {id: customCardId, content: getPreviewContent(content, t)};
@@ -68,8 +68,15 @@ export function CustomCardEditorScreen({customCardId, sourceCardId, leaveGuard, 
         <Screen hasKeyboardInsets>
             <StackHeader title={t(isNewCard || width >= MIN_WIDTH_FOR_FULL_TITLE ? 'editor.title' : 'editor.shortTitle')} onBack={onBack}>
                 <IconButton icon={Eye} label={t('preview.open')} onPress={openPreview} />
-                <Button isCompact label={t('editor.save')} isDisabled={formik.isSubmitting} onPress={handleSavePress} style={isNewCard && styles.lastAction} />
-                {!isNewCard && <DeleteCardButton customCardId={customCardId} onDeleted={leaveGuard.leave} />}
+                <Button
+                    isCompact
+                    variant={isSaved ? 'secondary' : 'primary'}
+                    label={t('editor.save')}
+                    isDisabled={formik.isSubmitting}
+                    onPress={handleSavePress}
+                    style={isNewCard && styles.lastAction}
+                />
+                {!isNewCard && <DeleteCardButton customCardId={customCardId} onDeleted={onDeleted} />}
             </StackHeader>
             <FormikProvider value={formik}>
                 <ScreenScrollView

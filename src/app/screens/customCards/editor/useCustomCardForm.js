@@ -65,5 +65,12 @@ export function useCustomCardForm({customCardId, sourceCardId}) {
         return record !== null;
     }
 
-    return {formik, content: draft.content, isNewCard: !initialDraft && !baseRecord, hasRestoredChanges: Boolean(initialDraft?.baseRecord), discardChanges};
+    return {
+        formik,
+        content: draft.content,
+        isNewCard: !initialDraft && !baseRecord,
+        isSaved: Boolean(baseRecord) && baseRecord.syncState !== 'conflict' && !initialDraft && !formik.dirty,
+        hasRestoredChanges: Boolean(initialDraft?.baseRecord),
+        discardChanges,
+    };
 }

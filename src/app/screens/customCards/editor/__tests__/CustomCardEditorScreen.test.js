@@ -2,6 +2,7 @@ import {act, screen, within} from '@testing-library/react-native';
 import {selectCustomCardDraftsById} from 'app/store/customCardDraftsSlice';
 import {selectCustomCard} from 'app/store/recordSelectors';
 import {storeServerRecord} from 'app/store/recordsSlice';
+import {COLORS} from 'app/theme/tokens';
 import {CUSTOM_CARD} from 'core/sync/recordTypes';
 import {buildAbility} from 'test/builders/catalog';
 import {buildCustomCard} from 'test/builders/customCard';
@@ -40,6 +41,15 @@ describe('CustomCardEditorScreen', () => {
         await enterText('Name', 'E\u0301lan');
 
         expect(screen.getByText('4/40')).toBeOnTheScreen();
+    });
+
+    it('highlights Save only after a saved card changes', async () => {
+        const {pressButton} = await renderCustomCardEditor({account: ACCOUNT});
+        expect(screen.getByRole('button', {name: 'Save'})).not.toHaveStyle({backgroundColor: COLORS.light.accent});
+
+        await pressButton('Increase Size');
+
+        expect(screen.getByRole('button', {name: 'Save'})).toHaveStyle({backgroundColor: COLORS.light.accent});
     });
 
     it('saves the edited fields and closes', async () => {
