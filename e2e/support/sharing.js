@@ -1,5 +1,8 @@
 import {expect} from '@playwright/test';
 
+/** Longer than the app's DOUBLE_TAP_TIMEOUT_MS, during which a new backdrop ignores taps. */
+const BACKDROP_PRESS_DURATION_MS = 350;
+
 /** Chooses an action in the menu of a roster's card in My Rosters. */
 export async function chooseListAction(device, rosterName, actionName) {
     await device.openTab('Rosters');
@@ -14,7 +17,7 @@ export function readShareUrl(device) {
 }
 
 export async function closeSheet({page}) {
-    await page.getByRole('dialog').click({position: {x: 10, y: 10}});
+    await page.getByRole('dialog').click({position: {x: 10, y: 10}, delay: BACKDROP_PRESS_DURATION_MS});
     await expect(page.getByRole('dialog')).toBeHidden();
 }
 

@@ -1,4 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
+import {DOUBLE_TAP_TIMEOUT_MS} from 'app/hooks/useDoubleTapGuard';
 import {renderWithProviders} from 'test/renderWithProviders';
 import {Sheet} from '../Sheet';
 import {SHEET_ANIMATION_DURATION_MS} from '../SheetPanel';
@@ -19,10 +20,21 @@ describe('Sheet', () => {
     it('calls onClose when its backdrop is pressed', async () => {
         const onClose = jest.fn();
         const {user} = await renderWithProviders(<TermScreen term="Shock" onClose={onClose} />);
+        await act(() => jest.advanceTimersByTimeAsync(DOUBLE_TAP_TIMEOUT_MS));
 
         await user.press(screen.getByRole('button', {name: 'Close'}));
 
         expect(onClose).toHaveBeenCalledTimes(1);
+    });
+
+    it('stays open when the second tap of a double tap hits its backdrop', async () => {
+        const onClose = jest.fn();
+        const {user} = await renderWithProviders(<TermScreen term={null} onClose={onClose} />);
+        await screen.rerenderAsync(<TermScreen term="Shock" onClose={onClose} />);
+
+        await user.press(screen.getByRole('button', {name: 'Close'}));
+
+        expect(onClose).not.toHaveBeenCalled();
     });
 
     it('hides the screen behind it from screen readers', async () => {

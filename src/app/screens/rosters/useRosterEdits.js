@@ -1,6 +1,8 @@
 import {useEffect, useMemo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'react-redux';
+import {useDoubleTapGuard} from 'app/hooks/useDoubleTapGuard';
+import {useScreenBlurHandler} from 'app/hooks/useScreenBlurHandler';
 import {useShowToast} from 'app/providers/ToastProvider';
 import {selectWorkingCopy} from 'app/store/rosterSelectors';
 import {addToRosterDraft, editRosterDraft} from 'app/store/rosterThunks';
@@ -13,10 +15,12 @@ export function useRosterEdits(rosterId) {
     const {t} = useTranslation('rosters');
     const {dispatch, getState} = useStore();
     const showToast = useShowToast();
+    const {recordTap, isSecondTap} = useDoubleTapGuard();
     const hideUndoToastRef = useRef(null);
 
-    // After the editor closes, Undo would edit a roster that the player cannot see.
+    // Once the editor is closed or covered, Undo would edit a roster that the player cannot see.
     useEffect(() => () => hideUndoToastRef.current?.(), []);
+    useScreenBlurHandler(() => hideUndoToastRef.current?.());
 
     return useMemo(() => {
         const getContent = () => selectWorkingCopy(getState(), rosterId)?.content;
@@ -31,6 +35,11 @@ export function useRosterEdits(rosterId) {
         }
 
         function removeItemWithUndo(item) {
+            // A removal moves the next row's Remove button under the finger.
+            if (isSecondTap()) {
+                return;
+            }
+            recordTap();
             const contentBefore = getContent();
             removeItem(item);
             const contentAfter = getContent();
@@ -55,5 +64,5 @@ export function useRosterEdits(rosterId) {
             moveItem: (fromIndex, toIndex) => editContent((content) => moveCharacter(content, fromIndex, toIndex)),
             removeItemWithUndo,
         };
-    }, [dispatch, getState, rosterId, showToast, t]);
+    }, [dispatch, getState, isSecondTap, recordTap, rosterId, showToast, t]);
 }

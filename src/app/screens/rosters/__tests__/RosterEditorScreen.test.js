@@ -1,4 +1,6 @@
-import {fireEventAsync, screen} from '@testing-library/react-native';
+import {act, fireEventAsync, screen} from '@testing-library/react-native';
+import {DOUBLE_TAP_TIMEOUT_MS} from 'app/hooks/useDoubleTapGuard';
+import {ScreenFocusContext} from 'app/providers/ScreenFocusContext';
 import {selectWorkingCopy} from 'app/store/rosterSelectors';
 import {buildErrata, buildTacticCard} from 'test/builders/catalog';
 import {buildCharacterRefs, buildRosterContent, buildRosterTables} from 'test/builders/roster';
@@ -9,12 +11,14 @@ import {RosterEditorScreen} from '../editor/RosterEditorScreen';
 const ROSTER_ID = 'roster-1';
 
 async function renderEditor({content, tables, visibility, rosterId = ROSTER_ID, leaveGuard = createFakeLeaveGuard(), onOpenErrata} = {}) {
-    const {store, user} = await renderWithProviders(<RosterEditorScreen rosterId={rosterId} leaveGuard={leaveGuard} onOpenErrata={onOpenErrata} />, {
+    const editor = <RosterEditorScreen rosterId={rosterId} leaveGuard={leaveGuard} onOpenErrata={onOpenErrata} />;
+    const {store, user} = await renderWithProviders(<ScreenFocusContext value={true}>{editor}</ScreenFocusContext>, {
         tables: buildRosterTables(tables),
         account: {rosters: [{id: ROSTER_ID, content: buildRosterContent(content), visibility}]},
     });
     return {
         user,
+        blurScreen: () => screen.rerenderAsync(<ScreenFocusContext value={false}>{editor}</ScreenFocusContext>),
         getWorkingCopy: () => selectWorkingCopy(store.getState(), ROSTER_ID),
         pressButton: async (name) => user.press(await screen.findByRole('button', {name})),
     };
@@ -145,6 +149,34 @@ describe('RosterEditorScreen cards', () => {
         await screen.rerenderAsync(<></>);
 
         expect(screen.queryByRole('button', {name: 'Undo'})).toBeNull();
+    });
+
+    it('stops offering Undo when another screen covers the editor', async () => {
+        const {blurScreen, pressButton} = await renderEditor();
+        await pressButton('Remove Stormcaller');
+
+        await blurScreen();
+
+        expect(screen.queryByRole('button', {name: 'Undo'})).toBeNull();
+    });
+
+    it('keeps the next card when the second tap of a double tap hits its Remove button', async () => {
+        const {getWorkingCopy, pressButton} = await renderEditor({content: {characterRefs}});
+
+        await pressButton('Remove Stormcaller');
+        await pressButton('Remove Élan');
+
+        expect(getWorkingCopy().content.characterRefs).toEqual(buildCharacterRefs(['elan', 'old-fang']));
+    });
+
+    it('removes a second card after the double tap timeout', async () => {
+        const {getWorkingCopy, pressButton} = await renderEditor({content: {characterRefs}});
+        await pressButton('Remove Stormcaller');
+        await act(() => jest.advanceTimersByTimeAsync(DOUBLE_TAP_TIMEOUT_MS));
+
+        await pressButton('Remove Élan');
+
+        expect(getWorkingCopy().content.characterRefs).toEqual(buildCharacterRefs(['old-fang']));
     });
 
     it('moves a character with a screen reader action', async () => {

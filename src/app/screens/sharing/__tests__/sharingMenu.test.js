@@ -1,5 +1,6 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 import QRCodeSvg from 'react-native-qrcode-svg';
+import {DOUBLE_TAP_TIMEOUT_MS} from 'app/hooks/useDoubleTapGuard';
 import {MyRosters} from 'app/screens/rosters/list/MyRosters';
 import {selectRoster} from 'app/store/recordSelectors';
 import {editRosterDraft} from 'app/store/rosterThunks';
@@ -43,6 +44,7 @@ describe('Share link', () => {
         const shareRoster = ({params}) => (params.path.id === otherRoster.id ? buildServerRecord({...SHARED_ROSTER, ...otherRoster}) : new Promise(jest.fn()));
         const {pressButton} = await renderMenu(PRIVATE_ROSTER, {handlers: {'POST /rosters/{id}/share': shareRoster}, otherRosters: [otherRoster]});
         await pressButton(/^Share link/);
+        await act(() => jest.advanceTimersByTimeAsync(DOUBLE_TAP_TIMEOUT_MS));
         await pressButton('Close');
 
         await pressButton('Actions for Sky patrol');
