@@ -54,7 +54,7 @@ paths:
       parameters:
         - name: q
           in: query
-          description: Each word must start a word of the roster's name, its owner's display name, its affiliation or one of its characters. Case and accents are ignored.
+          description: Each word must start a word of the roster's name, its affiliation or one of its characters. Case and accents are ignored.
           allowEmptyValue: true
           allowReserved: true
           schema: {type: string, maxLength: 100}

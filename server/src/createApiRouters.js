@@ -33,7 +33,7 @@ export function createApiRouters({repositories, catalogService, mailer, generate
         createCatalogRouter(catalogService),
         createSharedRosterRouter({sharedRosterService, catalogService}),
         createAuthRouter({codeService, sessionService, userRepository: repositories.users, clock}),
-        createAccountRouter({userRepository: repositories.users, recordRepository: repositories.records, requireUser}),
+        createAccountRouter({userRepository: repositories.users, requireUser}),
         createSyncRouter({syncService, requireUser}),
         createVisibilityRouter({visibilityService, requireUser}),
         createHealthRouter({healthRepository: repositories.health}),

@@ -39,10 +39,6 @@ function createOwnerStore(data, allocateListingId) {
             return getRecords(data, ROSTER).filter(({visibility, content}) => visibility === 'public' && getCustomCardIds(content).includes(customCardId));
         },
 
-        async findListedRosters() {
-            return getRecords(data, ROSTER).filter(({id}) => data.listings.some(({rosterId}) => rosterId === id));
-        },
-
         async saveListing(rosterId, terms) {
             const listingId = data.listings.find((listing) => listing.rosterId === rosterId)?.listingId ?? allocateListingId();
             await this.deleteListing(rosterId);
@@ -65,7 +61,7 @@ export function createInMemoryRecordRepository(accountsById) {
             throw createUnauthorizedError('user is deleted');
         }
         const data = {...account.data};
-        const result = await callback({ownerDisplayName: account.user.displayName, ...createOwnerStore(data, () => ++lastListingId)});
+        const result = await callback(createOwnerStore(data, () => ++lastListingId));
         account.data = data;
         return result;
     }

@@ -1,8 +1,7 @@
 import {Router} from 'express';
-import {reindexListings} from '../sharing/updateListings.js';
 import {normalizeDisplayName} from './displayName.js';
 
-export function createAccountRouter({userRepository, recordRepository, requireUser}) {
+export function createAccountRouter({userRepository, requireUser}) {
     const router = Router();
 
     router.get('/account', requireUser, (request, response) => {
@@ -12,7 +11,6 @@ export function createAccountRouter({userRepository, recordRepository, requireUs
     router.patch('/account', requireUser, async (request, response) => {
         const displayName = normalizeDisplayName(request.body.displayName);
         await userRepository.updateDisplayName(request.user.id, displayName);
-        await recordRepository.runOwnerTransaction(request.user.id, reindexListings);
         response.json({...request.user, displayName});
     });
 

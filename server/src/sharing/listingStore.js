@@ -13,14 +13,6 @@ export function createListingStore(transaction, ownerId) {
                 .where(and(eq(rosters.ownerId, ownerId), eq(rosters.visibility, 'public'), sql`${rosters.content} @> ${pattern}`));
         },
 
-        findListedRosters() {
-            return transaction
-                .select({id: rosters.id, content: rosters.content})
-                .from(rosterListings)
-                .innerJoin(rosters, and(eq(rosters.ownerId, rosterListings.ownerId), eq(rosters.id, rosterListings.rosterId)))
-                .where(eq(rosterListings.ownerId, ownerId));
-        },
-
         /** An existing listing keeps its id, so that editing a roster does not move it to the top. */
         async saveListing(rosterId, terms) {
             const searchTerms = sql`array_to_tsvector(${sql.param(terms)})`;

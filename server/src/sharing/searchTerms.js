@@ -1,7 +1,7 @@
 import deburr from 'lodash/deburr.js';
 
-// A listing stores the word prefixes of its name and its owner's display name, and the ids of its affiliation and characters. Query words
-// are resolved to ids through the current catalog, so a renamed character is found by its new name without rewriting any listing.
+// A listing stores the prefixes of its name's words, and the ids of its affiliation and characters. Query words are resolved to
+// ids through the current catalog, so a renamed character is found by its new name without rewriting any listing.
 
 const WORD_PATTERN = /[\p{L}\p{N}]+|\p{Extended_Pictographic}|\p{Regional_Indicator}{2}/gu;
 const MARK_PATTERN = /\p{M}/gu;
@@ -63,10 +63,9 @@ function getTermsByPrefix(catalog) {
 }
 
 /** `customCardsById` holds the content of the roster's custom characters, which are found by name like the roster itself. */
-export function getRosterSearchTerms({name, affiliationId, characterRefs}, customCardsById, ownerDisplayName) {
+export function getRosterSearchTerms({name, affiliationId, characterRefs}, customCardsById) {
     return [
         ...getNamePrefixes(name),
-        ...getNamePrefixes(ownerDisplayName),
         ...(affiliationId ? [getAffiliationTerm(affiliationId)] : []),
         ...characterRefs.flatMap(({id, custom}) => (custom ? getNamePrefixes(customCardsById.get(id).name) : getCharacterTerm(id))),
     ];

@@ -29,11 +29,11 @@ export function createRecordRepository(database) {
          */
         runOwnerTransaction(ownerId, callback) {
             return runTransaction(database, async (transaction) => {
-                const [owner] = await transaction.select({displayName: users.displayName}).from(users).where(eq(users.id, ownerId)).for('no key update');
+                const [owner] = await transaction.select({id: users.id}).from(users).where(eq(users.id, ownerId)).for('no key update');
                 if (!owner) {
                     throw createUnauthorizedError('user is deleted');
                 }
-                return callback({ownerDisplayName: owner.displayName, ...createOwnerStore(transaction, ownerId), ...createListingStore(transaction, ownerId)});
+                return callback({...createOwnerStore(transaction, ownerId), ...createListingStore(transaction, ownerId)});
             });
         },
     };

@@ -4,8 +4,6 @@ import {buildEdit} from '../support/recordBuilders.js';
 import {createCustomCard, createPublishedRoster, listPublishedNames, sendMutation} from '../support/recordRequests.js';
 import {STORAGE_KINDS, setUpTestServer} from '../support/testServer.js';
 
-const renameUser = (client, displayName) => client.patch('/account').send({displayName}).expect(200);
-
 describe.each(STORAGE_KINDS)('published search on %s', (storageKind) => {
     const server = setUpTestServer({storageKind});
 
@@ -51,26 +49,6 @@ describe.each(STORAGE_KINDS)('published search on %s', (storageKind) => {
         expect(await listPublishedNames(server.guest, 'hyena')).toEqual(['League night']);
     });
 
-    it("finds a roster by its owner's display name", async () => {
-        const {client} = await server.signIn();
-        await renameUser(client, 'Zoë O’Neil');
-
-        await createPublishedRoster(client);
-
-        expect(await listPublishedNames(server.guest, 'zoe oneil')).toEqual(['League night']);
-    });
-
-    it('matches only the new display name after a rename', async () => {
-        const {client} = await server.signIn();
-        await renameUser(client, 'Zoë');
-        await createPublishedRoster(client, {customCardIds: [(await createCustomCard(client)).id]});
-
-        await renameUser(client, 'Quillon');
-
-        expect(await listPublishedNames(server.guest, 'quillon')).toEqual(['League night']);
-        expect(await listPublishedNames(server.guest, 'zoe')).toEqual([]);
-    });
-
     it('finds any roster by its exact name', async () => {
         const {client} = await server.signIn();
         const nameArbitrary = fastCheck.oneof(fastCheck.string(), fastCheck.string({unit: 'grapheme'})).map((text) => `Team ${text}`);
@@ -93,16 +71,6 @@ describe('published search in the database', () => {
         await server.testDatabase.query("update characters set name = 'Castellan' where id = 'rook'");
 
         expect(await listPublishedNames(server.guest, 'castel')).toEqual(['League night']);
-    });
-
-    it('keeps listing a roster with a retired character after its owner is renamed', async () => {
-        const {client} = await server.signIn();
-        await createPublishedRoster(client, {characterIds: ['ktharr']});
-        await server.testDatabase.query("delete from characters where id = 'ktharr'");
-
-        await renameUser(client, 'Quillon');
-
-        expect(await listPublishedNames(server.guest, 'quillon')).toEqual(['League night']);
     });
 
     it('flags a roster that a catalog edit has invalidated', async () => {

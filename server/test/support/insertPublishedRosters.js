@@ -4,13 +4,12 @@ import {generateShareSlug} from '../../src/sharing/shareSlug.js';
 
 const BATCH_SIZE = 2000;
 const ROSTERS_PER_USER = 5;
-const DISPLAY_NAME = 'Swift Comet 42';
 
 const INSERT_BATCH = `
     with batch as (
         select * from jsonb_to_recordset($1) as row (owner_id uuid, id text, slug text, content jsonb, terms text[])
     ), new_users as (
-        insert into users (id, email, display_name, created_at) select distinct owner_id, owner_id || '@example.com', $2, now() from batch
+        insert into users (id, email, display_name, created_at) select distinct owner_id, owner_id || '@example.com', 'Swift Comet 42', now() from batch
     ), new_rosters as (
         insert into rosters (owner_id, id, revision, content_revision, content, created_at, updated_at, visibility, share_slug)
         select owner_id, id, 1, 1, content, now(), now(), 'public', slug from batch
@@ -28,10 +27,10 @@ export async function insertPublishedRosters(testDatabase, generateRoster, roste
                 id: randomUUID(),
                 slug: generateShareSlug(),
                 content,
-                terms: getRosterSearchTerms(content, new Map(), DISPLAY_NAME),
+                terms: getRosterSearchTerms(content, new Map()),
             };
         });
-        await testDatabase.query(INSERT_BATCH, [JSON.stringify(rows), DISPLAY_NAME]);
+        await testDatabase.query(INSERT_BATCH, [JSON.stringify(rows)]);
     }
     await testDatabase.query('vacuum analyze users, rosters, roster_listings');
 }
