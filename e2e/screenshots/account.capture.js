@@ -1,17 +1,15 @@
 import {confirmAccountDeletion} from '../support/account';
+import {pauseRequests} from '../support/pauseRequests';
 import {createRoster} from '../support/rosters';
 import {enterEmailedCode, getCodeField, NEW_EMAIL, openSignIn, SAMPLE_EMAIL, signIn, submitEmail, waitUntilSynced} from '../support/signIn';
 import {createSavedRoster, renameRoster} from '../support/sync';
 import {expect, test} from './fixtures';
 
 /** Runs `showState` while the API's requests are pending, and lets them through afterwards. */
-async function runWithPendingRequests({page}, server, showState) {
-    const pendingRoutes = [];
-    let isBlocking = true;
-    await page.route(`${server.url}/**`, (route) => (isBlocking ? pendingRoutes.push(route) : route.fallback()));
+async function runWithPendingRequests(device, server, showState) {
+    const resumeRequests = await pauseRequests(device, `${server.url}/**`);
     await showState();
-    isBlocking = false;
-    await Promise.all(pendingRoutes.map((route) => route.fallback()));
+    resumeRequests();
 }
 
 test('guest and sign-in', async ({device, server, page, captureScreen}) => {
