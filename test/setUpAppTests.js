@@ -5,7 +5,7 @@ import {configureReanimatedLogger, ReanimatedLogLevel, setUpTests} from 'react-n
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 
 // The preset's mock ScrollView has no native view, and the bottom sheet warns when its scroll view has no handle.
-jest.spyOn(require('react-native'), 'findNodeHandle', 'get').mockReturnValue(() => 1);
+Object.defineProperty(require('react-native'), 'findNodeHandle', {value: () => 1});
 
 jest.useFakeTimers();
 setUpTests();

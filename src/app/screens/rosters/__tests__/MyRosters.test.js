@@ -80,8 +80,6 @@ describe('MyRosters', () => {
 });
 
 describe('the roster menu', () => {
-    afterEach(() => jest.restoreAllMocks());
-
     it('disables Export with the reason', async () => {
         await renderMenu({content: {affiliationId: null}});
 
