@@ -12,19 +12,13 @@ const BACKDROP_OPACITY = 0.62;
 export function Backdrop({isVisible = true, onPress}) {
     const {t} = useTranslation();
     const {colors} = useTheme();
-    const {recordTap, isSecondTap} = useDoubleTapGuard();
+    const isSecondTap = useDoubleTapGuard(isVisible);
     const opacity = useSharedValue(0);
     const opacityStyle = useAnimatedStyle(() => ({opacity: opacity.get()}));
 
     useEffect(() => {
         opacity.set(withTiming(isVisible ? BACKDROP_OPACITY : 0, {duration: ANIMATION_DURATION_MS}));
     }, [isVisible, opacity]);
-
-    useEffect(() => {
-        if (isVisible) {
-            recordTap();
-        }
-    }, [isVisible, recordTap]);
 
     function handlePress() {
         if (!isSecondTap()) {

@@ -1,22 +1,21 @@
 import inRange from 'lodash/inRange';
-import {useState} from 'react';
+import {useCallback, useEffect, useRef} from 'react';
 
 /** Android's double tap timeout. */
 export const DOUBLE_TAP_TIMEOUT_MS = 300;
 
-function createDoubleTapGuard() {
-    let lastTapTime = 0;
+/**
+ * For a tap that puts another control under the finger. Returns `isSecondTap()`, which is true for DOUBLE_TAP_TIMEOUT_MS after `trigger`
+ * changes to a truthy value. The timeout starts after the render, because a slow render delays the second tap's event too.
+ */
+export function useDoubleTapGuard(trigger) {
+    const triggerTimeRef = useRef(0);
 
-    return {
-        recordTap() {
-            lastTapTime = Date.now();
-        },
-        isSecondTap: () => inRange(Date.now() - lastTapTime, 0, DOUBLE_TAP_TIMEOUT_MS),
-    };
-}
+    useEffect(() => {
+        if (trigger) {
+            triggerTimeRef.current = Date.now();
+        }
+    }, [trigger]);
 
-/** For a tap that puts another control under the finger. `isSecondTap()` is true for DOUBLE_TAP_TIMEOUT_MS after `recordTap()`. */
-export function useDoubleTapGuard() {
-    const [doubleTapGuard] = useState(createDoubleTapGuard);
-    return doubleTapGuard;
+    return useCallback(() => inRange(Date.now() - triggerTimeRef.current, 0, DOUBLE_TAP_TIMEOUT_MS), []);
 }

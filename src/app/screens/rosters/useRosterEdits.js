@@ -1,4 +1,4 @@
-import {useEffect, useMemo, useRef} from 'react';
+import {useEffect, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'react-redux';
 import {useDoubleTapGuard} from 'app/hooks/useDoubleTapGuard';
@@ -15,7 +15,8 @@ export function useRosterEdits(rosterId) {
     const {t} = useTranslation('rosters');
     const {dispatch, getState} = useStore();
     const showToast = useShowToast();
-    const {recordTap, isSecondTap} = useDoubleTapGuard();
+    const [removalCount, setRemovalCount] = useState(0);
+    const isSecondTap = useDoubleTapGuard(removalCount);
     const hideUndoToastRef = useRef(null);
 
     // Once the editor is closed or covered, Undo would edit a roster that the player cannot see.
@@ -39,7 +40,7 @@ export function useRosterEdits(rosterId) {
             if (isSecondTap()) {
                 return;
             }
-            recordTap();
+            setRemovalCount((count) => count + 1);
             const contentBefore = getContent();
             removeItem(item);
             const contentAfter = getContent();
@@ -64,5 +65,5 @@ export function useRosterEdits(rosterId) {
             moveItem: (fromIndex, toIndex) => editContent((content) => moveCharacter(content, fromIndex, toIndex)),
             removeItemWithUndo,
         };
-    }, [dispatch, getState, isSecondTap, recordTap, rosterId, showToast, t]);
+    }, [dispatch, getState, isSecondTap, rosterId, showToast, t]);
 }
