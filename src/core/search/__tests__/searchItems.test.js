@@ -239,7 +239,7 @@ describe('searchItems', () => {
         });
 
         it('keeps every word of a query that occurs as a phrase', () => {
-            expect(findNames(['Special Delivery', {name: 'Blackout', texts: ['It has special rules.']}], 'special rules')).toEqual(['Blackout']);
+            expect(findNames(['Special Courier', {name: 'Blackout', texts: ['It has special rules.']}], 'special rules')).toEqual(['Blackout']);
         });
     });
 
