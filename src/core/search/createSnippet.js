@@ -5,6 +5,7 @@ import {MIN_INFIX_LENGTH, parseQuery} from './parseQuery';
 import {removeFillerWords} from './removeFillerWords';
 
 const ELLIPSIS = '…';
+const TRAILING_PUNCTUATION = /[.,:;]?$/;
 /** Short enough that the match is on the first line of a narrow row. */
 const MAX_LEADING_LENGTH = 20;
 const MAX_TRAILING_LENGTH = 120;
@@ -46,7 +47,8 @@ export function createSnippet(plainText, queryText, title = '') {
     const anchorRange = hasQuerySubject(title, queryText) ? EMPTY_RANGE : longestRange;
     const start = findExcerptStart(paragraph, anchorRange.start);
     const end = findExcerptEnd(paragraph, anchorRange.end);
-    const text = `${start > 0 ? ELLIPSIS : ''}${paragraph.slice(start, end)}${end < paragraph.length ? ELLIPSIS : ''}`;
+    const excerpt = `${start > 0 ? ELLIPSIS : ''}${paragraph.slice(start, end)}`;
+    const text = end < paragraph.length ? excerpt.replace(TRAILING_PUNCTUATION, ELLIPSIS) : excerpt;
     // Beside a longer match, every "of" and "a" of the query would only be noise.
     const minLength = Math.min(getLength(longestRange), MIN_INFIX_LENGTH);
     return {text, ranges: findMatchRanges(text, queryText).filter((range) => getLength(range) >= minLength)};

@@ -11,6 +11,10 @@ describe('createSnippet', () => {
         expect(createSnippet(`A storm ${'rages '.repeat(100)}`, 'storm').text).toMatch(/^A storm( rages){20}…$/);
     });
 
+    it('replaces the punctuation at the end of a truncated text with the ellipsis', () => {
+        expect(createSnippet(`A storm. ${'Roll. '.repeat(100)}`, 'storm').text).toMatch(/Roll…$/);
+    });
+
     it('joins lines', () => {
         expect(createSnippet('A storm.\n\nIt ends.', 'storm').text).toBe('A storm. It ends.');
     });
