@@ -11,7 +11,7 @@ import {OWNERSHIP_FILTERS} from 'core/collection/itemEntries';
 import {ITEM_TYPES} from 'core/collection/items';
 
 /** `onChange` receives the changed fields of `options`. `isFocused` is true while the tab is on screen. */
-export function CollectionControls({options, countsByFilter, isFocused, onChange}) {
+export function CollectionControls({options, countsByFilter, isLoading, isFocused, onChange}) {
     const {t} = useTranslation('collection');
 
     function cancelSearch() {
@@ -46,7 +46,7 @@ export function CollectionControls({options, countsByFilter, isFocused, onChange
                         role="radio"
                         aria-checked={ownershipFilter === options.ownershipFilter}
                         isSelected={ownershipFilter === options.ownershipFilter}
-                        label={t(`filters.${ownershipFilter}`, {count: countsByFilter[ownershipFilter]})}
+                        label={t(`filters.${ownershipFilter}`, {count: countsByFilter[ownershipFilter], context: isLoading ? 'loading' : undefined})}
                         onPress={() => onChange({ownershipFilter})}
                     />
                 ))}

@@ -2,6 +2,7 @@ import {act, screen, within} from '@testing-library/react-native';
 import {createRef} from 'react';
 import {BackHandler, Platform} from 'react-native';
 import {signedIn} from 'app/store/sessionSlice';
+import {syncStarted} from 'app/store/syncStatusSlice';
 import {PUSH_DELAY_MS, startUserDataSync} from 'app/sync/startUserDataSync';
 import {buildCollectionTables, buildOwnedItem} from 'test/builders/collection';
 import {buildUser} from 'test/builders/userData';
@@ -24,6 +25,15 @@ function renderScreen(ownedItems = []) {
         account: {ownedItems},
         services: createFakeServices({api: createFakeSyncApi()}),
     });
+}
+
+async function renderDuringFirstPull() {
+    const {store, user} = await renderWithProviders(<CollectionScreen />, {tables});
+    await act(async () => {
+        store.dispatch(signedIn({user: buildUser(), sessionId: 'session-1'}));
+        store.dispatch(syncStarted());
+    });
+    return {user};
 }
 
 describe('CollectionScreen', () => {
@@ -92,6 +102,20 @@ describe('CollectionScreen', () => {
         await act(() => store.dispatch(signInTestUser({ownedItems: [CORE_SET]})));
 
         expect(screen.queryByRole('checkbox', {name: 'Own Core Set'})).not.toBeOnTheScreen();
+    });
+
+    it.each(['Owned', 'Missing'])('omits the count of the filter "%s" during the first pull', async (filterName) => {
+        await renderDuringFirstPull();
+
+        expect(screen.getByRole('radio', {name: filterName})).toBeOnTheScreen();
+    });
+
+    it('does not report an empty collection during the first pull', async () => {
+        const {user} = await renderDuringFirstPull();
+
+        await user.press(screen.getByRole('radio', {name: /^Owned/}));
+
+        expect(screen.queryByText('Nothing owned yet')).not.toBeOnTheScreen();
     });
 
     it('finds a box set by its SKU', async () => {
