@@ -126,9 +126,9 @@ test('removes the filter that an empty result names', async ({device, page}) => 
     await toggleFilters(page, ['Threat 3']);
     await closeFilterSheet(page);
     await searchCatalog(page, 'stormcaller');
-    await expect(device.getText(/^\d+ match(es)? without Threat 3$/)).toBeVisible();
+    await expect(device.getText(/^\d+ match(es)? without “Threat 3”$/)).toBeVisible();
 
-    await device.getText('Remove Threat 3').click();
+    await device.getText('Remove “Threat 3”').click();
 
     await expect.poll(() => getTopResultText(page)).toContain('Stormcaller');
 });

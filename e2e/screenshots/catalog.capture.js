@@ -29,7 +29,7 @@ test('catalog filters', async ({device, page, captureScreen}) => {
     await device.launch();
     await device.getButton('Owned only').click();
     await captureScreen('catalog-filters-nothing-owned');
-    await device.getButton('Turn off Owned only').click();
+    await device.getButton('Turn off “Owned only”').click();
 
     await device.getButton('Affiliation', {exact: true}).click();
     await page.getByRole('dialog').getByRole('checkbox').nth(1).click();

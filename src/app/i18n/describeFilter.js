@@ -24,7 +24,10 @@ export function describeFilter({facet, value}, catalog, t) {
     }
 }
 
-/** Returns the labels of a few filters, or "these filters" for more. */
+/** Returns the quoted labels of a few filters, or "these filters" for more. */
 export function describeFilters(filters, catalog, t) {
-    return filters.length > MAX_NAMED_FILTER_COUNT ? t('catalog:filters.these') : filters.map((filter) => describeFilter(filter, catalog, t)).join(', ');
+    if (filters.length > MAX_NAMED_FILTER_COUNT) {
+        return t('catalog:filters.these');
+    }
+    return filters.map((filter) => t('catalog:filters.quoted', {filter: describeFilter(filter, catalog, t)})).join(', ');
 }

@@ -162,7 +162,7 @@ describe('Catalog filters', () => {
 
         await selectFilters('Skywatch', 'Threat 2');
 
-        expect(screen.getByText('2 matches without Threat 2')).toBeOnTheScreen();
+        expect(screen.getByText('2 matches without “Threat 2”')).toBeOnTheScreen();
     });
 
     it('lists only owned entries', async () => {

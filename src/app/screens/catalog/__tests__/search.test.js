@@ -178,14 +178,14 @@ describe('search filters', () => {
 
         await selectFilters('Threat 2');
 
-        expect(screen.getByText('5 matches without Threat 2')).toBeOnTheScreen();
+        expect(screen.getByText('5 matches without “Threat 2”')).toBeOnTheScreen();
     });
 
     it('reveals the matches that a filter hides', async () => {
         const {pressControl, selectFilters} = await renderResults('storm');
         await selectFilters('Threat 3');
 
-        await pressControl('button', /4 more without Threat 3/);
+        await pressControl('button', /4 more without “Threat 3”/);
 
         expect(screen.getByRole('radio', {name: 'All 5'})).toBeOnTheScreen();
     });
