@@ -12,6 +12,8 @@ const SYMBOL_PATTERN = /\{ *([^\s{}][^{}\n]*?) *\}/g;
 const UNSPACED_SYMBOL_PATTERN = /[\w}](?=\{)|\}(?=\w)/g;
 /** A symbol beside its own word, as in `{hit} Hit` or `Hit {hit}`. */
 const CAPTIONED_SYMBOL_PATTERN = /\{(\w+)\} (?=\1\b)| \{(\w+)\}(?<=\b\2 \{\w+\})/gi;
+/** The symbols that start a line, before a sentence or a bold name. */
+const TRIGGER_SYMBOLS_PATTERN = /^\{\w+\}(?: ?\{\w+\})*(?= [A-Z*])/gm;
 
 /** `String.split` puts the text of a pattern's one capture group at the odd indexes. */
 function isCaptureIndex(index) {
@@ -35,6 +37,11 @@ export function parseSymbols(text, isBold = false) {
  */
 export function parseCardText(text) {
     return (text ?? '').split(BOLD_PATTERN).flatMap((part, index) => parseSymbols(part, isCaptureIndex(index)));
+}
+
+/** Converts `{wild} The target` to `({wild}) The target`, so that in plain text the symbol's word is not read as part of the sentence. */
+export function parenthesizeTriggerSymbols(text) {
+    return text.replace(TRIGGER_SYMBOLS_PATTERN, '($&)');
 }
 
 /** Removes the markup. Each symbol becomes a separate word, so `2{wild}{hit}` gives `2 wild hit`, unless that word already stands beside it. */

@@ -1,5 +1,5 @@
 import {Span} from 'app/components/Span';
-import {convertToPlainText} from 'core/cardText/parseCardText';
+import {convertToPlainText, parenthesizeTriggerSymbols} from 'core/cardText/parseCardText';
 import {createSnippet} from 'core/search/createSnippet';
 import {HighlightedText} from './HighlightedText';
 
@@ -13,7 +13,7 @@ export function PassageSnippet({title, text, queryText}) {
                 </Span>
             )}
             {Boolean(title && text) && ': '}
-            <HighlightedText {...createSnippet(convertToPlainText(text), queryText, title ?? '')} />
+            <HighlightedText {...createSnippet(convertToPlainText(parenthesizeTriggerSymbols(text ?? '')), queryText, title ?? '')} />
         </>
     );
 }

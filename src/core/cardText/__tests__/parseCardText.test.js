@@ -1,4 +1,4 @@
-import {convertToPlainText, parseCardText, parseSymbols} from '../parseCardText';
+import {convertToPlainText, parenthesizeTriggerSymbols, parseCardText, parseSymbols} from '../parseCardText';
 
 describe('parseCardText', () => {
     it('splits text at bold spans and symbols', () => {
@@ -34,6 +34,19 @@ describe('parseCardText', () => {
 describe('parseSymbols', () => {
     it('leaves bold markup in the text', () => {
         expect(parseSymbols('**a** {hit}').map((token) => token.text)).toEqual(['**a** ', 'hit']);
+    });
+});
+
+describe('parenthesizeTriggerSymbols', () => {
+    it.each([
+        ['Gain 1 {power}.\n{wild} The target gains Chill.', 'Gain 1 {power}.\n({wild}) The target gains Chill.'],
+        ['{wild} {hit} **Jolt**: Push the target.', '({wild} {hit}) **Jolt**: Push the target.'],
+    ])('encloses the symbols that start a line of %p', (text, expectedText) => {
+        expect(parenthesizeTriggerSymbols(text)).toBe(expectedText);
+    });
+
+    it.each(['{energy} attacks roll 1 more die.', 'Roll a {hit} Hit.'])('ignores a symbol that is a word of the sentence %p', (text) => {
+        expect(parenthesizeTriggerSymbols(text)).toBe(text);
     });
 });
 
