@@ -46,7 +46,7 @@ const useStyles = createStylesHook(({colors}) => ({
         backgroundColor: colors.surfaceRaised,
     },
     // The dark fill keeps the label readable where a chip overlaps a bright image.
-    onArt: {minHeight: 28, borderWidth: 1, borderColor: applyOpacity(colors.onArt, 0.28), backgroundColor: applyOpacity(colors.artShade, 0.75)},
+    onArt: {minHeight: 28, borderWidth: 1, borderColor: applyOpacity(colors.onArt, 0.28), backgroundColor: applyOpacity(colors.artShade, 0.92)},
     selected: {backgroundColor: colors.accent},
     label: {flexShrink: 1},
 }));
