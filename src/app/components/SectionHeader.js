@@ -25,5 +25,5 @@ const styles = StyleSheet.create({
     title: {flex: 1},
     detail: {maxWidth: '60%', textAlign: 'right'},
     // The 44-point target overlaps the gaps around the header instead of making it taller.
-    action: {marginVertical: -13},
+    action: {marginVertical: -13, alignItems: 'flex-end'},
 });

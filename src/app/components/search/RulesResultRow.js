@@ -17,7 +17,7 @@ const ICONS_BY_TYPE = {rules: BookOpen, cheatsheet: ClipboardList, term: BookA};
  * A `RulesItem` as a search result. A term opens the glossary sheet, and a section calls `onOpenRule` with the reader's params.
  * `onOpen` is called for both.
  */
-export function RulesResultRow({item, queryText, onOpenRule, onOpen}) {
+export function RulesResultRow({item, queryText, tileSize, onOpenRule, onOpen}) {
     const {t} = useTranslation('rules');
     const openGlossaryTerm = useOpenGlossaryTerm();
     const snippetLineCount = useSnippetLineCount();
@@ -33,7 +33,7 @@ export function RulesResultRow({item, queryText, onOpenRule, onOpen}) {
 
     return (
         <ListRow
-            leading={<IconTile icon={ICONS_BY_TYPE[item.type]} />}
+            leading={<IconTile icon={ICONS_BY_TYPE[item.type]} size={tileSize} />}
             title={<HighlightedText text={item.type === 'term' ? item.name : formatRulesLocation(item)} queryText={queryText} />}
             subtitle={
                 <>

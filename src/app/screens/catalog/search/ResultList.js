@@ -9,7 +9,7 @@ import {RulesResultRow} from 'app/components/search/RulesResultRow';
 import {SectionHeader} from 'app/components/SectionHeader';
 import {TextButton} from 'app/components/TextButton';
 import {addRecentSearch} from 'app/store/browseSlice';
-import {SCREEN_MARGIN} from 'app/theme/tokens';
+import {SCREEN_MARGIN, THUMBNAIL_SIZE} from 'app/theme/tokens';
 import {AffiliationResultRow} from './AffiliationResultRow';
 import {createResultItems} from './createResultItems';
 import {ErrataResultRow} from './ErrataResultRow';
@@ -64,7 +64,7 @@ export function ResultList({listRef, results, queryText, searchKey, footer, onOp
             case 'rules':
             case 'cheatsheet':
             case 'term':
-                return <RulesResultRow item={item} queryText={queryText} onOpen={finishSearch} onOpenRule={onOpenRule} />;
+                return <RulesResultRow item={item} queryText={queryText} tileSize={THUMBNAIL_SIZE} onOpen={finishSearch} onOpenRule={onOpenRule} />;
             default:
                 return <EntryResultRow testID="search-result" entry={item} queryText={queryText} hasTypeLabel onPress={openEntry} />;
         }
