@@ -15,6 +15,7 @@ import {
 } from '../support/rosters';
 import {closeSheet} from '../support/sharing';
 import {completeSignIn, openSignIn, SAMPLE_EMAIL, signIn} from '../support/signIn';
+import {addSignedInDevice} from '../support/sync';
 import {expect, test} from './fixtures';
 
 const TYPED_LIST = [
@@ -183,4 +184,34 @@ test('rosters without a connection', async ({device, page, server, captureScreen
     await device.goBack();
     await device.getButton('Keep as draft').click();
     await captureScreen('rosters-offline');
+});
+
+test('a roster that the server rejects', async ({device, page, server, captureScreen}) => {
+    const refusal = {status: 422, json: {error: {code: 'record_limit_reached', message: ''}}};
+    await device.launch();
+    await signIn(device, server, SAMPLE_EMAIL);
+    await page.route(`${server.url}/rosters`, (route) => route.fulfill(refusal));
+    await importRoster(device, 'Sky patrol');
+    await saveRoster(device);
+    await expect(device.getText('Roster saved')).toBeHidden();
+    await device.getText('Couldn’t sync this roster').scrollIntoViewIfNeeded();
+    await captureScreen('rosters-editor-rejected');
+});
+
+test('a roster that another device deletes', async ({device, addDevice, server, captureScreen}) => {
+    await device.launch();
+    await signIn(device, server, SAMPLE_EMAIL);
+    await device.openTab('Rosters');
+    await getRosterCard(device, 'Heavy metal').click();
+
+    const otherDevice = await addSignedInDevice(addDevice, server, SAMPLE_EMAIL);
+    await otherDevice.openTab('Rosters');
+    await otherDevice.getButton('Actions for Heavy metal').click();
+    await otherDevice.getButton('Delete').click();
+    await otherDevice.page.getByRole('dialog', {name: 'Delete “Heavy metal”?'}).getByRole('button', {name: 'Delete'}).click();
+    await expect.poll(() => server.query('select id from rosters where deleted_at is not null')).toMatchObject({rowCount: 1});
+
+    await device.returnToForeground();
+    await expect(device.getText('Roster no longer available')).toBeVisible();
+    await captureScreen('rosters-editor-unavailable');
 });
