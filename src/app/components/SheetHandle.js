@@ -30,5 +30,5 @@ export function SheetHandle() {
 const useStyles = createStylesHook(({colors}) => ({
     indicator: {alignSelf: 'center', width: 40, height: 4, marginVertical: 10, borderRadius: RADIUS.pill, backgroundColor: colors.border},
     header: {minHeight: TOUCH_TARGET_SIZE, marginHorizontal: SCREEN_MARGIN, marginBottom: 6, flexDirection: 'row', alignItems: 'center', gap: GAP},
-    title: {flex: 1},
+    title: {flex: 1, marginVertical: 6},
 }));
