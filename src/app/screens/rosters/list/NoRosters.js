@@ -21,7 +21,16 @@ export function NoRosters({onCreate, onImport}) {
     }
     if (firstPullStatus === 'failed') {
         const retryAction = {label: t('common:retry'), icon: RefreshCw, onPress: () => dispatch(syncUserData())};
-        return <EmptyState icon={CloudAlert} color={ART_COLORS.orange} title={t('list.failedTitle')} message={t('list.failedMessage')} action={retryAction} />;
+        return (
+            <EmptyState
+                isCompact
+                icon={CloudAlert}
+                color={ART_COLORS.orange}
+                title={t('list.failedTitle')}
+                message={t('list.failedMessage')}
+                action={retryAction}
+            />
+        );
     }
     return (
         <EmptyState
