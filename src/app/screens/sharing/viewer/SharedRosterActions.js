@@ -1,4 +1,4 @@
-import FileOutput from 'lucide-react-native/icons/file-output';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Link from 'lucide-react-native/icons/link';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useState} from 'react';
@@ -24,7 +24,7 @@ export function SharedRosterActions({roster, slug}) {
     return (
         <>
             <View style={styles.buttons}>
-                <Button icon={FileOutput} label={t('rosters:menu.export')} isDisabled={!isValid} onPress={() => setSheetName('export')} {...buttonProps} />
+                <Button icon={FileUp} label={t('rosters:menu.export')} isDisabled={!isValid} onPress={() => setSheetName('export')} {...buttonProps} />
                 <Button icon={Link} label={t('menu.share')} onPress={() => setSheetName('link')} {...buttonProps} />
             </View>
             {!isValid && <Banner tone="warning" icon={TriangleAlert} message={t('viewer.notExportable', {reason: describeInvalidity(roster, catalog, t)})} />}
