@@ -4,7 +4,7 @@ appId: com.rollcall.app
 - tapOn: Rosters
 - tapOn: Import a roster
 # On iOS, the label of a multiline field precedes its placeholder.
-- tapOn: .*Paste it here, or type one card a line
+- tapOn: .*Paste it here, or type one card per line
 - inputText: League night
 - pressKey: Enter
 - inputText: Stormcaller, Kestrel
