@@ -1,10 +1,8 @@
 import intersection from 'lodash/intersection';
 import uniq from 'lodash/uniq';
-import {sortEntries} from 'core/browse/sortEntries';
 import {getTermPhrases} from 'core/cardText/glossaryLinks';
 import {convertToPlainText} from 'core/cardText/parseCardText';
 import {createPhrasePrefilter, findPhrases, hasWholePhrase, listPhraseWords} from 'core/cardText/phraseIndex';
-import {getCardEntry} from './cardEntries';
 import {getLowercaseCardText, listCardTexts} from './cardTexts';
 
 function hasMention(text, glossaryIndex, glossaryTerm) {
@@ -39,11 +37,9 @@ function createCardPredicate(glossaryTerms, glossaryIndex, glossaryTerm) {
     return (card) => hasTermWords(getLowercaseCardText(card)) && listCardTexts(card).some(isMentioningText);
 }
 
-/** Returns an entry for each card whose text, symbols or keywords mention the term, by name. */
-export function findEntriesMentioningTerm(catalog, glossaryIndex, glossaryTerm) {
-    const cards = catalog.cards.filter(createCardPredicate(catalog.glossaryTerms, glossaryIndex, glossaryTerm));
-
-    return sortEntries(cards).map((card) => getCardEntry(catalog, card));
+/** Returns the cards whose text, symbols or keywords mention the term. */
+export function findCardsMentioningTerm(catalog, glossaryIndex, glossaryTerm) {
+    return catalog.cards.filter(createCardPredicate(catalog.glossaryTerms, glossaryIndex, glossaryTerm));
 }
 
 /** Returns the names of the abilities and keywords of `card` that mention the term. */

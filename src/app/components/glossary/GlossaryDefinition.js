@@ -6,7 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {useBackHandler} from 'app/hooks/useBackHandler';
 import {formatNames} from 'app/i18n/formatNames';
-import {selectEntriesMentioningTerm} from 'app/store/cardSelectors';
+import {selectCardsMentioningTerm} from 'app/store/cardSelectors';
 import {selectCatalog} from 'app/store/catalogSlice';
 import {formatRulesLocation, resolveTermRule} from 'core/rules/resolveRulesLink';
 import {CardText} from '../cardText/CardText';
@@ -20,8 +20,8 @@ import {Text} from '../Text';
 export function GlossaryDefinition({glossaryTerm, onBack, onOpenRule, onOpenMentions}) {
     const {t} = useTranslation('cards');
     const rulesLocation = resolveTermRule(glossaryTerm, useSelector(selectCatalog));
-    const mentioningEntries = useSelector((state) => selectEntriesMentioningTerm(state, glossaryTerm.id));
-    const hasMentions = mentioningEntries.length > 0;
+    const mentioningCards = useSelector((state) => selectCardsMentioningTerm(state, glossaryTerm.id));
+    const hasMentions = mentioningCards.length > 0;
 
     useBackHandler(onBack !== undefined, onBack);
 
@@ -52,8 +52,8 @@ export function GlossaryDefinition({glossaryTerm, onBack, onOpenRule, onOpenMent
                     )}
                     {hasMentions && (
                         <ListRow
-                            title={t('glossary.mentionCount', {count: mentioningEntries.length, term: glossaryTerm.term})}
-                            subtitle={formatNames(mentioningEntries, t)}
+                            title={t('glossary.mentionCount', {count: mentioningCards.length, term: glossaryTerm.term})}
+                            subtitle={formatNames(mentioningCards, t)}
                             leading={<IconTile icon={Layers} />}
                             hasChevron
                             onPress={onOpenMentions}

@@ -1,17 +1,17 @@
 import fc from 'fast-check';
 import {createGlossaryIndex} from 'core/cardText/glossaryLinks';
 import {buildAbility, buildCatalog, buildCrisisCard, buildGlossaryTerm, buildSide, buildStatCard, buildTacticCard} from 'test/builders/catalog';
-import {findEntriesMentioningTerm, findMentionSourceNames} from '../termMentions';
+import {findCardsMentioningTerm, findMentionSourceNames} from '../termMentions';
 
 const powerTerm = buildGlossaryTerm({term: 'Power', aliases: ['Empowered']});
 const glossaryTerms = [powerTerm, buildGlossaryTerm({term: 'Power Phase'})];
 const glossaryIndex = createGlossaryIndex(glossaryTerms);
 
 function findMentioningNames(cards) {
-    return findEntriesMentioningTerm(buildCatalog({cards, glossaryTerms}), glossaryIndex, powerTerm).map(({name}) => name);
+    return findCardsMentioningTerm(buildCatalog({cards, glossaryTerms}), glossaryIndex, powerTerm).map(({name}) => name);
 }
 
-describe('findEntriesMentioningTerm', () => {
+describe('findCardsMentioningTerm', () => {
     it.each([
         ['text', buildTacticCard({text: 'Gain **power**.'})],
         ['alias', buildTacticCard({text: 'It is Empowered.'})],
@@ -37,12 +37,6 @@ describe('findEntriesMentioningTerm', () => {
                 expect(findMentioningNames([card])).toHaveLength(findMentionSourceNames(card, glossaryIndex, powerTerm).length);
             }),
         );
-    });
-
-    it('sorts the cards by name', () => {
-        const cards = ['Zero Hour', 'Élan Vital', 'Air Cover'].map((name) => buildTacticCard({name, text: 'Power'}));
-
-        expect(findMentioningNames(cards)).toEqual(['Air Cover', 'Élan Vital', 'Zero Hour']);
     });
 });
 
