@@ -33,6 +33,9 @@ function sortByKey(entries, getSortKey, isDescending = false) {
     return (isDescending ? keys.reverse() : keys).flatMap((key) => entriesByKey[key]);
 }
 
+/** A segment's entries are sorted again each time that it opens. */
+const sortByName = memoizeByIdentity((entries) => sortByKey(entries, getNameSortKey));
+
 export function listSortOrders(entryType) {
     return Object.keys(SORT_ORDERS).filter((sortOrder) => SORT_ORDERS[sortOrder].entryTypes?.includes(entryType) ?? true);
 }
@@ -42,10 +45,10 @@ export function resolveSortOrder(sortOrder, entryType) {
     return listSortOrders(entryType).includes(sortOrder) ? sortOrder : DEFAULT_SORT_ORDER;
 }
 
-/** Returns a sorted copy. The default order reads only `name`, so it sorts any named rows. */
+/** Returns a sorted copy, which may be cached: mutate neither array. The default order reads only `name`, so it sorts any named rows. */
 export function sortEntries(entries, sortOrder = DEFAULT_SORT_ORDER) {
     const {getSortKey, isDescending} = SORT_ORDERS[sortOrder];
-    const entriesInNameOrder = sortByKey(entries, getNameSortKey);
+    const entriesInNameOrder = sortByName(entries);
     return getSortKey ? sortByKey(entriesInNameOrder, getSortKey, isDescending) : entriesInNameOrder;
 }
 

@@ -25,16 +25,29 @@ export function indexCatalog(snapshot) {
         retiredRosterFormatsById: indexRetiredRows(snapshot, 'rosterFormats'),
         entries,
         entriesByType,
-        entriesByKey: new Map(entries.map((entry) => [entry.key, entry])),
-        entriesByCardId: new Map(entries.flatMap((entry) => entry.cards.map((card) => [card.id, entry]))),
+        entriesByKey: indexByField(entries, 'key'),
+        entriesByCardId: indexByCardId(entries),
     };
+}
+
+/** On Hermes, `set` is over twice as fast as constructing the Map from pairs. */
+function indexByField(items, field) {
+    const itemsByKey = new Map();
+    items.forEach((item) => itemsByKey.set(item[field], item));
+    return itemsByKey;
+}
+
+function indexByCardId(entries) {
+    const entriesByCardId = new Map();
+    entries.forEach((entry) => entry.cards.forEach(({id}) => entriesByCardId.set(id, entry)));
+    return entriesByCardId;
 }
 
 function indexTables(snapshot) {
     const tables = {};
     for (const table of TABLE_NAMES) {
         tables[table] = snapshot[table] ?? [];
-        tables[`${table}ById`] = new Map(tables[table].map((row) => [row.id, row]));
+        tables[`${table}ById`] = indexByField(tables[table], 'id');
     }
     return {...tables, ledAffiliationIdsByCharacterId: indexLeaders(tables.affiliations)};
 }
