@@ -73,6 +73,21 @@ test('acceptance check 6: a valid roster exports its cards in order', async ({de
     await expect.poll(device.readClipboard).toBe(previewText);
 });
 
+test('the toast that confirms Copy appears above the export sheet', async ({device, page}) => {
+    await device.launch();
+    await importRoster(device, 'Sky patrol');
+    await chooseRosterAction(device, 'Export');
+
+    await device.getButton('Copy', {exact: true}).click();
+
+    const toastBox = await page
+        .getByRole('alert')
+        .filter({hasText: /copied/i})
+        .boundingBox();
+    const titleBox = await page.getByRole('heading', {name: 'Export Sky patrol'}).boundingBox();
+    expect(toastBox.y + toastBox.height).toBeLessThan(titleBox.y);
+});
+
 test("a guest's draft survives an offline restart", async ({device}) => {
     await device.launch();
     await createRoster(device, 'Sky patrol');

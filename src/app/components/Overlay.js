@@ -3,12 +3,13 @@ import {useContext, useEffect, useId} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {useBackHandler} from 'app/hooks/useBackHandler';
 import {useScreenBlurHandler} from 'app/hooks/useScreenBlurHandler';
-import {OVERLAY_HOST_NAME, OverlayContext} from 'app/providers/OverlayProvider';
+import {OVERLAY_HOST_NAME} from 'app/providers/OverlayHost';
+import {OverlayContext} from 'app/providers/OverlayProvider';
 
 /**
  * The modal layer of a Sheet or Dialog. While `isActive`, Android's back button and the screen reader's escape gesture call `onClose`.
  *
- * Its children render in OverlayProvider's host, one commit after their owner. They see no context that a screen provides,
+ * Its children render in OverlayHost, one commit after their owner. They see no context that a screen provides,
  * and a text input must keep its value in a component inside the overlay.
  */
 export function Overlay({label, isActive = true, onClose, children}) {

@@ -7,7 +7,7 @@ import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-nati
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStylesHook} from 'app/theme/createStylesHook';
 import {applyOpacity} from 'app/theme/createTheme';
-import {ANIMATION_DURATION_MS, RADIUS} from 'app/theme/tokens';
+import {ANIMATION_DURATION_MS, GAP, RADIUS} from 'app/theme/tokens';
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {TextButton} from './TextButton';
@@ -18,9 +18,10 @@ const TONE_ICONS = {success: CircleCheck, error: CircleAlert, info: Info};
 const BOTTOM_OFFSET = 100;
 
 /** Only the action takes touches, so a toast never blocks the row under it. */
-export function Toast({message, tone = 'success', action, onDismiss}) {
+export function Toast({message, tone = 'success', action, isAtTop, onDismiss}) {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
+    const positionStyle = isAtTop ? {marginTop: insets.top + GAP} : {marginTop: 'auto', marginBottom: insets.bottom + BOTTOM_OFFSET};
     const progress = useSharedValue(0);
     const entranceStyle = useAnimatedStyle(() => ({opacity: progress.get(), transform: [{translateY: 16 * (1 - progress.get())}]}));
 
@@ -34,7 +35,7 @@ export function Toast({message, tone = 'success', action, onDismiss}) {
     }
 
     return (
-        <Animated.View style={[styles.toast, {marginBottom: insets.bottom + BOTTOM_OFFSET}, entranceStyle]}>
+        <Animated.View style={[styles.toast, positionStyle, entranceStyle]}>
             <View role="alert" style={styles.content}>
                 <Icon icon={TONE_ICONS[tone]} color={tone} />
                 <Text variant="bodyStrong" maxScale={1.5} style={styles.message}>

@@ -3,6 +3,7 @@ import {Appearance} from 'react-native';
 import {Provider as StoreProvider, useSelector} from 'react-redux';
 import {selectTextScale, selectThemePreference} from 'app/store/settingsSlice';
 import {ThemeProvider} from 'app/theme/ThemeProvider';
+import {OverlayHost} from './OverlayHost';
 import {OverlayProvider} from './OverlayProvider';
 import {ServicesContext} from './ServicesContext';
 import {ToastProvider} from './ToastProvider';
@@ -13,9 +14,11 @@ export function AppProviders({services, store, children}) {
         <ServicesContext value={services}>
             <StoreProvider store={store}>
                 <SettingsThemeProvider>
-                    <ToastProvider>
-                        <OverlayProvider>{children}</OverlayProvider>
-                    </ToastProvider>
+                    <OverlayProvider>
+                        <ToastProvider>
+                            <OverlayHost>{children}</OverlayHost>
+                        </ToastProvider>
+                    </OverlayProvider>
                 </SettingsThemeProvider>
             </StoreProvider>
         </ServicesContext>

@@ -3,6 +3,7 @@ import {createContext, useCallback, useContext, useEffect, useState} from 'react
 import {AccessibilityInfo, KeyboardAvoidingView, StyleSheet} from 'react-native';
 import {Toast} from 'app/components/Toast';
 import {SCREEN_MARGIN} from 'app/theme/tokens';
+import {OverlayCountContext} from './OverlayProvider';
 
 const TOAST_DURATION_MS = 3000;
 const ACTION_TOAST_DURATION_MS = 7000;
@@ -11,6 +12,8 @@ const ToastContext = createContext(null);
 
 export function ToastProvider({children}) {
     const [toast, setToast] = useState(null);
+    // A sheet or dialog has its buttons where a toast usually appears.
+    const isAtTop = useContext(OverlayCountContext) > 0;
 
     const showToast = useCallback((content) => {
         AccessibilityInfo.announceForAccessibility(content.message);
@@ -32,7 +35,7 @@ export function ToastProvider({children}) {
         <ToastContext value={showToast}>
             {children}
             <KeyboardAvoidingView behavior="padding" style={styles.layer}>
-                {toast && <Toast key={toast.id} {...toast.content} onDismiss={() => setToast(null)} />}
+                {toast && <Toast key={toast.id} {...toast.content} isAtTop={isAtTop} onDismiss={() => setToast(null)} />}
             </KeyboardAvoidingView>
         </ToastContext>
     );
@@ -47,5 +50,5 @@ export function useShowToast() {
 }
 
 const styles = StyleSheet.create({
-    layer: {position: 'absolute', inset: 0, paddingHorizontal: SCREEN_MARGIN, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none'},
+    layer: {position: 'absolute', inset: 0, paddingHorizontal: SCREEN_MARGIN, alignItems: 'center', pointerEvents: 'box-none'},
 });
