@@ -10,7 +10,7 @@ import {ListRow} from 'app/components/ListRow';
 import {useShowToast} from 'app/providers/ToastProvider';
 import {discardRejectedEdit, retryRejectedEdit} from 'app/store/recordsSlice';
 import {selectUserId} from 'app/store/sessionSlice';
-import {RECORD_LIMITS} from 'core/sync/recordTypes';
+import {describeRejection} from './describeRejection';
 
 /** An edit that the server refused. The player can send it again or discard it. */
 export function RejectedChangeRow({change: {recordType, id, content, rejection}}) {
@@ -20,10 +20,7 @@ export function RejectedChangeRow({change: {recordType, id, content, rejection}}
     const userId = useSelector(selectUserId);
     const [openDialog, setOpenDialog] = useState(null);
     const name = content?.name ?? t('rejection.ownedItemName');
-    const reason =
-        rejection.code === 'record_limit_reached'
-            ? t(`recordLimit.${recordType}`, {limit: RECORD_LIMITS[recordType]})
-            : t('rejection.reason', {message: rejection.message});
+    const reason = describeRejection(rejection, recordType, t);
 
     const handleClose = () => setOpenDialog(null);
 

@@ -2,21 +2,27 @@ import {act, fireEventAsync, screen} from '@testing-library/react-native';
 import {DOUBLE_TAP_TIMEOUT_MS} from 'app/hooks/useDoubleTapGuard';
 import {ScreenFocusContext} from 'app/providers/ScreenFocusContext';
 import {selectWorkingCopy} from 'app/store/rosterSelectors';
+import {pushUserData} from 'app/sync/syncThunks';
 import {buildErrata, buildTacticCard} from 'test/builders/catalog';
 import {buildCharacterRefs, buildRosterContent, buildRosterTables} from 'test/builders/roster';
 import {createFakeLeaveGuard} from 'test/fakes/createFakeLeaveGuard';
+import {createFakeServices} from 'test/fakes/createFakeServices';
+import {createFakeSyncApi} from 'test/fakes/createFakeSyncApi';
 import {renderWithProviders} from 'test/renderWithProviders';
+import {createErrorHandler} from 'test/syncHelpers';
 import {RosterEditorScreen} from '../editor/RosterEditorScreen';
 
 const ROSTER_ID = 'roster-1';
 
-async function renderEditor({content, tables, visibility, rosterId = ROSTER_ID, leaveGuard = createFakeLeaveGuard(), onOpenErrata} = {}) {
+async function renderEditor({content, tables, visibility, services, rosterId = ROSTER_ID, leaveGuard = createFakeLeaveGuard(), onOpenErrata} = {}) {
     const editor = <RosterEditorScreen rosterId={rosterId} leaveGuard={leaveGuard} onOpenErrata={onOpenErrata} />;
     const {store, user} = await renderWithProviders(<ScreenFocusContext value={true}>{editor}</ScreenFocusContext>, {
         tables: buildRosterTables(tables),
         account: {rosters: [{id: ROSTER_ID, content: buildRosterContent(content), visibility}]},
+        services,
     });
     return {
+        store,
         user,
         blurScreen: () => screen.rerenderAsync(<ScreenFocusContext value={false}>{editor}</ScreenFocusContext>),
         getWorkingCopy: () => selectWorkingCopy(store.getState(), ROSTER_ID),
@@ -100,6 +106,17 @@ describe('RosterEditorScreen form', () => {
         await pressButton('Save');
 
         expect(await screen.findByText(/Roster saved. It’s hidden from Published/)).toBeOnTheScreen();
+    });
+
+    it('gives the reason when the server refuses the roster', async () => {
+        const api = createFakeSyncApi({'PUT /rosters': createErrorHandler('record_limit_reached', 422)});
+        const {store, pressButton} = await renderEditor({services: createFakeServices({api})});
+        await changeName('Sky patrol');
+        await pressButton('Save');
+
+        await act(() => store.dispatch(pushUserData()));
+
+        expect(screen.getByText(/An account holds up to 1,000 rosters/)).toBeOnTheScreen();
     });
 
     it('enables the leave guard after an edit', async () => {

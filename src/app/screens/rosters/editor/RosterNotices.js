@@ -4,6 +4,8 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import FileDiff from 'lucide-react-native/icons/file-diff';
 import {useTranslation} from 'react-i18next';
 import {Banner} from 'app/components/Banner';
+import {describeRejection} from 'app/screens/account/sync/describeRejection';
+import {ROSTER} from 'core/sync/recordTypes';
 import {CardNotice} from './CardNotice';
 
 /** Reports a refused sync, the effect of a problem on Published, retired cards and errata. */
@@ -12,7 +14,9 @@ export function RosterNotices({roster, record, onRemoveItem, onOpenErrata}) {
 
     return (
         <>
-            {record?.syncState === 'conflict' && <Banner tone="error" icon={CloudAlert} message={t('editor.rejected')} />}
+            {record?.syncState === 'conflict' && (
+                <Banner tone="error" icon={CloudAlert} message={t('editor.rejected', {reason: describeRejection(record.rejection, ROSTER, t)})} />
+            )}
             {record?.visibility === 'public' && roster.status !== 'valid' && (
                 <Banner tone="textSecondary" icon={EyeOff} message={t('editor.hiddenFromPublished')} />
             )}
