@@ -1,10 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {GAP} from 'app/theme/tokens';
 import {Icon} from './Icon';
 import {Panel} from './Panel';
 import {Sheet} from './Sheet';
 import {Text} from './Text';
+import {TextButton} from './TextButton';
 import {Touchable} from './Touchable';
 
 /**
@@ -12,13 +14,15 @@ import {Touchable} from './Touchable';
  * Its children follow the options.
  */
 export function OptionSheet({title, options, value, onChange, onClose, children, ...sheetProps}) {
+    const {t} = useTranslation();
+
     function handleOptionPress(option) {
         onClose();
         onChange(option.value);
     }
 
     return (
-        <Sheet title={title} onClose={onClose} {...sheetProps}>
+        <Sheet title={title} headerAction={<TextButton label={t('done')} onPress={onClose} />} onClose={onClose} {...sheetProps}>
             <Panel role="radiogroup" aria-label={title}>
                 {options.map((option) => (
                     <Touchable

@@ -9,7 +9,8 @@ export function PanelItem({isFirst, isLast, style, children}) {
 }
 
 const useStyles = createStylesHook(({colors}) => ({
-    item: {borderWidth: 1, borderTopWidth: 0, borderColor: colors.border, backgroundColor: colors.surface, overflow: 'hidden'},
-    first: {borderTopWidth: 1, borderTopLeftRadius: RADIUS.panel, borderTopRightRadius: RADIUS.panel},
+    // The padding stands in for the top border, so that a recycled row keeps its height when it becomes the first.
+    item: {paddingTop: 1, borderWidth: 1, borderTopWidth: 0, borderColor: colors.border, backgroundColor: colors.surface, overflow: 'hidden'},
+    first: {paddingTop: 0, borderTopWidth: 1, borderTopLeftRadius: RADIUS.panel, borderTopRightRadius: RADIUS.panel},
     last: {borderBottomLeftRadius: RADIUS.panel, borderBottomRightRadius: RADIUS.panel},
 }));
