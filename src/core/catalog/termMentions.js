@@ -34,7 +34,10 @@ function createCardPredicate(glossaryTerms, glossaryIndex, glossaryTerm) {
         return hasTermWords(lowercaseText) && (hasUnambiguousMention(lowercaseText) || hasMention(text, glossaryIndex, glossaryTerm));
     }
 
-    return (card) => hasTermWords(getLowercaseCardText(card)) && listCardTexts(card).some(isMentioningText);
+    return function isMentioningCard(card) {
+        const lowercaseText = getLowercaseCardText(card);
+        return hasTermWords(lowercaseText) && (hasUnambiguousMention(lowercaseText) || listCardTexts(card).some(isMentioningText));
+    };
 }
 
 /** Returns the cards whose text, symbols or keywords mention the term. */
