@@ -10,7 +10,7 @@ import {createJsonBodyParser} from './middleware/jsonBodyParser.js';
 import {createOpenApiValidator} from './middleware/openApiValidator.js';
 import {createRequestLogger} from './middleware/requestLogger.js';
 import {createSecurityHeaders} from './middleware/securityHeaders.js';
-import {createAssetRouter} from './sharePage/assetRoutes.js';
+import {createAssetRouter} from './pages/assetRoutes.js';
 
 export function createApp({repositories, mailer, generateCode, clock, config, logger}) {
     const catalogService = createCatalogService(repositories.catalog);

@@ -1,7 +1,7 @@
 import {ApiError} from '../ApiError.js';
 import {isDatabaseUnavailableError} from '../db/databaseErrors.js';
-import {isSharePageRequest} from '../sharePage/isSharePageRequest.js';
-import {renderErrorPage} from '../sharePage/renderSharePage.js';
+import {isSharePageRequest} from '../pages/share/isSharePageRequest.js';
+import {renderErrorPage} from '../pages/share/renderSharePage.js';
 
 const ERROR_CODES_BY_STATUS = {404: 'not_found', 405: 'method_not_allowed', 415: 'unsupported_media_type'};
 

@@ -1,6 +1,6 @@
 import {Router} from 'express';
-import {isSharePageRequest} from '../sharePage/isSharePageRequest.js';
-import {renderRosterPage} from '../sharePage/renderSharePage.js';
+import {isSharePageRequest} from '../pages/share/isSharePageRequest.js';
+import {renderRosterPage} from '../pages/share/renderSharePage.js';
 
 /** A cached response would outlive "Unpublish" and "Stop sharing". */
 function preventCaching(_request, response, next) {

@@ -1,9 +1,9 @@
-import {CRISIS_COLORS, getAffiliationColor} from '../../domain/artColors.js';
-import {getInitials} from '../../domain/getInitials.js';
-import {getRosterFormat, ROSTER_SECTIONS} from '../../domain/rosterFormats.js';
-import {listRosterReferences} from '../../domain/rosterReferences.js';
-import {findCardProblem} from '../../domain/rosterValidation.js';
-import {indexCustomCards} from '../sharing/customCardReferences.js';
+import {CRISIS_COLORS, getAffiliationColor} from '../../../domain/artColors.js';
+import {getInitials} from '../../../domain/getInitials.js';
+import {getRosterFormat, ROSTER_SECTIONS} from '../../../domain/rosterFormats.js';
+import {listRosterReferences} from '../../../domain/rosterReferences.js';
+import {findCardProblem} from '../../../domain/rosterValidation.js';
+import {indexCustomCards} from '../../sharing/customCardReferences.js';
 import {buildCustomCardView} from './buildCustomCardView.js';
 
 const SECTION_TITLES = {characters: 'Characters', tactics: 'Team tactics', secure: 'Secure crises', extract: 'Extract crises'};

@@ -1,5 +1,5 @@
 import upperFirst from 'lodash/upperFirst.js';
-import {getCustomCardDefenses} from '../../domain/customCardDefenses.js';
+import {getCustomCardDefenses} from '../../../domain/customCardDefenses.js';
 
 function describeAbility({type, damageType, range, strength, cost, side}) {
     const parts = [

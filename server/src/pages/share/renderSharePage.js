@@ -1,17 +1,14 @@
-import {fileURLToPath} from 'node:url';
-import {Eta} from 'eta';
+import {renderPage} from '../renderPage.js';
 import {buildRosterView} from './buildRosterView.js';
 
 const NOT_FOUND_MESSAGE = {title: 'Roster no longer available', description: 'Its owner deleted it or stopped sharing it. Ask them for a new link.'};
 const OUTAGE_MESSAGE = {title: 'Couldn’t load this roster', description: 'Rollcall is having trouble right now. Try again in a minute.', canRetry: true};
 
-const templates = new Eta({views: fileURLToPath(new URL('templates', import.meta.url)), cache: true});
-
 /** `origin` is this server's public origin. Link previews need absolute URLs. */
 export function renderRosterPage(sharedRoster, catalog, origin) {
-    return templates.render('roster', {...buildRosterView(sharedRoster, catalog), origin});
+    return renderPage('share/roster', {...buildRosterView(sharedRoster, catalog), origin});
 }
 
 export function renderErrorPage(status) {
-    return templates.render('message', status >= 500 ? OUTAGE_MESSAGE : NOT_FOUND_MESSAGE);
+    return renderPage('message', status >= 500 ? OUTAGE_MESSAGE : NOT_FOUND_MESSAGE);
 }
