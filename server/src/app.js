@@ -1,6 +1,7 @@
 import compression from 'compression';
 import express from 'express';
 import {createAppLinkRouter} from './appLinks/appLinkRoutes.js';
+import {createCodeService} from './auth/codeService.js';
 import {createFirstDownloadHandler} from './catalog/catalogRoutes.js';
 import {createCatalogService} from './catalog/catalogService.js';
 import {createImageRouter} from './catalog/imageRoutes.js';
@@ -14,6 +15,15 @@ import {createAssetRouter} from './pages/assetRoutes.js';
 
 export function createApp({repositories, mailer, generateCode, clock, config, logger}) {
     const catalogService = createCatalogService(repositories.catalog);
+    const codeService = createCodeService({
+        codeRepository: repositories.codes,
+        rateLimitRepository: repositories.rateLimits,
+        mailer,
+        generateCode,
+        clock,
+        config,
+        logger,
+    });
 
     const app = express();
     app.set('trust proxy', config.trustedProxyCount);
@@ -32,7 +42,7 @@ export function createApp({repositories, mailer, generateCode, clock, config, lo
 
     app.use(createJsonBodyParser());
     app.use(createOpenApiValidator(config));
-    app.use(createApiRouters({repositories, catalogService, mailer, generateCode, clock, config, logger}));
+    app.use(createApiRouters({repositories, catalogService, codeService, clock}));
 
     app.use(handleUnknownRoute);
     app.use(createErrorHandler(logger));

@@ -1,7 +1,6 @@
 import {createAccountRouter} from './account/accountRoutes.js';
 import {createAuthenticationMiddleware} from './auth/authentication.js';
 import {createAuthRouter} from './auth/authRoutes.js';
-import {createCodeService} from './auth/codeService.js';
 import {createSessionService} from './auth/sessionService.js';
 import {createCatalogRouter} from './catalog/catalogRoutes.js';
 import {createHealthRouter} from './health/healthRoutes.js';
@@ -13,16 +12,7 @@ import {createSyncRouter} from './sync/syncRoutes.js';
 import {createSyncService} from './sync/syncService.js';
 
 /** Builds each feature's services, and returns the routers of the operations in openapi.yaml. */
-export function createApiRouters({repositories, catalogService, mailer, generateCode, clock, config, logger}) {
-    const codeService = createCodeService({
-        codeRepository: repositories.codes,
-        rateLimitRepository: repositories.rateLimits,
-        mailer,
-        generateCode,
-        clock,
-        config,
-        logger,
-    });
+export function createApiRouters({repositories, catalogService, codeService, clock}) {
     const sessionService = createSessionService({sessionRepository: repositories.sessions, clock});
     const syncService = createSyncService({recordRepository: repositories.records, catalogService, clock});
     const visibilityService = createVisibilityService({recordRepository: repositories.records, catalogService, clock});

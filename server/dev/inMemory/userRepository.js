@@ -1,9 +1,15 @@
 import {randomUUID} from 'node:crypto';
 
 export function createInMemoryUserRepository(accountsById) {
+    const findAccount = (email) => [...accountsById.values()].find(({user}) => user.email === email);
+
     return {
+        async findUserByEmail(email) {
+            return findAccount(email)?.user;
+        },
+
         async findOrCreateUser(newUser) {
-            const account = [...accountsById.values()].find(({user}) => user.email === newUser.email);
+            const account = findAccount(newUser.email);
             if (account) {
                 return {user: account.user, isNewUser: false};
             }
