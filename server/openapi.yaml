@@ -18,6 +18,7 @@ paths:
   /rosters/{id}/unpublish: {$ref: './openapi/sharing.yaml#/paths/~1rosters~1{id}~1unpublish'}
   /rosters/public: {$ref: './openapi/sharing.yaml#/paths/~1rosters~1public'}
   /r/{slug}: {$ref: './openapi/sharing.yaml#/paths/~1r~1{slug}'}
+  /r/{slug}/report: {$ref: './openapi/sharing.yaml#/paths/~1r~1{slug}~1report'}
   /rosters: {$ref: './openapi/sync.yaml#/paths/~1rosters'}
   /rosters/{id}: {$ref: './openapi/sync.yaml#/paths/~1rosters~1{id}'}
   /custom-cards: {$ref: './openapi/sync.yaml#/paths/~1custom-cards'}

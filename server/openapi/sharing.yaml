@@ -3,6 +3,7 @@ paths:
     post:
       operationId: shareRoster
       summary: Creates the share link, unless the roster has one
+      description: Fails with `roster_taken_down` (403).
       security: [{sessionToken: []}]
       parameters:
         - $ref: './sync.yaml#/components/parameters/RosterId'
@@ -26,7 +27,7 @@ paths:
     post:
       operationId: publishRoster
       summary: Lists the roster in Published, and creates its link if it has none
-      description: Fails with `roster_invalid` (422, with `details.problems`).
+      description: Fails with `roster_invalid` (422, with `details.problems`) or `roster_taken_down` (403).
       security: [{sessionToken: []}]
       parameters:
         - $ref: './sync.yaml#/components/parameters/RosterId'
@@ -91,6 +92,23 @@ paths:
               schema: {$ref: './common.yaml#/components/schemas/Error'}
             text/html:
               schema: {type: string}
+  /r/{slug}/report:
+    parameters:
+      - {name: slug, in: path, required: true, schema: {type: string}}
+    post:
+      operationId: reportRoster
+      summary: Reports a shared roster to the operator
+      description: Fails with `roster_not_found` (404) or `rate_limited` (429, with `details.retryAfterSeconds`).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/RosterReport'}
+      responses:
+        '204':
+          description: The report is saved.
+        default:
+          $ref: './common.yaml#/components/responses/Error'
 components:
   responses:
     Roster:
@@ -103,6 +121,12 @@ components:
       type: string
       description: The roster's validity against the current catalog.
       enum: [valid, incomplete, invalid]
+    RosterReport:
+      type: object
+      additionalProperties: false
+      required: [reason]
+      properties:
+        reason: {type: string, enum: [offensive, harassment, spam, other]}
     SharedRoster:
       type: object
       additionalProperties: false

@@ -4,6 +4,8 @@ import {createAuthRouter} from './auth/authRoutes.js';
 import {createSessionService} from './auth/sessionService.js';
 import {createCatalogRouter} from './catalog/catalogRoutes.js';
 import {createHealthRouter} from './health/healthRoutes.js';
+import {createReportRouter} from './sharing/reportRoutes.js';
+import {createReportService} from './sharing/reportService.js';
 import {createSharedRosterRouter} from './sharing/sharedRosterRoutes.js';
 import {createSharedRosterService} from './sharing/sharedRosterService.js';
 import {createVisibilityRouter} from './sharing/visibilityRoutes.js';
@@ -17,11 +19,13 @@ export function createApiRouters({repositories, catalogService, codeService, clo
     const syncService = createSyncService({recordRepository: repositories.records, catalogService, clock});
     const visibilityService = createVisibilityService({recordRepository: repositories.records, catalogService, clock});
     const sharedRosterService = createSharedRosterService({sharedRosterRepository: repositories.sharedRosters, catalogService});
+    const reportService = createReportService({reportRepository: repositories.reports, rateLimitRepository: repositories.rateLimits, clock, config});
     const requireUser = createAuthenticationMiddleware(sessionService);
 
     return [
         createCatalogRouter(catalogService),
         createSharedRosterRouter({sharedRosterService, catalogService}),
+        createReportRouter(reportService),
         createAuthRouter({codeService, sessionService, userRepository: repositories.users, clock}),
         createAccountRouter({userRepository: repositories.users, requireUser}),
         createSyncRouter({syncService, requireUser}),

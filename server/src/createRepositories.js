@@ -4,6 +4,7 @@ import {createRateLimitRepository} from './auth/rateLimitRepository.js';
 import {createSessionRepository} from './auth/sessionRepository.js';
 import {createCatalogRepository} from './catalog/catalogRepository.js';
 import {createHealthRepository} from './health/healthRepository.js';
+import {createReportRepository} from './sharing/reportRepository.js';
 import {createSharedRosterRepository} from './sharing/sharedRosterRepository.js';
 import {createRecordRepository} from './sync/recordRepository.js';
 
@@ -15,6 +16,7 @@ export function createRepositories(database) {
         health: createHealthRepository(database),
         rateLimits: createRateLimitRepository(database),
         records: createRecordRepository(database),
+        reports: createReportRepository(database),
         sessions: createSessionRepository(database),
         sharedRosters: createSharedRosterRepository(database),
         users: createUserRepository(database),

@@ -2,6 +2,7 @@ import {RateLimiterMemory} from 'rate-limiter-flexible';
 import {createInMemoryCatalogRepository} from './catalogRepository.js';
 import {createInMemoryCodeRepository} from './codeRepository.js';
 import {createInMemoryRecordRepository} from './recordRepository.js';
+import {createInMemoryReportRepository} from './reportRepository.js';
 import {createInMemorySessionRepository} from './sessionRepository.js';
 import {createInMemorySharedRosterRepository} from './sharedRosterRepository.js';
 import {createInMemoryUserRepository} from './userRepository.js';
@@ -15,6 +16,7 @@ export function createInMemoryRepositories(catalogFile) {
         health: {async checkConnection() {}},
         rateLimits: {createLimiter: (options) => new RateLimiterMemory(options)},
         records: createInMemoryRecordRepository(accountsById),
+        reports: createInMemoryReportRepository(accountsById),
         sessions: createInMemorySessionRepository(accountsById),
         sharedRosters: createInMemorySharedRosterRepository(accountsById),
         users: createInMemoryUserRepository(accountsById),

@@ -48,6 +48,15 @@ function createOwnerStore(data, allocateListingId) {
         async deleteListing(rosterId) {
             data.listings = data.listings.filter((listing) => listing.rosterId !== rosterId);
         },
+
+        async deleteReports(rosterId) {
+            data.reports = data.reports.filter((report) => report.rosterId !== rosterId);
+        },
+
+        /** Only the database console can take a roster down. */
+        async isTakenDown() {
+            return false;
+        },
     };
 }
 

@@ -14,7 +14,7 @@ export function createInMemoryUserRepository(accountsById) {
                 return {user: account.user, isNewUser: false};
             }
             const user = {id: randomUUID(), ...newUser};
-            accountsById.set(user.id, {user, data: {lastRevision: 0, records: {}, mutationResults: {}, listings: []}});
+            accountsById.set(user.id, {user, data: {lastRevision: 0, records: {}, mutationResults: {}, listings: [], reports: []}});
             return {user, isNewUser: true};
         },
 

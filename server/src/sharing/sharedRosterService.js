@@ -1,9 +1,8 @@
 import {validateRoster} from '../../domain/rosterValidation.js';
-import {ApiError} from '../ApiError.js';
 import {getCustomCardIds, indexCustomCards} from './customCardReferences.js';
 import {PAGE_SIZE} from './listingSearch.js';
 import {getQueryTermGroups} from './searchTerms.js';
-import {parseShareSlug} from './shareSlug.js';
+import {createUnknownSlugError, parseShareSlug} from './shareSlug.js';
 
 function summarizeCharacter({id, custom}, catalog, customCardsById) {
     const character = custom ? customCardsById.get(id) : (catalog.charactersById.get(id) ?? catalog.retiredCharactersById.get(id));
@@ -36,7 +35,7 @@ export function createSharedRosterService({sharedRosterRepository, catalogServic
             const slug = parseShareSlug(pathSegment);
             const roster = slug && (await sharedRosterRepository.findRosterBySlug(slug));
             if (!roster) {
-                throw new ApiError(404, 'roster_not_found', 'slug is unknown or revoked');
+                throw createUnknownSlugError();
             }
             const catalog = await catalogService.getCatalogIndex();
             const customCardsById = indexCustomCards(await findCustomCards([roster]));

@@ -23,7 +23,5 @@ export async function updateListingsAfterWrite(store, recordType, record, catalo
         }
     } else if (recordType === ROSTER && record.visibility === 'public') {
         await updateListing(store, record, catalog);
-    } else if (recordType === ROSTER && record.content === null) {
-        await store.deleteListing(record.id);
     }
 }

@@ -4,6 +4,14 @@ import {PRIVATE_ROSTER_FIELDS, ROSTER} from '../sync/recordTypes.js';
 import {generateShareSlug} from './shareSlug.js';
 import {updateListing} from './updateListings.js';
 
+/** Rejects with a 403 for a roster that the operator has taken down. */
+async function createShareSlug(store, rosterId) {
+    if (await store.isTakenDown(rosterId)) {
+        throw new ApiError(403, 'roster_taken_down', `roster ${rosterId} was taken down and cannot be shared again`);
+    }
+    return generateShareSlug();
+}
+
 /** The owner's sharing actions. Each is idempotent and resolves with the roster record. */
 export function createVisibilityService({recordRepository, catalogService, clock}) {
     /** Saves the `{visibility, shareSlug}` that `getFields` returns. `contentRevision` is kept, so that no pending edit conflicts with the change. */
@@ -25,7 +33,9 @@ export function createVisibilityService({recordRepository, catalogService, clock
 
     return {
         shareRoster: (ownerId, rosterId) =>
-            changeVisibility(ownerId, rosterId, (roster) => (roster.visibility === 'private' ? {visibility: 'link', shareSlug: generateShareSlug()} : roster)),
+            changeVisibility(ownerId, rosterId, async (roster, store) =>
+                roster.visibility === 'private' ? {visibility: 'link', shareSlug: await createShareSlug(store, rosterId)} : roster,
+            ),
 
         stopSharingRoster: (ownerId, rosterId) => changeVisibility(ownerId, rosterId, () => PRIVATE_ROSTER_FIELDS),
 
@@ -36,7 +46,7 @@ export function createVisibilityService({recordRepository, catalogService, clock
                 if (status !== 'valid') {
                     throw new ApiError(422, 'roster_invalid', `roster ${rosterId} is ${status}; only a valid roster can be published`, {problems});
                 }
-                return {visibility: 'public', shareSlug: roster.shareSlug ?? generateShareSlug()};
+                return {visibility: 'public', shareSlug: roster.shareSlug ?? (await createShareSlug(store, rosterId))};
             });
         },
 

@@ -3,6 +3,7 @@ import {users} from '../account/schema.js';
 import {createUnauthorizedError} from '../ApiError.js';
 import {runTransaction} from '../db/runTransaction.js';
 import {createListingStore} from '../sharing/listingStore.js';
+import {createModerationStore} from '../sharing/moderationStore.js';
 import {createOwnerStore} from './ownerStore.js';
 import {RECORD_TABLES} from './recordTables.js';
 
@@ -33,7 +34,11 @@ export function createRecordRepository(database) {
                 if (!owner) {
                     throw createUnauthorizedError('user is deleted');
                 }
-                return callback({...createOwnerStore(transaction, ownerId), ...createListingStore(transaction, ownerId)});
+                return callback({
+                    ...createOwnerStore(transaction, ownerId),
+                    ...createListingStore(transaction, ownerId),
+                    ...createModerationStore(transaction, ownerId),
+                });
             });
         },
     };

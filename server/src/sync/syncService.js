@@ -24,6 +24,12 @@ async function loadResponse(store, recordType, {mutationId, id}, {savedId, saved
     return {savedId, savedRevision, record: recordsById.get(id), conflictCopy: recordsById.get(conflictCopyId) ?? null};
 }
 
+/** A deleted roster stays as a tombstone, so no foreign key removes the rows that refer to it. */
+async function deleteListingAndReports(store, rosterId) {
+    await store.deleteListing(rosterId);
+    await store.deleteReports(rosterId);
+}
+
 export function createSyncService({recordRepository, catalogService, clock}) {
     return {
         async listChanges(ownerId, recordType, sinceRevision = 0) {
@@ -47,7 +53,11 @@ export function createSyncService({recordRepository, catalogService, clock}) {
                 const result = await resolveMutation(store, recordType, mutation, currentTime);
                 await store.saveMutationResult({...result, mutationId: mutation.mutationId, createdAt: currentTime});
                 const response = await loadResponse(store, recordType, mutation, result);
-                await updateListingsAfterWrite(store, recordType, response.record, catalog);
+                if (recordType === ROSTER && response.record.content === null) {
+                    await deleteListingAndReports(store, mutation.id);
+                } else {
+                    await updateListingsAfterWrite(store, recordType, response.record, catalog);
+                }
                 return response;
             });
         },
@@ -57,8 +67,9 @@ export function createSyncService({recordRepository, catalogService, clock}) {
             return recordRepository.runOwnerTransaction(ownerId, async (store) => {
                 const roster = await getLiveRoster(store, rosterId);
                 const currentTime = clock.getCurrentTime();
-                await store.deleteListing(rosterId);
-                return createRecordWriter(store, ROSTER, currentTime).updateRecord(roster, {content: null, updatedAt: currentTime});
+                const tombstone = await createRecordWriter(store, ROSTER, currentTime).updateRecord(roster, {content: null, updatedAt: currentTime});
+                await deleteListingAndReports(store, rosterId);
+                return tombstone;
             });
         },
     };

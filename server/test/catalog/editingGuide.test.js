@@ -1,13 +1,12 @@
-import {readFile} from 'node:fs/promises';
 import {beforeEach, describe, expect, it} from 'vitest';
 import {loadSampleCatalog} from '../../dev/sampleGame/loadSampleCatalog.js';
 import {findCatalogProblems} from '../../src/catalog/check/findCatalogProblems.js';
 import {exportCatalog} from '../../src/catalog/file/exportCatalog.js';
+import {readGuideSql} from '../support/readGuideSql.js';
 import {setUpCatalogDatabase} from './support/catalogDatabase.js';
 import {connectAsEditor} from './support/editorRole.js';
 
-const guideSections = (await readFile(new URL('../../../docs/editing.md', import.meta.url), 'utf8')).matchAll(/^## (.+)$[^]*?^```sql$([^]*?)^```$/gm);
-const sqlByHeading = new Map([...guideSections].map(([, heading, sql]) => [heading, sql]));
+const sqlByHeading = await readGuideSql('editing.md');
 
 const EXPECTED_CHANGES_BY_HEADING = {
     'Add a card': {cards: [{id: 'tactic-crosswind'}], boxSets: [{cardIds: expect.arrayContaining(['tactic-crosswind'])}]},

@@ -3,6 +3,7 @@ import {describe, expect, it} from 'vitest';
 import {parse} from 'yaml';
 import {ABILITY_TYPES, DAMAGE_TYPES, SIDE_NAMES, SPEEDS} from '../../domain/cardStats.js';
 import * as limits from '../../domain/limits.js';
+import {REPORT_REASONS} from '../../domain/reportReasons.js';
 
 const readOpenApiFile = (name) => parse(readFileSync(new URL(`../../openapi/${name}.yaml`, import.meta.url), 'utf8'));
 const readProperties = (fileName, schemaName) => readOpenApiFile(fileName).components.schemas[schemaName].properties;
@@ -55,6 +56,10 @@ describe('the OpenAPI files have the limits of the forms', () => {
 
     it('for a display name', () => {
         expect(readProperties('account', 'AccountUpdate').displayName.maxLength).toBe(limits.MAX_DISPLAY_NAME_LENGTH);
+    });
+
+    it('for a report', () => {
+        expect(readProperties('sharing', 'RosterReport').reason.enum).toEqual(REPORT_REASONS);
     });
 
     it('for a search query', () => {

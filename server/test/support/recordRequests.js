@@ -36,3 +36,8 @@ export async function listPublishedNames(client, query = '') {
     const {body} = await client.get('/rosters/public').query({q: query}).expect(200);
     return body.rosters.map((roster) => roster.name);
 }
+
+/** Expects status 204. */
+export async function reportRoster(client, {shareSlug}, reason = 'spam') {
+    await client.post(`/r/${shareSlug}/report`).send({reason}).expect(204);
+}
