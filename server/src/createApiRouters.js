@@ -19,7 +19,7 @@ export function createApiRouters({repositories, catalogService, codeService, clo
     const syncService = createSyncService({recordRepository: repositories.records, catalogService, clock});
     const visibilityService = createVisibilityService({recordRepository: repositories.records, catalogService, clock});
     const sharedRosterService = createSharedRosterService({sharedRosterRepository: repositories.sharedRosters, catalogService});
-    const reportService = createReportService({reportRepository: repositories.reports, rateLimitRepository: repositories.rateLimits, clock, config});
+    const reportService = createReportService({reportRepository: repositories.reports, rateLimitRepository: repositories.rateLimits, clock});
     const requireUser = createAuthenticationMiddleware(sessionService);
 
     return [

@@ -1,4 +1,4 @@
-import {createHmac} from 'node:crypto';
+import {createHash} from 'node:crypto';
 import {RateLimiterRes} from 'rate-limiter-flexible';
 import {ApiError} from '../ApiError.js';
 import {createUnknownSlugError, parseShareSlug} from './shareSlug.js';
@@ -7,6 +7,12 @@ import {createUnknownSlugError, parseShareSlug} from './shareSlug.js';
 export const REPORT_LIMIT_PER_IP_PER_HOUR = 30;
 
 const HOUR_SECONDS = 60 * 60;
+const KEY_HEX_DIGIT_COUNT = 5;
+
+/** The hash is truncated so that about 4,000 IPv4 addresses share each key. A full one could be reversed by enumeration. */
+function getRateLimitKey(ipAddress) {
+    return createHash('sha256').update(ipAddress).digest('hex').slice(0, KEY_HEX_DIGIT_COUNT);
+}
 
 function createRateLimitError({msBeforeNext}) {
     const retryAfterSeconds = Math.max(1, Math.ceil(msBeforeNext / 1000));
@@ -14,12 +20,12 @@ function createRateLimitError({msBeforeNext}) {
 }
 
 /** Accepts reports from anyone, signed in or not. A report holds nothing about its sender. */
-export function createReportService({reportRepository, rateLimitRepository, clock, config}) {
+export function createReportService({reportRepository, rateLimitRepository, clock}) {
     const limiter = rateLimitRepository.createLimiter({keyPrefix: 'report-ip-hour', points: REPORT_LIMIT_PER_IP_PER_HOUR, duration: HOUR_SECONDS});
 
     async function consumeRateLimit(ipAddress) {
         try {
-            await limiter.consume(createHmac('sha256', config.hmacKey).update(ipAddress).digest('hex'));
+            await limiter.consume(getRateLimitKey(ipAddress));
         } catch (rejection) {
             throw rejection instanceof RateLimiterRes ? createRateLimitError(rejection) : rejection;
         }
