@@ -1,3 +1,5 @@
+import {openDeletionPage, requestDeletionCode, submitDeletion} from '../support/deletionPage';
+import {NEW_EMAIL, SAMPLE_EMAIL} from '../support/signIn';
 import {expect, test} from './fixtures';
 
 const SLUG = '0123456789';
@@ -48,13 +50,59 @@ test('share page errors', async ({page, server, captureScreen}) => {
     await captureScreen('page-unavailable');
 });
 
-test('sign-in email', async ({page, captureScreen}) => {
-    const {createSmtpMailer} = await import('../../server/src/mail/smtpMailer.js');
-    const {startSmtpServer} = await import('../../server/test/support/smtpServer.js');
-    const {smtpUrl, messages, stop} = await startSmtpServer();
-    await createSmtpMailer({smtpUrl, mailFrom: 'no-reply@example.com'}).sendSignInCode({email: 'player@example.com', code: '408215', lifetimeMinutes: 10});
-    await stop();
+test('privacy page', async ({page, server, captureScreen}) => {
+    await openRosterPage(page, server, 'League night');
+    await scrollToText(page, 'Privacy policy', 'start');
+    await captureScreen('page-roster-footer');
 
-    await page.setContent(messages[0].html);
-    await captureScreen('email-sign-in-code');
+    await page.getByRole('link', {name: 'Privacy policy'}).click();
+    await captureScreen('page-privacy');
+    await scrollToText(page, 'What others see', 'start');
+    await captureScreen('page-privacy-middle');
+    await scrollToText(page, 'Contact', 'start');
+    await captureScreen('page-privacy-end');
 });
+
+test('account deletion page', async ({page, server, captureScreen}) => {
+    await openDeletionPage(page, server);
+    await captureScreen('page-delete-email');
+    await requestDeletionCode(page, 'player.example.com');
+    await captureScreen('page-delete-email-invalid');
+
+    await requestDeletionCode(page, SAMPLE_EMAIL);
+    await captureScreen('page-delete-code');
+    await submitDeletion(page, '000000');
+    await captureScreen('page-delete-code-wrong');
+    await submitDeletion(page, server.getLastCode(SAMPLE_EMAIL), 'yes');
+    await captureScreen('page-delete-unconfirmed');
+    await server.query('DELETE FROM sign_in_codes');
+    await submitDeletion(page, server.getLastCode(SAMPLE_EMAIL));
+    await captureScreen('page-delete-code-expired');
+    await page.getByRole('button', {name: 'Send a new code'}).click();
+    await captureScreen('page-delete-code-resent');
+    await submitDeletion(page, server.getLastCode(SAMPLE_EMAIL));
+    await captureScreen('page-delete-done');
+
+    await openDeletionPage(page, server);
+    await requestDeletionCode(page, NEW_EMAIL);
+    await submitDeletion(page, server.getLastCode(NEW_EMAIL));
+    await captureScreen('page-delete-no-account');
+
+    await server.query('UPDATE rate_limits SET points = 1000000');
+    await page.getByRole('link', {name: 'Try another email'}).click();
+    await requestDeletionCode(page, SAMPLE_EMAIL);
+    await captureScreen('page-delete-rate-limited');
+});
+
+for (const [purpose, screenName] of Object.entries({signIn: 'email-sign-in-code', accountDeletion: 'email-account-deletion-code'})) {
+    test(`${purpose} email`, async ({page, captureScreen}) => {
+        const {createSmtpMailer} = await import('../../server/src/mail/smtpMailer.js');
+        const {startSmtpServer} = await import('../../server/test/support/smtpServer.js');
+        const {smtpUrl, messages, stop} = await startSmtpServer();
+        await createSmtpMailer({smtpUrl, mailFrom: 'no-reply@example.com'}).sendCode({purpose, email: SAMPLE_EMAIL, code: '408215', lifetimeMinutes: 10});
+        await stop();
+
+        await page.setContent(messages[0].html);
+        await captureScreen(screenName);
+    });
+}

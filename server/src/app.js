@@ -11,7 +11,9 @@ import {createJsonBodyParser} from './middleware/jsonBodyParser.js';
 import {createOpenApiValidator} from './middleware/openApiValidator.js';
 import {createRequestLogger} from './middleware/requestLogger.js';
 import {createSecurityHeaders} from './middleware/securityHeaders.js';
+import {createAccountDeletionRouter} from './pages/accountDeletion/accountDeletionRoutes.js';
 import {createAssetRouter} from './pages/assetRoutes.js';
+import {createPrivacyPageHandler} from './pages/privacy/privacyPage.js';
 
 export function createApp({repositories, mailer, generateCode, clock, config, logger}) {
     const catalogService = createCatalogService(repositories.catalog);
@@ -39,6 +41,8 @@ export function createApp({repositories, mailer, generateCode, clock, config, lo
     app.use('/assets', createAssetRouter());
     app.use(createImageRouter(config));
     app.use('/.well-known', createAppLinkRouter(config));
+    app.get('/privacy', createPrivacyPageHandler(config));
+    app.use('/delete-account', createAccountDeletionRouter({codeService, userRepository: repositories.users, config, logger}));
 
     app.use(createJsonBodyParser());
     app.use(createOpenApiValidator(config));

@@ -1,5 +1,6 @@
 import {cleanEnv, makeValidator, str} from 'envalid';
 import pickBy from 'lodash/pickBy.js';
+import {isValidEmail, normalizeEmail} from '../domain/email.js';
 
 const MIN_SECRET_LENGTH = 32;
 
@@ -36,6 +37,13 @@ const sender = makeValidator((value) => {
     return value;
 });
 
+const emailAddress = makeValidator((value) => {
+    if (!isValidEmail(value)) {
+        throw new Error(`must be one email address without a display name, received "${value}"`);
+    }
+    return normalizeEmail(value);
+});
+
 const commaSeparatedList = makeValidator((value) => value.split(/[\s,]+/).filter(Boolean));
 export const postgresUrl = createUrlValidator('postgres://', 'postgresql://');
 const smtpUrl = createUrlValidator('smtps://', 'smtp://');
@@ -45,9 +53,10 @@ const positiveInteger = createIntegerValidator(1);
 
 const VARIABLES = {
     DATABASE_URL: postgresUrl({desc: 'PostgreSQL address', example: 'postgres://user:password@host:5432/rollcall'}),
-    HMAC_KEY: secret({desc: 'key for hashing sign-in codes; generate one with `openssl rand -hex 32`'}),
+    HMAC_KEY: secret({desc: 'key for hashing one-time codes; generate one with `openssl rand -hex 32`'}),
     SMTP_URL: smtpUrl({desc: 'mail server', example: 'smtps://user:password@host:465'}),
-    MAIL_FROM: sender({desc: 'sender of sign-in emails', example: 'Rollcall <no-reply@example.com>'}),
+    MAIL_FROM: sender({desc: 'sender of one-time codes', example: 'Rollcall <no-reply@example.com>'}),
+    CONTACT_EMAIL: emailAddress({desc: 'address of the operator, shown on the privacy and account deletion pages', example: 'privacy@example.com'}),
     TRUSTED_PROXY_COUNT: nonNegativeInteger({desc: 'number of proxies in front of the server', example: '1'}),
     HOST: str({default: '0.0.0.0'}),
     PORT: nonNegativeInteger({default: 3000}),
@@ -72,6 +81,7 @@ export function loadConfig(environment) {
         hmacKey: variables.HMAC_KEY,
         smtpUrl: variables.SMTP_URL,
         mailFrom: variables.MAIL_FROM,
+        contactEmail: variables.CONTACT_EMAIL,
         host: variables.HOST,
         port: variables.PORT,
         trustedProxyCount: variables.TRUSTED_PROXY_COUNT,

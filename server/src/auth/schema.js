@@ -2,6 +2,7 @@ import {bigint, boolean, index, integer, pgTable, text, uuid, varchar} from 'dri
 import {users} from '../account/schema.js';
 import {createTimestampColumn} from '../db/columns.js';
 
+/** The latest code of each address, for sign-in or for the account deletion page. */
 export const signInCodes = pgTable('sign_in_codes', {
     emailHash: text('email_hash').primaryKey(),
     codeHash: text('code_hash').notNull(),

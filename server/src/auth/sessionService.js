@@ -3,7 +3,8 @@ import {ApiError, createUnauthorizedError} from '../ApiError.js';
 
 const TOKEN_BYTE_COUNT = 32;
 const SESSION_TOKEN_LIFETIME_MS = 60 * 60 * 1000;
-const REFRESH_TOKEN_LIFETIME_MS = 90 * 24 * 60 * 60 * 1000;
+export const REFRESH_TOKEN_LIFETIME_DAYS = 90;
+const REFRESH_TOKEN_LIFETIME_MS = REFRESH_TOKEN_LIFETIME_DAYS * 24 * 60 * 60 * 1000;
 
 function generateToken() {
     return randomBytes(TOKEN_BYTE_COUNT).toString('base64url');

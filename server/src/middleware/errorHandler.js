@@ -28,20 +28,25 @@ export function handleUnknownRoute(request) {
     throw new ApiError(404, 'not_found', `no route matches ${request.method} ${request.path}`);
 }
 
-export function createErrorHandler(logger) {
+function sendDefaultErrorBody({status, code, message, details}, request, response) {
+    if (isSharePageRequest(request)) {
+        response.send(renderErrorPage(status));
+    } else {
+        response.json({error: {code, message, details}});
+    }
+}
+
+/** `sendErrorBody(apiError, request, response)` ends a response whose status is already set. */
+export function createErrorHandler(logger, sendErrorBody = sendDefaultErrorBody) {
     return function handleError(error, request, response, next) {
         if (response.headersSent) {
             next(error);
             return;
         }
-        const {status, code, message, details} = convertToApiError(error);
-        if (status >= 500) {
-            logger.error({requestId: request.id, error}, code);
+        const apiError = convertToApiError(error);
+        if (apiError.status >= 500) {
+            logger.error({requestId: request.id, error}, apiError.code);
         }
-        if (isSharePageRequest(request)) {
-            response.status(status).send(renderErrorPage(status));
-        } else {
-            response.status(status).json({error: {code, message, details}});
-        }
+        sendErrorBody(apiError, request, response.status(apiError.status));
     };
 }

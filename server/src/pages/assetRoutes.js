@@ -7,7 +7,7 @@ const FONT_FAMILIES = ['barlow', 'barlow-condensed'];
 
 const require = createRequire(import.meta.url);
 
-/** Serves the share page's style sheet, icon and fonts, so that opening a link contacts no third party. */
+/** Serves the pages' style sheets, icon and fonts, so that opening a page contacts no third party. */
 export function createAssetRouter() {
     const router = express.Router();
     for (const family of FONT_FAMILIES) {

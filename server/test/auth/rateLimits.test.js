@@ -26,7 +26,7 @@ describe.each([
 
     it('allows an immediate retry after a delivery failure', async () => {
         const email = generateEmail();
-        vi.spyOn(server.mailer, 'sendSignInCode').mockRejectedValueOnce(new Error('connection refused'));
+        vi.spyOn(server.mailer, 'sendCode').mockRejectedValueOnce(new Error('connection refused'));
         await sendRequest(email).expect(503);
 
         expect((await sendRequest(email)).status).toBe(200);
@@ -47,7 +47,7 @@ describe('the IP address limit behind a proxy', () => {
     const {server, sendRequest} = setUpLimitedServer({perIpPerHour: 1}, {trustedProxyCount: 1});
 
     it('counts a request whose delivery failed', async () => {
-        vi.spyOn(server.mailer, 'sendSignInCode').mockRejectedValueOnce(new Error('mailbox is unavailable'));
+        vi.spyOn(server.mailer, 'sendCode').mockRejectedValueOnce(new Error('mailbox is unavailable'));
         await sendRequest(generateEmail()).set('X-Forwarded-For', '192.0.2.3').expect(503);
 
         expect((await sendRequest(generateEmail()).set('X-Forwarded-For', '192.0.2.3')).status).toBe(429);

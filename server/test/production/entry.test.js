@@ -21,6 +21,7 @@ async function startProductionProcess(overrides) {
         HMAC_KEY: 'k'.repeat(32),
         SMTP_URL: smtpServer.smtpUrl,
         MAIL_FROM: 'no-reply@example.com',
+        CONTACT_EMAIL: 'privacy@example.com',
         TRUSTED_PROXY_COUNT: '0',
         HOST: '127.0.0.1',
         PORT: '0',
@@ -35,7 +36,7 @@ async function connectClient(serverProcess) {
     return supertest(`http://127.0.0.1:${port}`);
 }
 
-it.each(['DATABASE_URL', 'HMAC_KEY', 'SMTP_URL', 'MAIL_FROM', 'TRUSTED_PROXY_COUNT'])('refuses to start with an empty %s', async (name) => {
+it.each(['DATABASE_URL', 'HMAC_KEY', 'SMTP_URL', 'MAIL_FROM', 'CONTACT_EMAIL', 'TRUSTED_PROXY_COUNT'])('refuses to start with an empty %s', async (name) => {
     const serverProcess = await startProductionProcess({[name]: ''});
 
     expect(await serverProcess.waitForExit()).toEqual({exitCode: 1, output: expect.stringContaining(name)});
@@ -56,6 +57,12 @@ it('signs in with a code that it sends by SMTP', async () => {
     const response = await client.post('/auth/verify').send({email: 'first@example.com', code});
 
     expect(response.body.user.email).toBe('first@example.com');
+});
+
+it('shows CONTACT_EMAIL on the privacy page', async () => {
+    const client = await connectClient(await startProductionProcess({CONTACT_EMAIL: 'operator@example.org'}));
+
+    expect((await client.get('/privacy')).text).toContain('href="mailto:operator@example.org"');
 });
 
 it('finishes a request in progress before it exits on SIGTERM', async () => {

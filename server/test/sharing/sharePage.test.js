@@ -35,6 +35,10 @@ it('links to the app', async () => {
     expect((await openPage(shareSlug)).text).toContain(`href="rollcall://r/${shareSlug}">Open in Rollcall`);
 });
 
+it('links to the privacy page', async () => {
+    expect(await renderPage()).toContain('href="/privacy"');
+});
+
 it('has link preview tags', async () => {
     const html = await renderPage();
 

@@ -7,6 +7,8 @@
     --text-secondary: #5a6273;
     --link: #7a5600;
     --warning: #9c4500;
+    --error: #b8202f;
+    --success: #0f7043;
     --accent: #ffd23f;
     --art-color: #2563d9;
     --condensed-font: 'Barlow Condensed', 'Arial Narrow', sans-serif;
@@ -22,6 +24,8 @@
         --text-secondary: #9aa4b8;
         --link: #ffd23f;
         --warning: #ffa35c;
+        --error: #ff7078;
+        --success: #4ade9a;
     }
 }
 
@@ -44,6 +48,7 @@ body {
         system-ui,
         sans-serif;
     overflow-wrap: anywhere;
+    text-wrap: pretty;
 }
 
 ul {
@@ -64,7 +69,41 @@ main {
     padding: 16px 16px 24px;
 }
 
+a {
+    color: var(--link);
+    font-weight: 700;
+}
+
+button {
+    border: 0;
+    background: none;
+    font: inherit;
+    cursor: pointer;
+}
+
+:focus-visible {
+    outline: 2px solid var(--link);
+    outline-offset: 2px;
+}
+
+:is(a, button):active {
+    opacity: 0.8;
+}
+
 footer {
+    padding: 0 16px 8px;
+    font-size: 0.875rem;
+    text-align: center;
+}
+
+footer a {
+    display: inline-flex;
+    align-items: center;
+    min-height: 44px;
+    color: var(--text-secondary);
+}
+
+.action-bar {
     position: sticky;
     bottom: 0;
     padding: 12px 16px;
@@ -85,10 +124,6 @@ footer {
     text-decoration: none;
 }
 
-.button:active {
-    opacity: 0.8;
-}
-
 .ray-burst {
     --center: 50% 50%;
     position: relative;
@@ -107,11 +142,12 @@ footer {
 }
 
 .notice {
+    --tone: var(--warning);
     grid-column: 1 / -1;
     padding: 10px 12px;
     border-radius: 12px;
-    background: color-mix(in srgb, var(--warning) 12%, var(--surface));
-    color: var(--warning);
+    background: color-mix(in srgb, var(--tone) 12%, var(--surface));
+    color: var(--tone);
     font-size: 0.875rem;
     font-weight: 700;
 }
@@ -141,10 +177,29 @@ footer {
     margin-top: 8px;
 }
 
+.intro {
+    display: grid;
+    gap: 8px;
+    margin-top: 16px;
+}
+
+.intro p {
+    color: var(--text-secondary);
+}
+
+.intro strong {
+    color: var(--text);
+}
+
+.intro .app-icon {
+    font-size: 45px;
+}
+
 .app-icon {
-    width: 96px;
+    width: 1.6em;
     margin-bottom: 12px;
-    border-radius: 24px;
-    font: italic 800 60px/96px var(--condensed-font);
+    border-radius: 0.4em;
+    font: italic 800 60px/1.6 var(--condensed-font);
+    text-align: center;
     text-shadow: 3px 3px 0 #0000004d;
 }

@@ -2,7 +2,11 @@ import {renderPage} from '../renderPage.js';
 import {buildRosterView} from './buildRosterView.js';
 
 const NOT_FOUND_MESSAGE = {title: 'Roster no longer available', description: 'Its owner deleted it or stopped sharing it. Ask them for a new link.'};
-const OUTAGE_MESSAGE = {title: 'Couldn’t load this roster', description: 'Rollcall is having trouble right now. Try again in a minute.', canRetry: true};
+const OUTAGE_MESSAGE = {
+    title: 'Couldn’t load this roster',
+    description: 'Rollcall is having trouble right now. Try again in a minute.',
+    action: {label: 'Retry', url: ''},
+};
 
 /** `origin` is this server's public origin. Link previews need absolute URLs. */
 export function renderRosterPage(sharedRoster, catalog, origin) {

@@ -6,8 +6,8 @@ import {Text} from 'app/components/Text';
 import {createStylesHook} from 'app/theme/createStylesHook';
 import {useTheme} from 'app/theme/ThemeProvider';
 import {RADIUS} from 'app/theme/tokens';
-import {parseCodeInput} from 'core/account/parseCodeInput';
 import {SIGN_IN_CODE_LENGTH} from 'server/domain/limits';
+import {parseCodeInput} from 'server/domain/parseCodeInput';
 
 /** One invisible input lies over the cells, so that paste, autofill and screen readers see a single field. */
 export function CodeField({code, hasError, onChange}) {

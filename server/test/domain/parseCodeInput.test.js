@@ -1,4 +1,5 @@
-import {parseCodeInput} from '../parseCodeInput';
+import {describe, expect, it} from 'vitest';
+import {parseCodeInput} from '../../domain/parseCodeInput.js';
 
 describe('parseCodeInput', () => {
     it.each([

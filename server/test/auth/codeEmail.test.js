@@ -30,6 +30,15 @@ it('sends the recipient the code in the subject, the text and the HTML', async (
     expect(smtpServer.messages).toMatchObject([{to: {text: EMAIL}, subject: expect.stringContaining(readCode()), html: expect.stringContaining(readCode())}]);
 });
 
+it('names account deletion as the purpose of a code from the deletion page', async () => {
+    await server.guest.post('/delete-account').type('form').send({intent: 'sendCode', email: EMAIL}).expect(200);
+
+    const expectedWarning = expect.stringContaining('permanently deletes your Rollcall account');
+    expect(smtpServer.messages).toMatchObject([
+        {subject: `${readCode()} is your Rollcall account deletion code`, text: expectedWarning, html: expectedWarning},
+    ]);
+});
+
 it('answers email_not_sent when the mail server refuses the message', async () => {
     smtpServer.isRejecting = true;
 
