@@ -1,4 +1,5 @@
 import {confirmAccountDeletion} from './support/account';
+import {dropNextResponse} from './support/dropNextResponse';
 import {expect, test} from './support/fixtures';
 import {getRosterCard} from './support/rosters';
 import {SAMPLE_EMAIL, signIn} from './support/signIn';
@@ -23,12 +24,8 @@ test('acceptance check 12: deleting the account signs out and removes its roster
     await expectNoRosters(device);
 });
 
-test('a deletion whose response is lost still clears the phone', async ({device, page, server}) => {
-    async function dropResponse(route) {
-        await route.fetch();
-        await route.abort();
-    }
-    await page.route(`${server.url}/account`, dropResponse, {times: 1});
+test('a deletion whose response is lost still clears the phone', async ({device, server}) => {
+    await dropNextResponse(device, `${server.url}/account`);
 
     await confirmAccountDeletion(device);
 

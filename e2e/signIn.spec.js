@@ -1,8 +1,11 @@
+import {dropNextResponse} from './support/dropNextResponse';
 import {expect, test} from './support/fixtures';
 import {EMPTY_EMAIL, enterEmailedCode, getCodeField, getSignInScreen, NEW_EMAIL, openSignIn, submitEmail} from './support/signIn';
 import {addSignedInDevice} from './support/sync';
 
 const LONGER_THAN_TIMEOUT_MS = 60000;
+const CODE_LIFETIME_MS = 10 * 60000;
+const RESEND_DELAY_MS = 30000;
 
 test.beforeEach(({device}) => device.launch());
 
@@ -32,7 +35,7 @@ test('sign-in resumes at the code after the app is killed', async ({device, page
     await expect(device.getText('Everything is synced')).toBeVisible();
 });
 
-test('wrong, locked and expired codes each have their own message', async ({device, server}) => {
+test('wrong, locked and expired codes each have their own message', async ({device, page, server}) => {
     await openSignIn(device);
     await submitEmail(device, EMPTY_EMAIL);
 
@@ -42,8 +45,25 @@ test('wrong, locked and expired codes each have their own message', async ({devi
     }
 
     await server.query("UPDATE sign_in_codes SET expires_at = now() - interval '1 second'");
+    await page.clock.setSystemTime(Date.now() + CODE_LIFETIME_MS);
     await enterEmailedCode(device, server, EMPTY_EMAIL);
     await expect(device.getText('That code has expired')).toBeVisible();
+});
+
+test('a new code signs in after a lost response has used the first', async ({device, page, server}) => {
+    await openSignIn(device);
+    await submitEmail(device, EMPTY_EMAIL);
+    await dropNextResponse(device, `${server.url}/auth/verify`);
+    await enterEmailedCode(device, server, EMPTY_EMAIL);
+    await device.getButton('Retry').click();
+    await expect(device.getText('That code is already used')).toBeVisible();
+
+    await page.clock.setSystemTime(Date.now() + RESEND_DELAY_MS);
+    await device.getButton('Send a new code').click();
+    await expect(device.getText('New code sent')).toBeVisible();
+    await enterEmailedCode(device, server, EMPTY_EMAIL);
+
+    await expect(device.getText('Everything is synced')).toBeVisible();
 });
 
 test('the inline retry recovers from being offline, a server failure and a timeout', async ({device, server}) => {

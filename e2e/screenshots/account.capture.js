@@ -1,4 +1,5 @@
 import {confirmAccountDeletion} from '../support/account';
+import {dropNextResponse} from '../support/dropNextResponse';
 import {pauseRequests} from '../support/pauseRequests';
 import {createRoster} from '../support/rosters';
 import {enterEmailedCode, getCodeField, NEW_EMAIL, openSignIn, SAMPLE_EMAIL, signIn, submitEmail, waitUntilSynced} from '../support/signIn';
@@ -44,6 +45,17 @@ test('guest and sign-in', async ({device, server, page, captureScreen}) => {
     await enterEmailedCode(device, server, NEW_EMAIL);
     await expect(device.getButton('Skip for now')).toBeVisible();
     await captureScreen('sign-in-welcome');
+});
+
+test('lost sign-in response', async ({device, server, captureScreen}) => {
+    await device.launch();
+    await openSignIn(device);
+    await submitEmail(device, SAMPLE_EMAIL);
+    await dropNextResponse(device, `${server.url}/auth/verify`);
+    await enterEmailedCode(device, server, SAMPLE_EMAIL);
+    await device.getButton('Retry').click();
+    await expect(device.getText('That code is already used')).toBeVisible();
+    await captureScreen('sign-in-code-used');
 });
 
 test('signed in', async ({device, server, page, captureScreen}) => {

@@ -1,6 +1,7 @@
 import {saveGuestCustomCardDrafts} from 'app/store/customCardThunks';
 import {saveGuestRosterDrafts} from 'app/store/rosterThunks';
-import {selectUserId, setCodeRequest, setUser, signedIn, signedOut} from 'app/store/sessionSlice';
+import {selectCodeRequest, selectUserId, setCodeRequest, setUser, signedIn, signedOut} from 'app/store/sessionSlice';
+import {ApiError} from 'core/api/ApiError';
 import {requestWithSession} from './requestWithSession';
 import {retryAfterSignIn} from './signInPromptThunks';
 import {signOut} from './signOut';
@@ -12,18 +13,31 @@ const MIN_RESEND_DELAY_SECONDS = 30;
 export const requestSignInCode =
     (email) =>
     async (dispatch, _getState, {services}) => {
+        const requestedAt = Date.now();
         const {expiresInSeconds, resendAfterSeconds} = await services.api.request('POST', '/auth/request-code', {body: {email}});
         const resendDelaySeconds = Math.max(resendAfterSeconds, MIN_RESEND_DELAY_SECONDS);
-        const codeRequest = {email, resendAt: Date.now() + resendDelaySeconds * 1000, expiresAt: Date.now() + expiresInSeconds * 1000};
+        const codeRequest = {email, resendAt: Date.now() + resendDelaySeconds * 1000, expiresAt: requestedAt + expiresInSeconds * 1000};
         dispatch(setCodeRequest(codeRequest));
         return codeRequest;
     };
+
+/** The server reports a used code as expired. Before `codeRequest.expiresAt` it can only be used, as by an attempt whose response was lost. */
+async function exchangeCode(api, body, codeRequest) {
+    try {
+        return await api.request('POST', '/auth/verify', {body});
+    } catch (error) {
+        if (error.code === 'code_expired' && codeRequest?.expiresAt > Date.now()) {
+            throw new ApiError({code: 'code_used', message: 'code was consumed by an earlier request', status: error.status, cause: error});
+        }
+        throw error;
+    }
+}
 
 /** Signs in with the code that `requestSignInCode` sent, and resolves with `{isNewUser}`. */
 export const verifySignInCode =
     ({email, code}) =>
     async (dispatch, getState, {services, sessionClient}) => {
-        const {sessionToken, refreshToken, user, isNewUser} = await services.api.request('POST', '/auth/verify', {body: {email, code}});
+        const {sessionToken, refreshToken, user, isNewUser} = await exchangeCode(services.api, {email, code}, selectCodeRequest(getState()));
         await sessionClient.setTokens({userId: user.id, sessionToken, refreshToken});
 
         const previousUserId = selectUserId(getState());

@@ -1,4 +1,5 @@
 import {act, fireEventAsync, screen} from '@testing-library/react-native';
+import {Linking} from 'react-native';
 import {Button} from 'app/components/Button';
 import {selectRosters} from 'app/store/recordSelectors';
 import {selectIsSignedIn, selectUser} from 'app/store/sessionSlice';
@@ -69,6 +70,15 @@ describe('the email step', () => {
         expect(screen.getByText("o'player@example.com")).toBeOnTheScreen();
     });
 
+    it("opens the server's privacy policy", async () => {
+        Linking.openURL.mockResolvedValueOnce();
+        const {user} = await renderEmailStep();
+
+        await user.press(screen.getByRole('link', {name: 'Privacy policy'}));
+
+        expect(Linking.openURL).toHaveBeenCalledWith('https://rollcall.test/privacy');
+    });
+
     it('explains a malformed address', async () => {
         const {submitEmail} = await renderEmailStep();
 
@@ -101,7 +111,6 @@ describe('the code step', () => {
     it.each([
         ['That code isn’t right. You have 4 tries left.', createErrorHandler('wrong_code', 400, {remainingAttemptCount: 4})],
         ['That code isn’t right, and it was your last try. Send a new code.', createErrorHandler('wrong_code', 400, {remainingAttemptCount: 0})],
-        ['That code has expired. Send a new one.', createErrorHandler('code_expired', 400)],
         ['Too many wrong tries locked this code. Send a new one.', createErrorHandler('too_many_attempts', 400)],
         ['The server took too long to answer.', createErrorHandler('timeout')],
     ])('shows "%s"', async (expectedMessage, handleRequest) => {
@@ -110,6 +119,25 @@ describe('the code step', () => {
         await enterCode('123456');
 
         expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+    });
+
+    it('says that a code has expired after its lifetime', async () => {
+        const {enterCode} = await renderCodeStep({'POST /auth/verify': createErrorHandler('code_expired', 400)});
+        jest.setSystemTime(Date.now() + CODE_LIFETIME_SECONDS * 1000);
+
+        await enterCode('123456');
+
+        expect(screen.getByText('That code has expired. Send a new one.')).toBeOnTheScreen();
+    });
+
+    it('says that an attempt whose response was lost has used the code', async () => {
+        const verifyCode = jest.fn(createErrorHandler('code_expired', 400)).mockImplementationOnce(createErrorHandler('timeout'));
+        const {enterCode, pressButton} = await renderCodeStep({'POST /auth/verify': verifyCode});
+        await enterCode('123456');
+
+        await pressButton(/Retry/);
+
+        expect(screen.getByText('That code is already used, most likely by a try that lost its connection. Send a new one.')).toBeOnTheScreen();
     });
 
     it('clears a wrong code', async () => {

@@ -1,6 +1,5 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import {useTranslation} from 'react-i18next';
-import {Linking} from 'react-native';
 import {Icon} from 'app/components/Icon';
 import {ListRow} from 'app/components/ListRow';
 import {Panel} from 'app/components/Panel';
@@ -9,14 +8,12 @@ import {ScreenScrollView} from 'app/components/ScreenScrollView';
 import {Section} from 'app/components/Section';
 import {StackHeader} from 'app/components/StackHeader';
 import {Text} from 'app/components/Text';
-import {useShowToast} from 'app/providers/ToastProvider';
 import {CREDITS} from './credits';
+import {useOpenUrl} from './useOpenUrl';
 
 export function CreditsScreen({onBack}) {
     const {t} = useTranslation('account');
-    const showToast = useShowToast();
-
-    const openUrl = (url) => Linking.openURL(url).catch(() => showToast({tone: 'error', message: t('credits.linkFailed', {url})}));
+    const openUrl = useOpenUrl();
 
     const renderCredit = ({name, author, license, url}) => (
         <ListRow

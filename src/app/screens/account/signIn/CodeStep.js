@@ -14,7 +14,7 @@ import {ProgressLabel} from './ProgressLabel';
 import {ResendControl} from './ResendControl';
 import {STEP_ART_SIZE, StepIntro} from './StepIntro';
 
-const CODE_REJECTION_CODES = ['wrong_code', 'code_expired', 'too_many_attempts'];
+const CODE_REJECTION_CODES = ['wrong_code', 'code_expired', 'code_used', 'too_many_attempts'];
 
 /** After any other error, the same code can be sent again. */
 function isCodeRejection(error) {

@@ -1,19 +1,24 @@
 import Save from 'lucide-react-native/icons/save';
 import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {Banner} from 'app/components/Banner';
 import {Screen} from 'app/components/Screen';
 import {ScreenScrollView} from 'app/components/ScreenScrollView';
 import {StackHeader} from 'app/components/StackHeader';
+import {TextButton} from 'app/components/TextButton';
 import {selectCodeRequest, selectIsSessionExpired, setCodeRequest} from 'app/store/sessionSlice';
+import {useOpenPrivacyPolicy} from '../about/useOpenPrivacyPolicy';
 import {CodeStep} from './CodeStep';
 import {EmailStep} from './EmailStep';
 import {WelcomeStep} from './WelcomeStep';
 
 /** Asks for the email address, then the code, and offers a new user a display name. It resumes at the code while one is still valid. */
 export function SignInScreen({notice, onClose}) {
+    const {t} = useTranslation('account');
     const dispatch = useDispatch();
+    const openPrivacyPolicy = useOpenPrivacyPolicy();
     const storedCodeRequest = useSelector(selectCodeRequest);
     const isSessionExpired = useSelector(selectIsSessionExpired);
     const [{step, codeRequest}, setProgress] = useState(() => ({
@@ -51,6 +56,16 @@ export function SignInScreen({notice, onClose}) {
                 )}
                 {step === 'welcome' && <WelcomeStep onDone={onClose} />}
                 {step !== 'welcome' && Boolean(notice) && <Banner icon={Save} message={notice} />}
+                {step === 'email' && (
+                    <TextButton
+                        role="link"
+                        variant="captionStrong"
+                        color="textSecondary"
+                        label={t('signIn.privacyPolicy')}
+                        style={styles.policyLink}
+                        onPress={openPrivacyPolicy}
+                    />
+                )}
             </ScreenScrollView>
         </Screen>
     );
@@ -58,4 +73,5 @@ export function SignInScreen({notice, onClose}) {
 
 const styles = StyleSheet.create({
     content: {width: '100%', maxWidth: 440, alignSelf: 'center', paddingHorizontal: 24},
+    policyLink: {alignSelf: 'center'},
 });
