@@ -3,6 +3,7 @@ import {
     CHARACTER_NAMES,
     chooseAffiliation,
     chooseRosterAction,
+    EXTRACT_NAMES,
     getRosterCard,
     getRosterNameField,
     importRoster,
@@ -137,6 +138,17 @@ test('importing a roster', async ({device, page, captureScreen}) => {
     await device.getButton('Clear').click();
     await device.getButton('Review').click();
     await captureScreen('rosters-import-empty');
+});
+
+test('importing one of several rosters', async ({device, captureScreen}) => {
+    const formatList = (name, characterNames) => [name, ...characterNames, ...SECURE_NAMES, ...EXTRACT_NAMES].join('\n');
+    await device.launch();
+    await reviewRosterText(
+        device,
+        `${formatList('Friday list', CHARACTER_NAMES)}\n\n${formatList('Sunday list', CHARACTER_NAMES.slice(4).concat('Contrail'))}`,
+    );
+    await expect(device.getText('Roster 1 of 2')).toBeVisible();
+    await captureScreen('rosters-import-several');
 });
 
 test('a full roster', async ({device, page, captureScreen}) => {

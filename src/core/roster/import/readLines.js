@@ -12,6 +12,10 @@ import {hasCustomLabel, readNames} from './readNames';
  * @property {import('./importItems').ImportItem[]} items
  */
 
+export function isCodeLine({kind}) {
+    return kind === 'rosterCode' || kind === 'cardCode';
+}
+
 /** Returns a skipped item for each card that `text` lists by name between its codes, unless a code holds that card. */
 function listUncodedNames(text, codeItems, sections, getNameIndex) {
     const isCoded = (entry) => codeItems.some(({candidates}) => candidates.includes(entry));
@@ -61,13 +65,18 @@ function readLine(text, sections, {entriesByCode, getNameIndex, customEntries, m
     return {text, kind: inlineSections ? 'heading' : 'names', sections: context.sections, items};
 }
 
+/** A character under a heading of tactics or crises is the start of another list. */
+function isHeadingOutdated({sections, items: [item]}) {
+    return sections !== null && sections[0] !== 'characters' && item?.isCertain && item.candidates[0]?.type === 'character';
+}
+
 /** @returns {ImportLine[]} */
 export function readLines(lineTexts, importIndex, customEntries) {
     const lookups = {...importIndex, customEntries, matchName: createNameMatcher()};
     let sections = null;
     return lineTexts.map((lineText) => {
         const line = readLine(lineText, sections, lookups);
-        sections = line.sections;
+        sections = isHeadingOutdated(line) ? null : line.sections;
         return line;
     });
 }

@@ -3,16 +3,21 @@ import {getEntrySection} from '../entryReferences';
 import {getImportIndex} from './importIndex';
 import {createSkippedItem} from './importItems';
 import {splitLines} from './lineSyntax';
-import {readLines} from './readLines';
+import {isCodeLine, readLines} from './readLines';
 import {repairText} from './repairText';
-import {hasTitleLine, parseTitle} from './rosterTitle';
+import {hasTitleLine, parseTitle, removeTitleLines} from './rosterTitle';
+import {splitRosters} from './splitRosters';
 
 /**
  * A roster code decides the content of each section that it has cards for.
  * Another line's item is dropped if the code holds its card, and reported if the code contradicts it.
  */
 function applyCodePrecedence(lines) {
-    const codeEntries = lines.filter(({kind}) => kind === 'rosterCode').flatMap(({items}) => items.flatMap(({candidates}) => candidates));
+    const rosterCodeLines = lines.filter(({kind}) => kind === 'rosterCode');
+    if (rosterCodeLines.length === 0 || lines.every(isCodeLine)) {
+        return lines.flatMap(({items}) => items);
+    }
+    const codeEntries = rosterCodeLines.flatMap(({items}) => items.flatMap(({candidates}) => candidates));
     const codeSections = new Set(codeEntries.map(getEntrySection));
 
     function reconcileItem(item) {
@@ -23,7 +28,7 @@ function applyCodePrecedence(lines) {
         return [isContradicted ? createSkippedItem(item.sourceText, 'not_in_code') : item];
     }
 
-    return lines.flatMap(({kind, items}) => (kind === 'rosterCode' || kind === 'cardCode' ? items : items.flatMap(reconcileItem)));
+    return lines.flatMap((line) => (isCodeLine(line) ? line.items : line.items.flatMap(reconcileItem)));
 }
 
 /** A list keeps cards of one type together, so the type of the preceding card is the likeliest. */
@@ -38,18 +43,27 @@ function sortCandidates(items) {
     });
 }
 
+/** Reads `lines` again, without the headings above them. A roster code keeps its items, because its text may hold several rosters. */
+function rereadLines(lines, importIndex, customEntries) {
+    const lineTexts = lines.filter(({kind}) => kind !== 'rosterCode').map(({text}) => text);
+    const newLines = readLines(lineTexts, importIndex, customEntries);
+    return lines.map((line) => (line.kind === 'rosterCode' ? line : newLines.shift()));
+}
+
 /**
  * Reads pasted text: a roster code, a link with one, an export, or a typed list.
  *
  * @param {import('core/catalog/entries').Entry[]} customEntries The player's custom cards, for lines labeled "(custom)".
- * @returns {{name: string, items: import('./importItems').ImportItem[]}} `name` is empty if the text has no title.
+ * @param {number} rosterIndex Selects one of the text's `rosterCount` rosters.
+ * @returns {{name: string, items: import('./importItems').ImportItem[], rosterCount: number}} `name` is empty if the roster has no title.
  */
-export function readRosterText(text, catalog, customEntries) {
+export function readRosterText(text, catalog, customEntries, rosterIndex = 0) {
     const importIndex = getImportIndex(catalog);
-    const lineTexts = splitLines(repairText(text));
-    const lines = readLines(lineTexts, importIndex, customEntries);
+    const rosters = splitRosters(readLines(splitLines(repairText(text)), importIndex, customEntries), catalog);
+    const lines = rosterIndex === 0 ? rosters[0] : rereadLines(rosters[rosterIndex], importIndex, customEntries);
     const hasTitle = hasTitleLine(lines);
-    // The other lines are read again, because a title such as "Tactics" must not act as their heading.
-    const cardLines = hasTitle && lines[0].kind === 'heading' ? readLines(lineTexts.slice(1), importIndex, customEntries) : lines.slice(hasTitle ? 1 : 0);
-    return {name: hasTitle ? parseTitle(lineTexts[0]) : '', items: sortCandidates(applyCodePrecedence(cardLines))};
+    const bodyLines = hasTitle ? removeTitleLines(lines) : lines;
+    // A title such as "Tactics" must not act as the heading of the other lines.
+    const cardLines = hasTitle && lines[0].kind === 'heading' ? rereadLines(bodyLines, importIndex, customEntries) : bodyLines;
+    return {name: hasTitle ? parseTitle(lines[0].text) : '', items: sortCandidates(applyCodePrecedence(cardLines)), rosterCount: rosters.length};
 }

@@ -6,8 +6,9 @@ const WRAPS = new RegExp(WRAP, 'g');
 const OPTIONAL_WRAP = `(?:${WRAP})?`;
 const CODE = `\\d(?:${OPTIONAL_WRAP}\\d){7}`;
 const COMMA = `(?:,|%${OPTIONAL_WRAP}2${OPTIONAL_WRAP}[Cc])`;
-/** Two or more whole codes, the first two separated by a comma, with a wrap between any two characters. */
-const ROSTER_CODES = new RegExp(`(?<!\\d)${CODE}${OPTIONAL_WRAP}${COMMA}(?:(?:${OPTIONAL_WRAP}(?:${COMMA}|-))*${OPTIONAL_WRAP}${CODE})+(?!\\d)`, 'g');
+const SEPARATOR = `(?:${OPTIONAL_WRAP}(?:${COMMA}|-))+${OPTIONAL_WRAP}`;
+/** Two or more whole codes, the first two separated by a comma, wrapped at any offset. White space alone between two codes ends the match. */
+const ROSTER_CODES = new RegExp(`(?<!\\d)${CODE}${OPTIONAL_WRAP}${COMMA}(?:${SEPARATOR}|${WRAP})?${CODE}(?:(?:${SEPARATOR})?${CODE})*(?!\\d)`, 'g');
 
 /** Replaces full-width characters with ASCII, and puts a roster code that was wrapped back on one line. */
 export function repairText(text) {

@@ -5,6 +5,8 @@ import {createFakeLeaveGuard} from 'test/fakes/createFakeLeaveGuard';
 import {renderWithProviders} from 'test/renderWithProviders';
 import {RosterImportScreen} from '../import/RosterImportScreen';
 
+const TWO_ROSTER_CODES = '00100101,00100301,00100302,00100303\n00100103,00100303,00100304,00100305';
+
 async function pasteText(clipboardText) {
     const onOpenSharedRoster = jest.fn();
     const {store, services, user} = await renderWithProviders(
@@ -53,6 +55,29 @@ describe('RosterImportScreen', () => {
         await reviewText('00100101,0010010300100101,00100103');
 
         expect(screen.getByText('Stormcaller and 1 more were repeated, so each is added once.')).toBeOnTheScreen();
+    });
+
+    it('says how many rosters the text holds', async () => {
+        await reviewText(TWO_ROSTER_CODES);
+
+        expect(screen.getByText('Roster 1 of 2 in this text')).toBeOnTheScreen();
+    });
+
+    it('imports only the first of several rosters', async () => {
+        const {user, getImportedContent} = await reviewText(TWO_ROSTER_CODES);
+
+        await user.press(screen.getByRole('button', {name: /^Import \d/}));
+
+        expect(getImportedContent().characterRefs).toEqual(buildCharacterRefs(['stormcaller']));
+    });
+
+    it('imports the next roster on request', async () => {
+        const {user, getImportedContent} = await reviewText(TWO_ROSTER_CODES);
+
+        await user.press(screen.getByRole('button', {name: /Show next/}));
+        await user.press(screen.getByRole('button', {name: /^Import \d/}));
+
+        expect(getImportedContent().characterRefs).toEqual(buildCharacterRefs(['elan']));
     });
 
     it('opens a share link in the viewer', async () => {

@@ -1,9 +1,11 @@
 import FileSearch from 'lucide-react-native/icons/file-search';
+import Layers from 'lucide-react-native/icons/layers';
 import Scale from 'lucide-react-native/icons/scale';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
+import {Banner} from 'app/components/Banner';
 import {Button} from 'app/components/Button';
 import {EmptyState} from 'app/components/EmptyState';
 import {ScreenFooter} from 'app/components/ScreenFooter';
@@ -26,13 +28,20 @@ export function ReviewStep({text, onEditText, onImport, onOpenEntry}) {
     const {t} = useTranslation('rosters');
     const catalog = useSelector(selectCatalog);
     const customEntries = useSelector(selectCustomEntries);
-    // The text is read once, because `choices` refers to its items by index.
-    const [parsedText] = useState(() => readRosterText(text, catalog, customEntries));
+    const [rosterIndex, setRosterIndex] = useState(0);
+    // A sync must not change how the text is read, because `rosterIndex` and `choices` refer to the result by index.
+    const [readRoster] = useState(() => (index) => readRosterText(text, catalog, customEntries, index));
+    const parsedText = useMemo(() => readRoster(rosterIndex), [readRoster, rosterIndex]);
     const [choices, setChoices] = useState({});
     const {content, skippedItems, unansweredCount} = useMemo(() => buildImportedRoster(parsedText, choices, catalog), [parsedText, choices, catalog]);
     const roster = useSelector((state) => selectResolvedRoster(state, content));
     const name = content.name || suggestRosterName(roster, t);
     const cardCount = roster.items.length;
+
+    function showNextRoster() {
+        setRosterIndex((rosterIndex + 1) % parsedText.rosterCount);
+        setChoices({});
+    }
 
     if (parsedText.items.every(({skipReason}) => skipReason)) {
         return (
@@ -50,6 +59,14 @@ export function ReviewStep({text, onEditText, onImport, onOpenEntry}) {
     return (
         <>
             <ScreenScrollView>
+                {parsedText.rosterCount > 1 && (
+                    <Banner
+                        icon={Layers}
+                        message={t('import.severalRosters', {count: parsedText.rosterCount, position: rosterIndex + 1})}
+                        actionLabel={t(rosterIndex + 1 < parsedText.rosterCount ? 'import.showNext' : 'import.showFirst')}
+                        onPress={showNextRoster}
+                    />
+                )}
                 <RosterCard
                     roster={{...roster, name}}
                     badges={<RosterStatusBadge roster={roster} />}

@@ -219,6 +219,10 @@ describe('readRosterText title', () => {
         expect(readRosterText(text, catalog, []).name).toBe(expectedName);
     });
 
+    it('does not read the title of an export that was pasted twice as a card', () => {
+        expect(describeItems('Air Cover\nStormcaller [00100101]\n'.repeat(2))).toEqual(['stormcaller', 'stormcaller']);
+    });
+
     it('shortens a long title to 60 code points', () => {
         expect(readRosterText(`${'🔥'.repeat(70)}\nStormcaller`, catalog, []).name).toBe('🔥'.repeat(60));
     });
