@@ -7,8 +7,6 @@ test('reader', async ({device, page, captureScreen}) => {
     await captureScreen('rules-reader');
     await jumpToHeading(device, 'Rolling');
     await captureScreen('rules-reader-steps');
-    await jumpToHeading(device, 'Special attacks');
-    await captureScreen('rules-reader-image');
     await jumpToHeading(device, 'Free attacks');
     await captureScreen('rules-reader-end');
     await jumpToHeading(device, 'Cover');
@@ -31,6 +29,18 @@ test('reader', async ({device, page, captureScreen}) => {
     await captureScreen('rules-home');
     await device.getButton('Bookmarks').click();
     await captureScreen('rules-bookmarks');
+});
+
+test('a diagram', async ({device, captureScreen}) => {
+    await launchRulesTab(device);
+    await device.getButton(/^5 Attacks/).click();
+    await jumpToHeading(device, 'Special attacks');
+    await device.getButton('Enlarge diagram').waitFor();
+    await captureScreen('rules-reader-image');
+    await device.getButton('Enlarge diagram').click();
+    await captureScreen('rules-reader-image-viewer');
+    await device.getButton('Zoom in').click();
+    await captureScreen('rules-reader-image-zoomed');
 });
 
 test('home, search, glossary and cheatsheets', async ({device, page, captureScreen}) => {

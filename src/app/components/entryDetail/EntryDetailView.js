@@ -39,7 +39,7 @@ export function EntryDetailView({entry, subtitle, badgeLabel, chips, ...scrollVi
     return (
         <>
             <HeroScrollView hero={hero} title={name} color={color} renderActions={renderActions} {...scrollViewProps} />
-            {isViewerOpen && <ImageViewer entry={entry} onClose={() => setIsViewerOpen(false)} />}
+            {isViewerOpen && <ImageViewer name={name} color={color} imagePath={imagePath} onClose={() => setIsViewerOpen(false)} />}
         </>
     );
 }

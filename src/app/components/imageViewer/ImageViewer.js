@@ -18,13 +18,16 @@ import {Text} from '../Text';
 import {useZoomGesture} from './useZoomGesture';
 import {fitImageSize} from './zoomGeometry';
 
-/** Shows the whole image of an entry over the screen, with zoom. */
-export function ImageViewer({entry: {name, color, imagePath}, onClose}) {
+/**
+ * Shows a whole image over the screen, with zoom. Until it loads, it has `aspectRatio` and, with a `color`, the artwork of `name`.
+ * `description` replaces the label that screen readers get from `name`.
+ */
+export function ImageViewer({name, description, color, imagePath, aspectRatio = 1, onClose}) {
     const {t} = useTranslation('cards');
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     const {width, height} = useWindowDimensions();
-    const [imageSize, setImageSize] = useState({width: 1, height: 1});
+    const [imageSize, setImageSize] = useState({width: aspectRatio, height: 1});
     const viewportSize = {width, height};
     const fittedSize = fitImageSize(imageSize, viewportSize);
     const {gesture, imageStyle, backdropStyle, isZoomed, toggleZoom} = useZoomGesture({fittedSize, viewportSize, onDismiss: onClose});
@@ -35,11 +38,11 @@ export function ImageViewer({entry: {name, color, imagePath}, onClose}) {
             <Animated.View style={[styles.backdrop, backdropStyle]} />
             <GestureDetector gesture={gesture}>
                 <View collapsable={false} style={styles.viewport}>
-                    <Animated.View accessible role="img" aria-label={t('image.label', {name})} style={[fittedSize, imageStyle]}>
+                    <Animated.View accessible role="img" aria-label={description || t('image.label', {name})} style={[styles.image, fittedSize, imageStyle]}>
                         <CatalogImage
                             imagePath={imagePath}
                             resizeMode="contain"
-                            placeholder={<Artwork name={name} color={color} borderRadius={0} {...fittedSize} />}
+                            placeholder={color && <Artwork name={name} color={color} borderRadius={0} {...fittedSize} />}
                             onLoad={setImageSize}
                         />
                     </Animated.View>
@@ -66,6 +69,8 @@ export function ImageViewer({entry: {name, color, imagePath}, onClose}) {
 const useStyles = createStylesHook(({colors}) => ({
     backdrop: {position: 'absolute', inset: 0, backgroundColor: colors.artShade},
     viewport: {flex: 1, alignItems: 'center', justifyContent: 'center'},
+    // Dark lines in a transparent image would vanish on the backdrop.
+    image: {backgroundColor: colors.surfaceRaised},
     bar: {
         position: 'absolute',
         height: STACK_HEADER_HEIGHT,

@@ -1,10 +1,12 @@
 import {useLayoutState} from '@shopify/flash-list';
 import ImageIcon from 'lucide-react-native/icons/image';
+import {useState} from 'react';
 import {View} from 'react-native';
 import {CatalogImage} from 'app/components/art/CatalogImage';
 import {Icon} from 'app/components/Icon';
 import {createStylesHook} from 'app/theme/createStylesHook';
 import {RADIUS} from 'app/theme/tokens';
+import {EnlargeButton, HINT_HEIGHT} from './EnlargeButton';
 import {MarkdownStack} from './MarkdownStack';
 import {MarkdownText} from './MarkdownText';
 
@@ -15,22 +17,27 @@ const aspectRatiosByImagePath = new Map();
 
 export function MarkdownImage({node}) {
     const styles = useStyles();
-    const [aspectRatio, setAspectRatio] = useLayoutState(aspectRatiosByImagePath.get(node.imagePath) ?? DEFAULT_ASPECT_RATIO);
+    const [aspectRatio, setAspectRatio] = useLayoutState(aspectRatiosByImagePath.get(node.imagePath));
+    const [isLoaded, setIsLoaded] = useState(false);
 
     function handleLoad({width, height}) {
         aspectRatiosByImagePath.set(node.imagePath, width / height);
         setAspectRatio(width / height);
+        setIsLoaded(true);
     }
 
     return (
         <MarkdownStack>
-            <View aria-hidden style={[styles.frame, {aspectRatio}]}>
-                <CatalogImage
-                    imagePath={node.imagePath}
-                    resizeMode="contain"
-                    placeholder={<Icon icon={ImageIcon} size={40} color="textSecondary" />}
-                    onLoad={handleLoad}
-                />
+            <View style={[styles.frame, aspectRatio && styles.frameWithHint]}>
+                <View aria-hidden style={[styles.image, {aspectRatio: aspectRatio ?? DEFAULT_ASPECT_RATIO}]}>
+                    <CatalogImage
+                        imagePath={node.imagePath}
+                        resizeMode="contain"
+                        placeholder={<Icon icon={ImageIcon} size={40} color="textSecondary" />}
+                        onLoad={handleLoad}
+                    />
+                </View>
+                {isLoaded && <EnlargeButton node={node} aspectRatio={aspectRatio} />}
             </View>
             <MarkdownText node={node} variant="caption" color="textSecondary" style={styles.caption} />
         </MarkdownStack>
@@ -38,6 +45,8 @@ export function MarkdownImage({node}) {
 }
 
 const useStyles = createStylesHook(({colors}) => ({
-    frame: {borderRadius: RADIUS.panel, overflow: 'hidden', alignItems: 'center', justifyContent: 'center', backgroundColor: colors.surfaceRaised},
+    frame: {borderRadius: RADIUS.panel, overflow: 'hidden', backgroundColor: colors.surfaceRaised},
+    frameWithHint: {paddingBottom: HINT_HEIGHT},
+    image: {alignItems: 'center', justifyContent: 'center'},
     caption: {textAlign: 'center'},
 }));
