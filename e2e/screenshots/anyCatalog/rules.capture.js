@@ -12,6 +12,14 @@ async function scrollToFirstTable(page) {
     await headerCell.evaluate((cell) => cell.scrollIntoView({block: 'center'}));
 }
 
+/** Returns `{title, hasTable}` of the longest chapter with a table, else of the longest chapter, else undefined. */
+async function fetchLongestChapter(server) {
+    const {rows} = await server.query(`
+        SELECT title, body_markdown ~ '<th|[|] *:?---' AS "hasTable" FROM rules_docs
+        WHERE kind = 'rules' ORDER BY "hasTable" DESC, length(body_markdown) DESC LIMIT 1`);
+    return rows[0];
+}
+
 test.beforeEach(({device}) => launchRulesTab(device));
 
 test('the rules list, a search and the glossary', async ({device, page, captureScreen}) => {
@@ -22,16 +30,19 @@ test('the rules list, a search and the glossary', async ({device, page, captureS
     await captureScreen('rules-any-glossary');
 });
 
-test('the longest chapter with a table', async ({device, page, server, captureScreen}) => {
-    const {rows: chapters} = await server.query(
-        "SELECT title FROM rules_docs WHERE kind = 'rules' AND body_markdown ~ '<th|[|] *:?---' ORDER BY length(body_markdown) DESC",
-    );
-    test.skip(chapters.length === 0, 'The catalog has no chapter with a table');
-
-    await device.getText(chapters[0].title, {exact: true}).last().click();
+test('the longest chapter, or the tab without chapters', async ({device, page, server, captureScreen}) => {
+    const chapter = await fetchLongestChapter(server);
+    if (!chapter) {
+        await expect(device.getText(/^(No rules yet|Cheatsheets)$/)).toBeVisible();
+        await captureScreen('rules-any-no-chapters');
+        return;
+    }
+    await device.getText(chapter.title, {exact: true}).last().click();
     await captureScreen('rules-any-reader');
-    await scrollToFirstTable(page);
-    await captureScreen('rules-any-table');
+    if (chapter.hasTable) {
+        await scrollToFirstTable(page);
+        await captureScreen('rules-any-table');
+    }
     await page.getByRole('searchbox').fill('the');
     await device.getButton('Previous match').click();
     await captureScreen('rules-any-find');
