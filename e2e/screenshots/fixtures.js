@@ -2,6 +2,7 @@ import {readFileSync} from 'node:fs';
 import path from 'node:path';
 import {findAccessibilityProblems} from '../support/findAccessibilityProblems';
 import {test as baseTest, expect} from '../support/fixtures';
+import {installToastTimers, runWithToastPaused} from './toastTimers';
 
 export {expect};
 
@@ -28,13 +29,16 @@ export const test = baseTest.extend({
     catalogFile: [CATALOG_FILE && JSON.parse(readFileSync(CATALOG_FILE, 'utf8')), {option: true}],
 
     /** `captureScreen(name)` writes screenshots/PROJECT/NAME-dark.png and NAME-light.png, and checks the screen's controls. */
-    async captureScreen({page: defaultPage}, provide, {project}) {
-        await provide(async (name, page = defaultPage) => {
-            for (const colorScheme of ['dark', 'light']) {
-                await page.emulateMedia({colorScheme});
-                await page.evaluate(waitUntilSettled);
-                await page.screenshot({path: path.join(OUTPUT_DIRECTORY, project.name, `${name}-${colorScheme}.png`)});
-            }
+    async captureScreen({page}, provide, {project}) {
+        await page.addInitScript(installToastTimers);
+        await provide(async (name) => {
+            await runWithToastPaused(page, async () => {
+                for (const colorScheme of ['dark', 'light']) {
+                    await page.emulateMedia({colorScheme});
+                    await page.evaluate(waitUntilSettled);
+                    await page.screenshot({path: path.join(OUTPUT_DIRECTORY, project.name, `${name}-${colorScheme}.png`)});
+                }
+            });
             expect.soft(await page.evaluate(findAccessibilityProblems), name).toEqual([]);
         });
     },
