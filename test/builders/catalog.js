@@ -1,6 +1,6 @@
 import kebabCase from 'lodash/kebabCase';
 import {indexCatalog} from 'core/catalog/indexCatalog';
-import {TABLE_NAMES} from 'core/catalog/snapshot';
+import {applyCatalogUpdate, TABLE_NAMES} from 'core/catalog/snapshot';
 
 /** Each builder derives the row's id from its name: `buildTacticCard({name: 'Air Cover'})` has the id `tactic-air-cover`. */
 
@@ -84,5 +84,5 @@ export function buildCatalogUpdate({version = 1, ...overrides} = {}) {
 
 /** Builds the indexed catalog of `tables`. */
 export function buildCatalog(tables) {
-    return indexCatalog(buildCatalogUpdate(tables));
+    return indexCatalog(applyCatalogUpdate(null, buildCatalogUpdate(tables)));
 }

@@ -1,5 +1,4 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {sortEntries} from 'core/browse/sortEntries';
 import {createGlossaryIndex} from 'core/cardText/glossaryLinks';
 import {getCardEntry} from 'core/catalog/cardEntries';
 import {findCardsMentioningTerm} from 'core/catalog/termMentions';
@@ -14,5 +13,5 @@ export const selectCardsMentioningTerm = createSelector([selectCatalog, selectGl
 );
 
 export const selectEntriesMentioningTerm = createSelector([selectCatalog, selectCardsMentioningTerm], (catalog, cards) =>
-    sortEntries(cards).map((card) => getCardEntry(catalog, card)),
+    cards.map((card) => getCardEntry(catalog, card)),
 );

@@ -1,6 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import uniqBy from 'lodash/uniqBy';
-import {sortEntries} from 'core/browse/sortEntries';
+import {sortByName} from 'core/catalog/nameOrder';
 import {createCustomEntry, indexCustomEntries} from 'core/customCard/customEntries';
 import {findRostersWithCustomCard} from 'core/customCard/findRostersWithCustomCard';
 import {selectCatalog} from './catalogSlice';
@@ -11,14 +11,14 @@ import {selectRosterDraftsById} from './rosterDraftsSlice';
 export const selectCustomEntriesById = createSelector([selectCustomCards, selectCatalog], indexCustomEntries);
 
 /** Returns the player's custom cards as entries, sorted by name. */
-export const selectCustomEntries = createSelector([selectCustomEntriesById], (entriesById) => sortEntries([...entriesById.values()]));
+export const selectCustomEntries = createSelector([selectCustomEntriesById], (entriesById) => sortByName([...entriesById.values()]));
 
 /** Returns an entry for each saved card and for each draft that was never saved, sorted by name. A saved card shows its saved content. */
 export const selectCustomEntriesWithDrafts = createSelector(
     [selectCustomEntriesById, selectCustomCardDraftsById, selectCatalog],
     (entriesById, draftsById, catalog) => {
         const newDrafts = Object.values(draftsById).filter(({id}) => !entriesById.has(id));
-        return sortEntries([...entriesById.values(), ...newDrafts.map((draft) => createCustomEntry(draft, catalog))]);
+        return sortByName([...entriesById.values(), ...newDrafts.map((draft) => createCustomEntry(draft, catalog))]);
     },
 );
 

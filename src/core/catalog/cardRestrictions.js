@@ -1,8 +1,6 @@
-import {sortEntries} from 'core/browse/sortEntries';
-
 /** Returns the names of the roster formats that ban the card and of those that restrict it. */
 export function getCardRestrictions(catalog, cardId) {
-    const getFormatNames = (listName) => sortEntries(catalog.rosterFormats.filter((format) => format[listName].includes(cardId))).map(({name}) => name);
+    const getFormatNames = (listName) => catalog.rosterFormats.filter((format) => format[listName].includes(cardId)).map(({name}) => name);
 
     return {banningFormatNames: getFormatNames('bannedCardIds'), restrictingFormatNames: getFormatNames('restrictedCardIds')};
 }

@@ -1,5 +1,3 @@
-import {memoizeByIdentity} from 'core/memoizeByIdentity';
-
 /** Returns each text of a card with the name of the ability or keyword that it belongs to, if any. */
 export function listCardTexts({text, stats}) {
     const keywords = (stats.sides ?? []).flatMap((side) => side.keywords);
@@ -16,6 +14,3 @@ export function joinCardTexts(card) {
         .map(({text}) => text)
         .join('\n');
 }
-
-/** Cached by row, because each opened card or term scans these texts. */
-export const getLowercaseCardText = memoizeByIdentity((card) => joinCardTexts(card).toLowerCase());

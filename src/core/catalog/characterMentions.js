@@ -1,9 +1,10 @@
 import uniq from 'lodash/uniq';
-import {sortEntries} from 'core/browse/sortEntries';
 import {convertToPlainText} from 'core/cardText/parseCardText';
-import {createPhraseIndex, createPhrasePrefilter, findPhrases, foldText} from 'core/cardText/phraseIndex';
+import {createPhraseIndex, findPhrases, foldText} from 'core/cardText/phraseIndex';
 import {memoizeByIdentity} from 'core/memoizeByIdentity';
-import {getLowercaseCardText, joinCardTexts} from './cardTexts';
+import {createCardCorpus, findCandidateCards} from './cardCorpus';
+import {joinCardTexts} from './cardTexts';
+import {sortByName} from './nameOrder';
 
 function listCharacterNames({name, row, cards}) {
     return uniq([name, row.alterEgo, ...cards.map((card) => card.name)].filter(Boolean));
@@ -26,6 +27,7 @@ function createNameIndex({entriesByType, affiliations}) {
 }
 
 const getNameIndex = memoizeByIdentity(createNameIndex);
+const getTacticCorpus = memoizeByIdentity(({entriesByType}) => createCardCorpus(entriesByType.tactic.map(({row}) => row)));
 
 function findNamedCharacters(catalog, card) {
     const plainText = convertToPlainText(joinCardTexts(card));
@@ -41,13 +43,12 @@ function findNamedCharacters(catalog, card) {
  * A lowercase common noun does not count, and neither does part of a longer name: "Kid Comet" does not name "Comet".
  */
 export function findCharactersNamedByTactic(catalog, card) {
-    return sortEntries(uniq(findNamedCharacters(catalog, card)));
+    return sortByName(uniq(findNamedCharacters(catalog, card)));
 }
 
 /** The inverse of `findCharactersNamedByTactic`. */
 export function findTacticsNamingCharacter(catalog, characterEntry) {
-    const hasNameWords = createPhrasePrefilter(listCharacterNames(characterEntry));
-    const hasCharacterName = ({row}) => hasNameWords(getLowercaseCardText(row)) && findNamedCharacters(catalog, row).includes(characterEntry);
-
-    return sortEntries(catalog.entriesByType.tactic.filter(hasCharacterName));
+    return findCandidateCards(getTacticCorpus(catalog), listCharacterNames(characterEntry))
+        .filter(({card}) => findNamedCharacters(catalog, card).includes(characterEntry))
+        .map(({card}) => catalog.entriesByCardId.get(card.id));
 }

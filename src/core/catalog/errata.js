@@ -1,9 +1,8 @@
 import groupBy from 'lodash/groupBy';
 import orderBy from 'lodash/orderBy';
 import partition from 'lodash/partition';
-import {sortEntries} from 'core/browse/sortEntries';
+import {memoizeByIdentity} from 'core/memoizeByIdentity';
 import {getCardEntry} from './cardEntries';
-import {getRowsByIds} from './getRowsByIds';
 
 /**
  * @typedef {object} CardChange
@@ -17,13 +16,11 @@ function createCardChange(catalog, card, errata) {
     return {key: errata ? `errata:${errata.id}` : `card:${card.id}`, card, entry: getCardEntry(catalog, card), errata};
 }
 
+const getErrataByCardId = memoizeByIdentity((errata) => new Map(Object.entries(groupBy(errata, 'cardId'))));
+
 /** Returns the errata of a card, newest first. */
 export function getCardErrata(catalog, cardId) {
-    return orderBy(
-        catalog.errata.filter((errata) => errata.cardId === cardId),
-        ['date', 'updatedAt'],
-        ['desc', 'desc'],
-    );
+    return orderBy(getErrataByCardId(catalog.errata).get(cardId) ?? [], ['date', 'updatedAt'], ['desc', 'desc']);
 }
 
 /** `seenAt` is the `updatedAt` that the card had when the player last opened it. */
@@ -39,10 +36,10 @@ export function isErrataUnseen(errata, card, seenAt) {
  * @returns {{unseenChanges: CardChange[], dateGroups: {date: string, changes: CardChange[]}[]}}
  */
 export function listCardChanges(catalog, getSeenAt) {
-    const errataByCardId = groupBy(catalog.errata, 'cardId');
-    const errataChanges = sortEntries(getRowsByIds(catalog.cardsById, Object.keys(errataByCardId))).flatMap((card) =>
-        errataByCardId[card.id].map((errata) => createCardChange(catalog, card, errata)),
-    );
+    const errataByCardId = getErrataByCardId(catalog.errata);
+    const errataChanges = catalog.cards
+        .filter((card) => errataByCardId.has(card.id))
+        .flatMap((card) => errataByCardId.get(card.id).map((errata) => createCardChange(catalog, card, errata)));
     const sortedChanges = orderBy(errataChanges, 'errata.date', 'desc');
     const [unseenErrataChanges, seenChanges] = partition(sortedChanges, ({card, errata}) => isErrataUnseen(errata, card, getSeenAt(card.id)));
 
@@ -50,7 +47,7 @@ export function listCardChanges(catalog, getSeenAt) {
     const editedCards = catalog.cards.filter((card) => card.updatedAt > getSeenAt(card.id) && !listedCards.has(card));
 
     return {
-        unseenChanges: [...unseenErrataChanges, ...sortEntries(editedCards).map((card) => createCardChange(catalog, card, null))],
+        unseenChanges: [...unseenErrataChanges, ...editedCards.map((card) => createCardChange(catalog, card, null))],
         dateGroups: Object.entries(groupBy(seenChanges, 'errata.date')).map(([date, changes]) => ({date, changes})),
     };
 }

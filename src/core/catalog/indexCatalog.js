@@ -2,8 +2,8 @@ import {createBoxSetEntry, createCardEntry, createCharacterEntry, createMiniatur
 import {TABLE_NAMES} from './snapshot';
 
 /**
- * Builds the catalog that the rest of the app reads, from a stored snapshot or a catalog file.
- * Each table is there as an array in no particular order (`cards`) and as a Map (`cardsById`).
+ * Builds the catalog that the rest of the app reads. Each table is there as an array (`cards`) and as a Map (`cardsById`).
+ * Rows that have a `name`, and the entries of each type, keep the snapshot's name order.
  */
 export function indexCatalog(snapshot) {
     const tables = indexTables(snapshot);

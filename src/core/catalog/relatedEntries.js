@@ -1,18 +1,23 @@
 import uniq from 'lodash/uniq';
-import {sortEntries} from 'core/browse/sortEntries';
+import {getItemIndex} from 'core/collection/itemIndex';
 import {getEntry} from './entries';
 import {getRowsByIds} from './getRowsByIds';
+import {sortByName} from './nameOrder';
 
 function getEntriesByIds(catalog, type, ids) {
-    return sortEntries(uniq(ids).flatMap((id) => getEntry(catalog, type, id) ?? []));
+    return sortByName(uniq(ids).flatMap((id) => getEntry(catalog, type, id) ?? []));
 }
 
-function findEntries(catalog, type, predicate) {
-    return sortEntries(catalog.entriesByType[type].filter(predicate));
+function getMiniatureIds(catalog, characterId) {
+    return getItemIndex(catalog).miniatureIdsByCharacterId.get(characterId) ?? [];
+}
+
+function getBoxSetIds(catalog, itemType, itemId) {
+    return getItemIndex(catalog).boxSetIds[itemType].get(itemId) ?? [];
 }
 
 export function getCharacterMiniatures(catalog, characterId) {
-    return findEntries(catalog, 'miniature', ({row}) => row.characterIds.includes(characterId));
+    return getEntriesByIds(catalog, 'miniature', getMiniatureIds(catalog, characterId));
 }
 
 export function getMiniatureCharacters(catalog, miniature) {
@@ -20,19 +25,19 @@ export function getMiniatureCharacters(catalog, miniature) {
 }
 
 export function getMiniatureBoxSets(catalog, miniature) {
-    return findEntries(catalog, 'boxSet', ({row}) => row.miniatureIds.includes(miniature.id));
+    return getEntriesByIds(catalog, 'boxSet', getBoxSetIds(catalog, 'miniature', miniature.id));
 }
 
 /** Returns the box sets that hold the card or a miniature of its character. */
 export function getCardBoxSets(catalog, card) {
-    const miniatureIds = getCharacterMiniatures(catalog, card.characterId).map(({id}) => id);
+    const miniatureBoxSetIds = getMiniatureIds(catalog, card.characterId).flatMap((miniatureId) => getBoxSetIds(catalog, 'miniature', miniatureId));
 
-    return findEntries(catalog, 'boxSet', ({row}) => row.cardIds.includes(card.id) || row.miniatureIds.some((id) => miniatureIds.includes(id)));
+    return getEntriesByIds(catalog, 'boxSet', [...getBoxSetIds(catalog, 'card', card.id), ...miniatureBoxSetIds]);
 }
 
 /** Returns the entries in a box set, by entry type. The forms of a character count as one entry. */
 export function getBoxSetContents(catalog, boxSet) {
-    const cardEntries = sortEntries(uniq(getRowsByIds(catalog.entriesByCardId, boxSet.cardIds)));
+    const cardEntries = sortByName(uniq(getRowsByIds(catalog.entriesByCardId, boxSet.cardIds)));
 
     return {
         character: cardEntries.filter(({type}) => type === 'character'),
@@ -46,11 +51,11 @@ export function getBoxSetContents(catalog, boxSet) {
 export function getAffiliationContents(catalog, affiliationId) {
     const isAffiliated = (entry) => entry.affiliationIds.includes(affiliationId);
     const isLeader = (entry) => entry.ledAffiliationIds.includes(affiliationId);
-    const characters = findEntries(catalog, 'character', isAffiliated);
+    const characters = catalog.entriesByType.character.filter(isAffiliated);
 
     return {
         leaders: characters.filter(isLeader),
         members: characters.filter((entry) => !isLeader(entry)),
-        tactics: findEntries(catalog, 'tactic', isAffiliated),
+        tactics: catalog.entriesByType.tactic.filter(isAffiliated),
     };
 }

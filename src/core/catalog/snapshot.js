@@ -1,9 +1,13 @@
+import {mergeByName} from './nameOrder';
 import {replaceMalformedStats} from './replaceMalformedStats';
 
 /**
  * A snapshot is the catalog as the device stores it: the version, one array of rows a table, and the rows that editors deleted.
  */
 export const TABLE_NAMES = ['affiliations', 'characters', 'cards', 'errata', 'glossaryTerms', 'miniatures', 'boxSets', 'rulesDocs', 'rosterFormats'];
+
+/** These are stored in name order, so they are sorted once a download instead of once a launch. */
+const SORTED_TABLE_NAMES = ['affiliations', 'characters', 'cards', 'miniatures', 'boxSets', 'rosterFormats'];
 
 /**
  * Returns the snapshot that results from a `GET /catalog` response. `snapshot` is null before the first sync.
@@ -39,7 +43,11 @@ function getChangedIds(update, table) {
 
 function mergeRows(rows, update, table) {
     const changedIds = getChangedIds(update, table);
-    return changedIds.size === 0 ? rows : [...rows.filter(({id}) => !changedIds.has(id)), ...update[table]];
+    if (changedIds.size === 0) {
+        return rows;
+    }
+    const unchangedRows = rows.filter(({id}) => !changedIds.has(id));
+    return SORTED_TABLE_NAMES.includes(table) ? mergeByName(unchangedRows, update[table]) : [...unchangedRows, ...update[table]];
 }
 
 function mergeDeletedRows(deletedRows, update) {

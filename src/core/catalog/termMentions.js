@@ -3,7 +3,11 @@ import uniq from 'lodash/uniq';
 import {getTermPhrases} from 'core/cardText/glossaryLinks';
 import {convertToPlainText} from 'core/cardText/parseCardText';
 import {createPhrasePrefilter, findPhrases, hasWholePhrase, listPhraseWords} from 'core/cardText/phraseIndex';
-import {getLowercaseCardText, listCardTexts} from './cardTexts';
+import {memoizeByIdentity} from 'core/memoizeByIdentity';
+import {createCardCorpus, findCandidateCards} from './cardCorpus';
+import {listCardTexts} from './cardTexts';
+
+const getCardCorpus = memoizeByIdentity(createCardCorpus);
 
 function hasMention(text, glossaryIndex, glossaryTerm) {
     return findPhrases(convertToPlainText(text), glossaryIndex).some(({value}) => value === glossaryTerm.id);
@@ -19,12 +23,12 @@ function listOverlappingPhrases(phrases, otherTerms) {
     });
 }
 
-/** Substring searches decide most texts. The others need `hasMention`, which reads every word. */
-function createCardPredicate(glossaryTerms, glossaryIndex, glossaryTerm) {
+/** Returns the cards whose text, symbols or keywords mention the term. Substring searches decide most texts, because `hasMention` reads every word. */
+export function findCardsMentioningTerm(catalog, glossaryIndex, glossaryTerm) {
     const phrases = getTermPhrases(glossaryTerm)
         .map((phrase) => phrase.toLowerCase())
         .filter((phrase) => listPhraseWords(phrase).length > 0);
-    const otherTerms = glossaryTerms.filter(({id}) => id !== glossaryTerm.id);
+    const otherTerms = catalog.glossaryTerms.filter(({id}) => id !== glossaryTerm.id);
     const hasTermWords = createPhrasePrefilter(phrases);
     const hasOverlappingWords = createPhrasePrefilter(listOverlappingPhrases(phrases, otherTerms));
     const hasUnambiguousMention = (lowercaseText) => phrases.some((phrase) => hasWholePhrase(lowercaseText, phrase)) && !hasOverlappingWords(lowercaseText);
@@ -34,15 +38,9 @@ function createCardPredicate(glossaryTerms, glossaryIndex, glossaryTerm) {
         return hasTermWords(lowercaseText) && (hasUnambiguousMention(lowercaseText) || hasMention(text, glossaryIndex, glossaryTerm));
     }
 
-    return function isMentioningCard(card) {
-        const lowercaseText = getLowercaseCardText(card);
-        return hasTermWords(lowercaseText) && (hasUnambiguousMention(lowercaseText) || listCardTexts(card).some(isMentioningText));
-    };
-}
-
-/** Returns the cards whose text, symbols or keywords mention the term. */
-export function findCardsMentioningTerm(catalog, glossaryIndex, glossaryTerm) {
-    return catalog.cards.filter(createCardPredicate(catalog.glossaryTerms, glossaryIndex, glossaryTerm));
+    return findCandidateCards(getCardCorpus(catalog.cards), phrases)
+        .filter(({card, lowercaseText}) => hasUnambiguousMention(lowercaseText) || listCardTexts(card).some(isMentioningText))
+        .map(({card}) => card);
 }
 
 /** Returns the names of the abilities and keywords of `card` that mention the term. */

@@ -4,8 +4,8 @@ import orderBy from 'lodash/orderBy';
 import partition from 'lodash/partition';
 import uniq from 'lodash/uniq';
 import without from 'lodash/without';
-import {sortEntries} from 'core/browse/sortEntries';
 import {getEntry} from 'core/catalog/entries';
+import {sortByName} from 'core/catalog/nameOrder';
 import {getEntryMiniatureIds, getItemIndex} from './itemIndex';
 
 /**
@@ -30,7 +30,7 @@ function listCandidateBoxSets(entry, catalog) {
     const miniatureBoxSetIds = getEntryMiniatureIds(itemIndex, entry).flatMap((miniatureId) => itemIndex.boxSetIds.miniature.get(miniatureId));
     const boxSetIds = miniatureBoxSetIds.length > 0 ? miniatureBoxSetIds : (itemIndex.boxSetIds.card.get(entry.cardId) ?? []);
 
-    return sortEntries(uniq(boxSetIds).map((boxSetId) => getEntry(catalog, 'boxSet', boxSetId)));
+    return sortByName(uniq(boxSetIds).map((boxSetId) => getEntry(catalog, 'boxSet', boxSetId)));
 }
 
 function listCovered(requirements, boxSet) {

@@ -1,4 +1,3 @@
-import {sortEntries} from 'core/browse/sortEntries';
 import {getCardEntry} from 'core/catalog/cardEntries';
 import {getEntryItem} from './items';
 import {isItemOwned} from './ownership';
@@ -9,11 +8,11 @@ export const OWNERSHIP_FILTERS = ['all', 'owned', 'missing'];
 export function listItemEntries(catalog, itemType) {
     switch (itemType) {
         case 'box':
-            return sortEntries(catalog.entriesByType.boxSet);
+            return catalog.entriesByType.boxSet;
         case 'miniature':
-            return sortEntries(catalog.entriesByType.miniature);
+            return catalog.entriesByType.miniature;
         default:
-            return sortEntries(catalog.cards.map((card) => getCardEntry(catalog, card)));
+            return catalog.cards.map((card) => getCardEntry(catalog, card));
     }
 }
 

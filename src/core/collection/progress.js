@@ -1,6 +1,5 @@
 import orderBy from 'lodash/orderBy';
 import sumBy from 'lodash/sumBy';
-import {sortEntries} from 'core/browse/sortEntries';
 import {getItemRowsById, ITEM_TYPES, listBoxSetItems} from './items';
 import {countOwnedItems, isEntryOwned, isItemOwned} from './ownership';
 
@@ -22,7 +21,7 @@ export function getBoxSetProgress(ownership, catalog, boxSet) {
 
 /** Returns the Progress of each affiliation's `characters` and `tactics`, and their combined `percentage`, highest first. */
 export function listAffiliationProgress(ownership, catalog) {
-    const rows = sortEntries(catalog.affiliations).map((affiliation) => {
+    const rows = catalog.affiliations.map((affiliation) => {
         const [characters, tactics] = ['character', 'tactic'].map((entryType) => {
             const entries = catalog.entriesByType[entryType].filter(({affiliationIds}) => affiliationIds.includes(affiliation.id));
             return measureProgress(entries, (entry) => isEntryOwned(ownership, entry));

@@ -1,5 +1,4 @@
 import orderBy from 'lodash/orderBy';
-import {sortEntries} from 'core/browse/sortEntries';
 import {getCardEntry} from 'core/catalog/cardEntries';
 import {createSearchIndex} from './createSearchIndex';
 import {getEntrySearchFields} from './entryPassages';
@@ -27,8 +26,7 @@ export function getCatalogSearchFields(item) {
     }
 }
 
-/** Indexes the entries of every segment by name, the affiliations and the errata. The rules and the glossary have their own index. */
+/** Indexes the entries of every segment, the affiliations and the errata. The rules and the glossary have their own index. */
 export function createCatalogIndex(catalog) {
-    const entries = Object.values(catalog.entriesByType).flatMap((segmentEntries) => sortEntries(segmentEntries));
-    return [...indexEntries(entries), ...createSearchIndex([...listAffiliationItems(catalog), ...listErrataItems(catalog)], getCatalogSearchFields)];
+    return [...indexEntries(catalog.entries), ...createSearchIndex([...listAffiliationItems(catalog), ...listErrataItems(catalog)], getCatalogSearchFields)];
 }

@@ -12,13 +12,13 @@ function findNames(entryType, valuesByFacet, isEntryOwned) {
 
 describe('filterEntries', () => {
     it.each([
-        ['characters by affiliation', 'character', {affiliation: ['wildkin']}, ['Old Fang', 'Kestrel']],
+        ['characters by affiliation', 'character', {affiliation: ['wildkin']}, ['Kestrel', 'Old Fang']],
         ['characters with no affiliation', 'character', {affiliation: [NO_AFFILIATION]}, ['Élan']],
-        ['characters by threat', 'character', {threat: [3]}, ['Old Fang', 'Kestrel']],
+        ['characters by threat', 'character', {threat: [3]}, ['Kestrel', 'Old Fang']],
         ['characters by a keyword without its parameter', 'character', {keyword: ['Immunity']}, ['Stormcaller']],
         ['leaders', 'character', {leader: [true]}, ['Stormcaller']],
         ['tactics by their restriction', 'tactic', {affiliation: ['skywatch']}, ['Air Cover']],
-        ['tactics by timing, including those of either timing', 'tactic', {cardType: ['reactive']}, ['Weather the Storm', 'Back Door']],
+        ['tactics by timing, including those of either timing', 'tactic', {cardType: ['reactive']}, ['Back Door', 'Weather the Storm']],
         ['crises by kind', 'crisis', {cardType: ['crisis_extract']}, ['Vault Breach']],
         ['crises by threat limit', 'crisis', {threatLimit: [18]}, ['Ion Storm']],
         ['box sets by the affiliations of their miniatures', 'boxSet', {affiliation: ['skywatch']}, ['Core Set']],
@@ -27,7 +27,7 @@ describe('filterEntries', () => {
     });
 
     it('accepts any selected value of one facet', () => {
-        expect(findNames('character', {threat: [2, 4]})).toEqual(['Stormcaller', 'Élan']);
+        expect(findNames('character', {threat: [2, 4]})).toEqual(['Élan', 'Stormcaller']);
     });
 
     it('requires every filtered facet', () => {

@@ -15,13 +15,13 @@ function groupNames(filters) {
 describe('groupByAffiliation', () => {
     it('lists an entry under each of its affiliations', () => {
         expect(groupNames([])).toEqual([
-            ['skywatch', ['Stormcaller', 'Kestrel']],
-            ['wildkin', ['Old Fang', 'Kestrel']],
+            ['skywatch', ['Kestrel', 'Stormcaller']],
+            ['wildkin', ['Kestrel', 'Old Fang']],
             [NO_AFFILIATION, ['Élan']],
         ]);
     });
 
     it('has groups only for the filtered affiliations', () => {
-        expect(groupNames([{facet: 'affiliation', value: 'wildkin'}])).toEqual([['wildkin', ['Old Fang', 'Kestrel']]]);
+        expect(groupNames([{facet: 'affiliation', value: 'wildkin'}])).toEqual([['wildkin', ['Kestrel', 'Old Fang']]]);
     });
 });

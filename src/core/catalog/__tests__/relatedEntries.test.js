@@ -28,6 +28,10 @@ describe('related entries', () => {
         expect(getNames(getCardBoxSets(catalog, statCard))).toEqual(['Core Set', 'Sculpt Pack']);
     });
 
+    it('finds no box set for a retired card, as a box set does not list it', () => {
+        expect(getCardBoxSets(catalog, buildTacticCard({id: 'dangling'}))).toEqual([]);
+    });
+
     it('finds the box sets of a miniature', () => {
         expect(getNames(getMiniatureBoxSets(catalog, miniature))).toEqual(['Sculpt Pack']);
     });

@@ -12,7 +12,17 @@ describe('applyCatalogUpdate', () => {
     it('replaces a changed row and keeps the others', () => {
         const changedCard = {...airCover, text: 'New wording'};
 
-        expect(applyCatalogUpdate(snapshot, buildDelta({cards: [changedCard]})).cards).toEqual([downlink, changedCard]);
+        expect(applyCatalogUpdate(snapshot, buildDelta({cards: [changedCard]})).cards).toEqual([changedCard, downlink]);
+    });
+
+    it('stores a downloaded table in name order', () => {
+        expect(applyCatalogUpdate(null, buildCatalogUpdate({cards: [downlink, airCover]})).cards).toEqual([airCover, downlink]);
+    });
+
+    it('keeps name order when a row is renamed', () => {
+        const renamedCard = {...airCover, name: 'Top Cover'};
+
+        expect(applyCatalogUpdate(snapshot, buildDelta({cards: [renamedCard]})).cards).toEqual([downlink, renamedCard]);
     });
 
     it('keeps the identity of a table that did not change', () => {

@@ -8,7 +8,7 @@ describe('groupPickerEntries', () => {
     it("orders tactics by the roster's affiliation, then unrestricted, then other affiliations", () => {
         const groups = groupPickerEntries(entriesByType.tactic, 'wildkin', []);
 
-        expect(groups.map(({entries}) => entries.map(({name}) => name))).toEqual([['Call the Hunt'], ['Downlink', 'Plan B', 'Kestrel'], ['Air Cover']]);
+        expect(groups.map(({entries}) => entries.map(({name}) => name))).toEqual([['Call the Hunt'], ['Downlink', 'Kestrel', 'Plan B'], ['Air Cover']]);
     });
 
     it('returns one group of characters when affiliationId is null', () => {

@@ -21,17 +21,17 @@ describe('searchEntries', () => {
 
 describe('searchEntries by threat, type or affiliation', () => {
     it.each(['threat 3', 'Threat: 3', '3 threat', '3-threats', '3t', 't3'])('lists the characters of %j', (queryText) => {
-        expect(findNames(entries, queryText)).toEqual(['Old Fang', 'Kestrel']);
+        expect(findNames(entries, queryText)).toEqual(['Kestrel', 'Old Fang']);
     });
 
     it.each([
-        ['an affiliation', 'wildkin', ['Old Fang', 'Kestrel']],
+        ['an affiliation', 'wildkin', ['Kestrel', 'Old Fang']],
         ['an affiliation and a threat', 'skywatch 3', ['Kestrel']],
         ['an unfinished affiliation', 'threat 3 skyw', ['Kestrel']],
         ['an affiliation and a type', 'skywatch tactics', ['Air Cover']],
         ['an affiliation and a keyword', 'wildkin stealth', ['Kestrel']],
         ['an affiliation and a word of the text', 'wildkin token', ['Old Fang']],
-        ['a timing', 'reactive tactic cards', ['Weather the Storm', 'Back Door']],
+        ['a timing', 'reactive tactic cards', ['Back Door', 'Weather the Storm']],
         ['a kind of crisis and a threat limit', 'extract 17', ['Vault Breach']],
         ['a name and a type', 'storm crisis', ['Ion Storm']],
         ['a name and a threat', 'storm 4', ['Stormcaller']],

@@ -8,7 +8,7 @@ import {selectIsGrouped, selectSortOrder} from 'app/store/browseSlice';
 import {selectCatalog} from 'app/store/catalogSlice';
 import {getApplicableFilters, removeFilters} from 'core/browse/filters';
 import {canGroupByAffiliation, groupByAffiliation} from 'core/browse/groupEntries';
-import {resolveSortOrder, sortEntries} from 'core/browse/sortEntries';
+import {applySortOrder, resolveSortOrder} from 'core/browse/sortEntries';
 import {EmptySegment} from './EmptySegment';
 import {EntryList} from './EntryList';
 import {SegmentTabs} from './SegmentTabs';
@@ -25,7 +25,7 @@ export function BrowseView({listRef, segment, filters, scrollAnchors, onChangeSe
     const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
 
     const segmentFilters = useMemo(() => getApplicableFilters(filters, segment), [filters, segment]);
-    const sortedEntries = useMemo(() => sortEntries(entriesByType[segment], sortOrder), [entriesByType, segment, sortOrder]);
+    const sortedEntries = useMemo(() => applySortOrder(entriesByType[segment], sortOrder), [entriesByType, segment, sortOrder]);
     const {filteredItems: entries, suggestion} = useFilteredItems(sortedEntries, segmentFilters);
     const groups = useMemo(
         () => (isGrouped ? groupByAffiliation(entries, affiliationsById, segmentFilters) : [{entries}]),

@@ -2,7 +2,7 @@ import {useField} from 'formik';
 import without from 'lodash/without';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
-import {useMemo, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
@@ -13,7 +13,6 @@ import {OptionSheet} from 'app/components/OptionSheet';
 import {Section} from 'app/components/Section';
 import {useShowToast} from 'app/providers/ToastProvider';
 import {selectCatalog} from 'app/store/catalogSlice';
-import {sortEntries} from 'core/browse/sortEntries';
 import {getRowsByIds} from 'core/catalog/getRowsByIds';
 import {getAffiliationColor} from 'server/domain/artColors';
 import {MAX_CUSTOM_CARD_AFFILIATION_COUNT} from 'server/domain/limits';
@@ -26,10 +25,9 @@ export function AffiliationsField() {
     const [{value: affiliationIds}, , {setValue}] = useField('affiliationIds');
     const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-    const sortedAffiliations = useMemo(() => sortEntries(affiliations), [affiliations]);
     const selectedAffiliations = getRowsByIds(affiliationsById, affiliationIds);
     const selectedIds = selectedAffiliations.map(({id}) => id);
-    const options = without(sortedAffiliations, ...selectedAffiliations).map((affiliation) => ({
+    const options = without(affiliations, ...selectedAffiliations).map((affiliation) => ({
         value: affiliation.id,
         label: affiliation.name,
         leading: <ColorDot color={getAffiliationColor(affiliation)} />,

@@ -9,7 +9,6 @@ import {ColorDot} from 'app/components/ColorDot';
 import {OptionSheet} from 'app/components/OptionSheet';
 import {joinDetails} from 'app/i18n/describeEntry';
 import {selectCatalog} from 'app/store/catalogSlice';
-import {sortEntries} from 'core/browse/sortEntries';
 import {getAffiliationColor} from 'server/domain/artColors';
 import {CLASSIC_FORMAT} from 'server/domain/rosterFormats';
 
@@ -17,7 +16,7 @@ import {CLASSIC_FORMAT} from 'server/domain/rosterFormats';
 function listAffiliationOptions({sections}, catalog, t) {
     const countMembers = (affiliation) => sections.characters.filter(({entry}) => entry.affiliationIds.includes(affiliation?.id)).length;
 
-    return [null, ...orderBy(sortEntries(catalog.affiliations), countMembers, 'desc')].map((affiliation) => ({
+    return [null, ...orderBy(catalog.affiliations, countMembers, 'desc')].map((affiliation) => ({
         value: affiliation?.id ?? null,
         label: affiliation?.name ?? t('noAffiliation'),
         description: countMembers(affiliation) > 0 && t('editor.memberCount', {count: countMembers(affiliation)}),
@@ -26,7 +25,7 @@ function listAffiliationOptions({sections}, catalog, t) {
 }
 
 function listFormatOptions(catalog, t) {
-    return [CLASSIC_FORMAT, ...sortEntries(catalog.rosterFormats)].map((format) => {
+    return [CLASSIC_FORMAT, ...catalog.rosterFormats].map((format) => {
         const {maxCharacterCount, maxTacticCount, secureCrisisCount, extractCrisisCount, bannedCardIds, restrictedCardIds} = format;
         const counts = t('editor.formatCounts', {maxCharacterCount, maxTacticCount, secureCrisisCount, extractCrisisCount});
         const rules = joinDetails([

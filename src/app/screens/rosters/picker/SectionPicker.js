@@ -13,7 +13,7 @@ import {selectCatalog} from 'app/store/catalogSlice';
 import {selectCustomEntries} from 'app/store/customCardSelectors';
 import {SCREEN_MARGIN} from 'app/theme/tokens';
 import {removeFilters} from 'core/browse/filters';
-import {sortEntries} from 'core/browse/sortEntries';
+import {mergeByName} from 'core/catalog/nameOrder';
 import {ENTRY_TYPE_BY_SECTION, listSectionEntries} from 'core/roster/entryReferences';
 import {searchEntries} from 'core/search/searchEntries';
 import {PickerList} from './PickerList';
@@ -38,7 +38,7 @@ export function SectionPicker({roster, section, ...listProps}) {
     const entryType = ENTRY_TYPE_BY_SECTION[section];
 
     const entries = useMemo(
-        () => sortEntries([...listSectionEntries(section, catalog), ...(section === 'characters' ? customEntries : [])]),
+        () => mergeByName(listSectionEntries(section, catalog), section === 'characters' ? customEntries : []),
         [section, catalog, customEntries],
     );
     const matchingEntries = useMemo(() => searchEntries(entries, queryText), [entries, queryText]);
