@@ -28,9 +28,13 @@ async function waitUntilSettled() {
 export const test = baseTest.extend({
     catalogFile: [CATALOG_FILE && JSON.parse(readFileSync(CATALOG_FILE, 'utf8')), {option: true}],
 
+    async device({device}, provide) {
+        await device.page.addInitScript(installToastTimers);
+        await provide(device);
+    },
+
     /** `captureScreen(name)` writes screenshots/PROJECT/NAME-dark.png and NAME-light.png, and checks the screen's controls. */
     async captureScreen({page}, provide, {project}) {
-        await page.addInitScript(installToastTimers);
         await provide(async (name) => {
             await runWithToastPaused(page, async () => {
                 for (const colorScheme of ['dark', 'light']) {

@@ -35,7 +35,7 @@ test('a diagram', async ({device, captureScreen}) => {
     await launchRulesTab(device);
     await device.getButton(/^5 Attacks/).click();
     await jumpToHeading(device, 'Special attacks');
-    await device.getButton('Enlarge diagram').waitFor();
+    await device.getButton('Enlarge diagram').scrollIntoViewIfNeeded();
     await captureScreen('rules-reader-image');
     await device.getButton('Enlarge diagram').click();
     await captureScreen('rules-reader-image-viewer');
