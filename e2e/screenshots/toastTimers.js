@@ -7,16 +7,14 @@ export function installToastTimers() {
     const TOAST_DURATIONS_MS = [3000, 7000];
     const TICK_MS = 100;
     const setNativeTimeout = window.setTimeout;
-    window.captureState = {isCapturing: false, captureCount: 0};
 
     // A stalled page drops an interval's ticks, and `clearTimeout` accepts an interval's id.
     function setToastTimeout(callback, durationMs) {
-        const initialCaptureCount = window.captureState.captureCount;
+        const startTime = performance.now();
         let remainingMs = durationMs;
         const intervalId = setInterval(() => {
-            const {isCapturing, captureCount} = window.captureState;
-            remainingMs -= isCapturing ? 0 : TICK_MS;
-            if (remainingMs <= 0 || captureCount > initialCaptureCount) {
+            remainingMs -= window.isCapturing ? 0 : TICK_MS;
+            if (remainingMs <= 0 || window.captureEndTime > startTime) {
                 clearInterval(intervalId);
                 callback();
             }
@@ -31,10 +29,11 @@ export function installToastTimers() {
 /** Keeps the page's toast on screen for as long as `capture` takes, and out of the next capture. */
 export async function runWithToastPaused(page, capture) {
     await page.evaluate(() => {
-        window.captureState.isCapturing = true;
+        window.isCapturing = true;
     });
     await capture();
     await page.evaluate(() => {
-        window.captureState = {isCapturing: false, captureCount: window.captureState.captureCount + 1};
+        window.isCapturing = false;
+        window.captureEndTime = performance.now();
     });
 }
