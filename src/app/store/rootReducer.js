@@ -4,6 +4,7 @@ import {browseReducer} from './browseSlice';
 import {catalogReducers} from './catalogSlice';
 import {customCardDraftsReducer} from './customCardDraftsSlice';
 import {lastSeenReducer} from './lastSeenSlice';
+import {moderationReducer} from './moderationSlice';
 import {readingReducer} from './readingSlice';
 import {recordsReducers} from './recordsSlice';
 import {rosterDraftsReducer} from './rosterDraftsSlice';
@@ -21,6 +22,7 @@ const PERSISTED_REDUCERS = {
     ...catalogReducers,
     customCardDrafts: customCardDraftsReducer,
     lastSeen: lastSeenReducer,
+    moderation: moderationReducer,
     reading: readingReducer,
     rosterDrafts: rosterDraftsReducer,
     session: sessionReducer,

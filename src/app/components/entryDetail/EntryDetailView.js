@@ -10,8 +10,11 @@ import {IconButton} from '../IconButton';
 import {ImageViewer} from '../imageViewer/ImageViewer';
 import {ThreatBadge} from '../ThreatBadge';
 
-/** The HeroScrollView of an entry: its name, its threat and its image, which opens full screen. `badgeLabel` stands beside the threat. */
-export function EntryDetailView({entry, subtitle, badgeLabel, chips, ...scrollViewProps}) {
+/**
+ * The HeroScrollView of an entry: its name, its threat and its image, which opens full screen. `badgeLabel` stands beside the threat.
+ * `barAction` holds the props of an IconButton at the end of the bar.
+ */
+export function EntryDetailView({entry, subtitle, badgeLabel, chips, barAction, ...scrollViewProps}) {
     const {t} = useTranslation('cards');
     const [isViewerOpen, setIsViewerOpen] = useState(false);
     const {name, color, imagePath, threat} = entry;
@@ -29,11 +32,14 @@ export function EntryDetailView({entry, subtitle, badgeLabel, chips, ...scrollVi
         </HeroHeader>
     );
 
-    function renderActions({isCollapsed}) {
-        if (isCollapsed) {
-            return threat !== null && <ThreatBadge threat={threat} />;
-        }
-        return openViewer && <IconButton icon={Maximize2} variant="onArt" label={t('image.open')} onPress={openViewer} />;
+    function renderActions({buttonVariant, isCollapsed}) {
+        return (
+            <>
+                {isCollapsed && threat !== null && <ThreatBadge threat={threat} />}
+                {!isCollapsed && openViewer && <IconButton icon={Maximize2} variant="onArt" label={t('image.open')} onPress={openViewer} />}
+                {barAction && <IconButton variant={buttonVariant} {...barAction} />}
+            </>
+        );
     }
 
     return (

@@ -1,5 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 import {createRef} from 'react';
+import {addReportedSlug, hideAuthor} from 'app/store/moderationSlice';
 import {setIsOnline} from 'app/store/statusSlice';
 import {ApiError} from 'core/api/ApiError';
 import {MAX_SEARCH_QUERY_LENGTH} from 'server/domain/limits';
@@ -18,8 +19,8 @@ function buildPage(rosters, nextCursor = null) {
     return {rosters: rosters.map(buildPublishedRoster), nextCursor};
 }
 
-/** Each of `responses` answers one request, and an Error among them rejects it. */
-async function renderPublished(responses) {
+/** Each of `responses` answers one request, and an Error among them rejects it. `action` is dispatched before the first request. */
+async function renderPublished(responses, action) {
     const queries = [];
     function handleRequest({params: {query}}) {
         const response = responses[queries.length];
@@ -28,7 +29,11 @@ async function renderPublished(responses) {
     }
     const props = {listRef: createRef(), onOpenRoster: jest.fn()};
     const services = createFakeServices({api: createFakeApi({'GET /rosters/public': handleRequest})});
-    const rendered = await renderWithProviders(<PublishedRosters isFocused {...props} />, {tables: buildRosterTables(), services});
+    const rendered = await renderWithProviders(<></>, {tables: buildRosterTables(), services});
+    if (action) {
+        rendered.store.dispatch(action);
+    }
+    await screen.rerenderAsync(<PublishedRosters isFocused {...props} />);
     return {...rendered, props, queries};
 }
 
@@ -114,5 +119,56 @@ describe('PublishedRosters', () => {
         await act(async () => store.dispatch(setIsOnline(false)));
 
         expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
+    });
+});
+
+describe('PublishedRosters with hidden rosters', () => {
+    const HIDE_ACTION = hideAuthor('Nimble Otter');
+    const VISIBLE_ROSTER = {slug: 'visible', name: 'Feral hours', ownerDisplayName: 'Jade Heron'};
+
+    it('omits a reported roster and keeps the others of its author', async () => {
+        await renderPublished([buildPage([{}, ...SECOND_PAGE.rosters])], addReportedSlug(SHARE_SLUG));
+
+        expect(await screen.findByText('Slow burn')).toBeOnTheScreen();
+        expect(screen.queryByText('League night')).toBeNull();
+    });
+
+    it('loads past pages that are entirely hidden', async () => {
+        const {queries} = await renderPublished([FIRST_PAGE, buildPage([{slug: 'second'}], 3), buildPage([VISIBLE_ROSTER])], HIDE_ACTION);
+
+        expect(await screen.findByText('Feral hours')).toBeOnTheScreen();
+        expect(queries.map(({cursor}) => cursor)).toEqual([undefined, 7, 3]);
+    });
+
+    it('loads past hidden pages that follow a visible one', async () => {
+        const lastPage = buildPage([{...VISIBLE_ROSTER, slug: 'last', name: 'Last stop'}]);
+
+        await renderPublished([buildPage([VISIBLE_ROSTER], 9), FIRST_PAGE, buildPage([{slug: 'second'}], 3), lastPage], HIDE_ACTION);
+
+        expect(await screen.findByText('Last stop')).toBeOnTheScreen();
+    });
+
+    it('retries a page that failed after a hidden one', async () => {
+        const {user} = await renderPublished([FIRST_PAGE, UNREACHABLE_ERROR, FIRST_PAGE, buildPage([VISIBLE_ROSTER])], HIDE_ACTION);
+        await screen.findByText('Couldn’t load published rosters');
+
+        await user.press(screen.getByRole('button', {name: 'Retry'}));
+
+        expect(await screen.findByText('Feral hours')).toBeOnTheScreen();
+    });
+
+    it('says that every roster is hidden instead of that nothing is published', async () => {
+        await renderPublished([FIRST_PAGE, SECOND_PAGE], HIDE_ACTION);
+
+        expect(await screen.findByText(/^Every published roster is/)).toBeOnTheScreen();
+    });
+
+    it("shows an author's rosters again after Unhide", async () => {
+        const {user} = await renderPublished([buildPage([{}, VISIBLE_ROSTER])], HIDE_ACTION);
+
+        await user.press(await screen.findByRole('button', {name: /^1 hidden author/}));
+        await user.press(await screen.findByRole('button', {name: 'Unhide Nimble Otter'}));
+
+        expect(await screen.findByText('League night')).toBeOnTheScreen();
     });
 });

@@ -7,13 +7,14 @@ import {TextButton} from 'app/components/TextButton';
 import {selectIsOnline} from 'app/store/statusSlice';
 import {useTheme} from 'app/theme/ThemeProvider';
 import {GAP, SCREEN_MARGIN, TOUCH_TARGET_SIZE} from 'app/theme/tokens';
+import {HiddenAuthorsBanner} from '../moderation/HiddenAuthorsBanner';
 import {RetryBanner} from '../RetryBanner';
 import {PublishedRosterCard} from './PublishedRosterCard';
 
 const getSlug = ({slug}) => slug;
 
 /** `search` is the result of `usePublishedRosters`. Nearing the end of the list loads the next page. */
-export function PublishedList({listRef, search, refreshControl, onOpenRoster}) {
+export function PublishedList({listRef, search, refreshControl, onOpenRoster, onOpenHiddenAuthors}) {
     const {t} = useTranslation('sharing');
     const {colors} = useTheme();
     const isOnline = useSelector(selectIsOnline);
@@ -52,6 +53,7 @@ export function PublishedList({listRef, search, refreshControl, onOpenRoster}) {
                 data={rosters}
                 keyExtractor={getSlug}
                 renderItem={renderCard}
+                ListHeaderComponent={<HiddenAuthorsBanner onPress={onOpenHiddenAuthors} style={styles.header} />}
                 ListFooterComponent={renderFooter()}
                 onEndReached={handleEndReached}
                 onEndReachedThreshold={1}
@@ -65,5 +67,6 @@ export function PublishedList({listRef, search, refreshControl, onOpenRoster}) {
 const styles = StyleSheet.create({
     banner: {marginHorizontal: SCREEN_MARGIN, marginBottom: GAP},
     content: {paddingHorizontal: SCREEN_MARGIN, paddingBottom: 4},
+    header: {marginBottom: GAP},
     footer: {minHeight: TOUCH_TARGET_SIZE, marginBottom: GAP},
 });

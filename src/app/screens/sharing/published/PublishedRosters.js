@@ -6,6 +6,7 @@ import {SearchField} from 'app/components/SearchField';
 import {useRefreshControl} from 'app/hooks/useRefreshControl';
 import {useTheme} from 'app/theme/ThemeProvider';
 import {GAP, SCREEN_MARGIN} from 'app/theme/tokens';
+import {HiddenAuthorsSheet} from '../moderation/HiddenAuthorsSheet';
 import {NoPublishedRosters} from './NoPublishedRosters';
 import {PublishedList} from './PublishedList';
 import {usePublishedRosters} from './usePublishedRosters';
@@ -18,6 +19,8 @@ export function PublishedRosters({listRef, isFocused, onOpenRoster, onShowMyRost
     const search = usePublishedRosters(queryText, isFocused);
     const refreshControl = useRefreshControl(() => search.refetch({refetchCachedPages: false}));
     const hasRosters = search.rosters.length > 0;
+    const [isHiddenAuthorsOpen, setIsHiddenAuthorsOpen] = useState(false);
+    const openHiddenAuthors = () => setIsHiddenAuthorsOpen(true);
 
     return (
         <>
@@ -34,12 +37,24 @@ export function PublishedRosters({listRef, isFocused, onOpenRoster, onShowMyRost
                 />
             </View>
             {hasRosters ? (
-                <PublishedList listRef={listRef} search={search} refreshControl={refreshControl} onOpenRoster={onOpenRoster} />
+                <PublishedList
+                    listRef={listRef}
+                    search={search}
+                    refreshControl={refreshControl}
+                    onOpenRoster={onOpenRoster}
+                    onOpenHiddenAuthors={openHiddenAuthors}
+                />
             ) : (
                 <ScreenScrollView refreshControl={refreshControl}>
-                    <NoPublishedRosters search={search} onClearSearch={() => setQueryText('')} onShowMyRosters={onShowMyRosters} />
+                    <NoPublishedRosters
+                        search={search}
+                        onClearSearch={() => setQueryText('')}
+                        onShowMyRosters={onShowMyRosters}
+                        onOpenHiddenAuthors={openHiddenAuthors}
+                    />
                 </ScreenScrollView>
             )}
+            <HiddenAuthorsSheet isOpen={isHiddenAuthorsOpen} onClose={() => setIsHiddenAuthorsOpen(false)} />
         </>
     );
 }

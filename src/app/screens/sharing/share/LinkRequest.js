@@ -3,6 +3,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Link from 'lucide-react-native/icons/link';
 import Lock from 'lucide-react-native/icons/lock';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import ShieldBan from 'lucide-react-native/icons/shield-ban';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {EmptyState} from 'app/components/EmptyState';
@@ -12,7 +13,7 @@ import {describeSharingError} from '../describeSharingError';
 import {QrCode} from './QrCode';
 
 /** Stands in for the link of a private roster: the pending request for one, its `error`, or the way to send it. */
-export function LinkRequest({isPending, error, onCreateLink}) {
+export function LinkRequest({isPending, error, onCreateLink, onClose}) {
     const {t} = useTranslation('sharing');
 
     if (isPending) {
@@ -23,6 +24,18 @@ export function LinkRequest({isPending, error, onCreateLink}) {
                     {t('link.creating')}
                 </Text>
             </>
+        );
+    }
+    if (error?.code === 'roster_taken_down') {
+        const closeAction = {label: t('common:close'), variant: 'secondary', onPress: onClose};
+        return (
+            <EmptyState
+                icon={ShieldBan}
+                color={ART_COLORS.red}
+                title={t('link.takenDownTitle')}
+                message={describeSharingError(error, t)}
+                action={closeAction}
+            />
         );
     }
     if (error) {

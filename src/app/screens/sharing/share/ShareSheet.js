@@ -43,7 +43,7 @@ export function ShareSheet({workingCopy: {id, draft, record}, roster, isOpen, on
 
     return (
         <LinkSheet roster={roster} slug={record.shareSlug} isOpen={isOpen} onClose={onClose} headerAction={stopButton}>
-            {record.shareSlug ? renderNotice() : <LinkRequest isPending={isPending} error={error} onCreateLink={createLink} />}
+            {record.shareSlug ? renderNotice() : <LinkRequest isPending={isPending} error={error} onCreateLink={createLink} onClose={onClose} />}
         </LinkSheet>
     );
 }
