@@ -1,6 +1,6 @@
 import {configureStore, createListenerMiddleware} from '@reduxjs/toolkit';
 import zipObject from 'lodash/zipObject';
-import {persistReducer, persistStore} from 'redux-persist';
+import {FLUSH, persistReducer, persistStore} from 'redux-persist';
 import {createSessionClient} from 'app/sync/createSessionClient';
 import {createTaskQueue} from 'app/sync/createTaskQueue';
 import {catalogReducers} from './catalogSlice';
@@ -35,7 +35,7 @@ export async function createAppStore(services) {
                 store.dispatch(addFailedStorageKey(key));
             },
         });
-        return persistReducer(persistConfigs[key], reducer);
+        return keepStateOnFlush(persistReducer(persistConfigs[key], reducer));
     }
 
     /** redux-persist writes a slice only when it changes, so it never repeats a failed write itself. */
@@ -66,6 +66,14 @@ export async function createAppStore(services) {
     });
     const persistor = await rehydrateStore(store);
     return store;
+}
+
+/** redux-persist answers a flush with a copy of the slice, which would invalidate whatever is memoized on it at every save. */
+function keepStateOnFlush(persistedReducer) {
+    return (state, action) => {
+        const nextState = persistedReducer(state, action);
+        return action.type === FLUSH ? state : nextState;
+    };
 }
 
 function rehydrateStore(store) {

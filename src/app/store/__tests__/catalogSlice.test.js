@@ -35,6 +35,15 @@ describe('receiveCatalogUpdate', () => {
         expect(await listWrittenKeys(2)).toEqual(['catalogUpdateLog']);
     });
 
+    it('does not index the catalog again when a later save flushes storage', async () => {
+        await storeUpdate(2);
+        const catalog = selectCatalog(store.getState());
+
+        await flushStore(store);
+
+        expect(selectCatalog(store.getState())).toBe(catalog);
+    });
+
     it('replays the updates in order after a restart', async () => {
         await storeUpdate(2);
         await storeUpdate(3);

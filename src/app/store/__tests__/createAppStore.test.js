@@ -41,6 +41,15 @@ describe('createAppStore', () => {
         expect(setItem.mock.calls.map(([key]) => key)).toEqual(['settings']);
     });
 
+    it('keeps the identity of the state across a flush', async () => {
+        const {store} = await createFlushedStore();
+        const state = store.getState();
+
+        await flushStore(store);
+
+        expect(store.getState()).toBe(state);
+    });
+
     it('rejects without a write when a read fails', async () => {
         const storage = {getItem: jest.fn().mockRejectedValue(new Error('disk error')), setItem: jest.fn()};
 
