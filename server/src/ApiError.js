@@ -12,3 +12,8 @@ export class ApiError extends Error {
 export function createUnauthorizedError(message) {
     return new ApiError(401, 'unauthorized', message);
 }
+
+export function createRateLimitError(message, delayMs) {
+    const retryAfterSeconds = Math.max(1, Math.ceil(delayMs / 1000));
+    return new ApiError(429, 'rate_limited', `${message}; retry after ${retryAfterSeconds} seconds`, {retryAfterSeconds});
+}

@@ -1,5 +1,5 @@
 import {RateLimiterRes} from 'rate-limiter-flexible';
-import {ApiError} from '../ApiError.js';
+import {createRateLimitError} from '../ApiError.js';
 
 const HOUR_SECONDS = 60 * 60;
 const DAY_SECONDS = 24 * HOUR_SECONDS;
@@ -16,11 +16,10 @@ export function createCodeRequestLimiter(rateLimitRepository, {resendIntervalSec
         .filter(({duration}) => duration > 0)
         .map(({keyName, ...options}) => ({keyName, limiter: rateLimitRepository.createLimiter(options)}));
 
-    async function createRateLimitError(keys) {
+    async function getRetryDelayMs(keys) {
         const states = await Promise.all(limits.map(({keyName, limiter}) => limiter.get(keys[keyName])));
         const delaysMs = states.filter((state) => state?.remainingPoints === 0).map((state) => state.msBeforeNext);
-        const retryAfterSeconds = Math.ceil(Math.max(1, ...delaysMs) / 1000);
-        return new ApiError(429, 'rate_limited', `too many code requests; retry after ${retryAfterSeconds} seconds`, {retryAfterSeconds});
+        return Math.max(0, ...delaysMs);
     }
 
     return {
@@ -30,7 +29,7 @@ export function createCodeRequestLimiter(rateLimitRepository, {resendIntervalSec
                     await limiter.consume(keys[keyName]);
                 }
             } catch (rejection) {
-                throw rejection instanceof RateLimiterRes ? await createRateLimitError(keys) : rejection;
+                throw rejection instanceof RateLimiterRes ? createRateLimitError('too many code requests', await getRetryDelayMs(keys)) : rejection;
             }
         },
 

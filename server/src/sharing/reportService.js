@@ -1,6 +1,6 @@
 import {createHash} from 'node:crypto';
 import {RateLimiterRes} from 'rate-limiter-flexible';
-import {ApiError} from '../ApiError.js';
+import {createRateLimitError} from '../ApiError.js';
 import {createUnknownSlugError, parseShareSlug} from './shareSlug.js';
 
 /** The players at one event can share an IP address. */
@@ -14,11 +14,6 @@ function getRateLimitKey(ipAddress) {
     return createHash('sha256').update(ipAddress).digest('hex').slice(0, KEY_HEX_DIGIT_COUNT);
 }
 
-function createRateLimitError({msBeforeNext}) {
-    const retryAfterSeconds = Math.max(1, Math.ceil(msBeforeNext / 1000));
-    return new ApiError(429, 'rate_limited', `too many reports; retry after ${retryAfterSeconds} seconds`, {retryAfterSeconds});
-}
-
 /** Accepts reports from anyone, signed in or not. A report holds nothing about its sender. */
 export function createReportService({reportRepository, rateLimitRepository, clock}) {
     const limiter = rateLimitRepository.createLimiter({keyPrefix: 'report-ip-hour', points: REPORT_LIMIT_PER_IP_PER_HOUR, duration: HOUR_SECONDS});
@@ -27,7 +22,7 @@ export function createReportService({reportRepository, rateLimitRepository, cloc
         try {
             await limiter.consume(getRateLimitKey(ipAddress));
         } catch (rejection) {
-            throw rejection instanceof RateLimiterRes ? createRateLimitError(rejection) : rejection;
+            throw rejection instanceof RateLimiterRes ? createRateLimitError('too many reports', rejection.msBeforeNext) : rejection;
         }
     }
 
