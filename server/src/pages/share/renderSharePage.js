@@ -1,7 +1,7 @@
 import {renderPage} from '../renderPage.js';
 import {buildRosterView} from './buildRosterView.js';
 
-const NOT_FOUND_MESSAGE = {title: 'Roster no longer available', description: 'Its owner deleted it or stopped sharing it. Ask them for a new link.'};
+const NOT_FOUND_MESSAGE = {title: 'Roster no longer available', description: 'It was deleted, made private or taken down. Ask its owner for a new link.'};
 const OUTAGE_MESSAGE = {
     title: 'Couldn’t load this roster',
     description: 'Rollcall is having trouble right now. Try again in a minute.',
