@@ -2,6 +2,7 @@ import {receiveCatalogUpdate} from 'app/store/catalogSlice';
 import {createAppStore} from 'app/store/createAppStore';
 import {buildCatalogUpdate} from './builders/catalog';
 import {createFakeServices} from './fakes/createFakeServices';
+import {flushWrites} from './flushWrites';
 import {signInTestUser} from './signInTestUser';
 
 /** Creates the real store on fake services. With `tables`, it holds a synced catalog of those rows, and with `account` a signed-in user. */
@@ -17,5 +18,5 @@ export async function createTestStore({tables, account, services = createFakeSer
 }
 
 export function flushStore(store) {
-    return store.dispatch((_dispatch, _getState, {flushStorage}) => flushStorage());
+    return store.dispatch(flushWrites);
 }
