@@ -37,7 +37,7 @@ export async function createSimulatedDevice(server) {
     const services = createFakeServices({api: {request}});
     const launchApp = () => createAppStore({...services, storage: createChunkedStorage(createFakeKeyValueStore(valuesByKey))});
     let store = await launchApp();
-    await store.dispatch(signInTestUser({user: server.user}));
+    await store.dispatch(signInTestUser({user: server.user, isFirstPullDone: false}));
     await flushStore(store);
 
     return {

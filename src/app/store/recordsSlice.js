@@ -1,6 +1,6 @@
 import {createSlice, original} from '@reduxjs/toolkit';
 import pick from 'lodash/pick';
-import {applyEdit, clearRejection, discardPendingMutation, rejectMutation, startMutation} from 'core/sync/recordState';
+import {applyEdit, clearRejection, discardPendingMutation, keepHigherQuantity, rejectMutation, startMutation} from 'core/sync/recordState';
 import {applyPushResponse, copyRecordTable, EMPTY_RECORD_TABLE, mergeServerRecords, updateRecordState} from 'core/sync/recordTable';
 import {CUSTOM_CARD, OWNED_ITEM, ROSTER} from 'core/sync/recordTypes';
 import {selectUserId, signedIn, signedOut} from './sessionSlice';
@@ -41,9 +41,13 @@ const recordsSlice = createSlice({
                 }
             }
         }),
-        applyPulledPage: createTableReducer((table, {records, cursor}) => {
+        applyPulledPage: createTableReducer((table, {recordType, records, cursor, hasMore}) => {
             mergeServerRecords(table, records);
+            if (recordType === OWNED_ITEM && !table.isFirstPullDone) {
+                records.forEach(({id}) => updateRecordState(table, id, keepHigherQuantity));
+            }
             table.cursor = cursor;
+            table.isFirstPullDone ||= !hasMore;
         }),
         storeServerRecord: createTableReducer((table, {serverRecord}) => mergeServerRecords(table, [serverRecord])),
     },

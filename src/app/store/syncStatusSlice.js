@@ -42,7 +42,7 @@ export const selectConflicts = (state) => state.syncStatus.conflicts;
 
 /** Returns `done` for a guest and once this device has pulled the user's records. Until then it returns `loading` or `failed`. */
 export function selectFirstPullStatus(state) {
-    if (!selectIsSignedIn(state) || RECORD_TYPES.every((recordType) => selectRecordTable(state, recordType).cursor !== null)) {
+    if (!selectIsSignedIn(state) || RECORD_TYPES.every((recordType) => selectRecordTable(state, recordType).isFirstPullDone)) {
         return 'done';
     }
     return selectIsSyncing(state) ? 'loading' : 'failed';

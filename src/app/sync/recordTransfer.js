@@ -22,6 +22,10 @@ const PATHS = {[ROSTER]: '/rosters', [CUSTOM_CARD]: '/custom-cards', [OWNED_ITEM
  * @param {SyncContext} context
  */
 export async function pushRecords(context, recordType) {
+    // The server keeps the later quantity and makes no conflict copy, so such a mark would overwrite the account's.
+    if (recordType === OWNED_ITEM && hasMarksBeforeFirstPull(context.getState())) {
+        await pullRecords(context, OWNED_ITEM);
+    }
     const mutations = startPendingMutations(context, recordType);
     if (mutations.length === 0) {
         return;
@@ -39,6 +43,11 @@ export async function pushRecords(context, recordType) {
         context.dispatch(applyPushResults({userId: context.userId, recordType, results}));
     }
     await pushRecords(context, recordType);
+}
+
+function hasMarksBeforeFirstPull(state) {
+    const {isFirstPullDone, statesById} = selectRecordTable(state, OWNED_ITEM);
+    return !isFirstPullDone && Object.values(statesById).some(canStartMutation);
 }
 
 /** Returns every in-flight mutation, deletions first: they free room under the per-user limits. */
@@ -74,11 +83,11 @@ function isRejection({status}) {
 export async function pullRecords({userId, dispatch, getState}, recordType) {
     let page;
     do {
-        const {cursor} = selectRecordTable(getState(), recordType);
-        page = await dispatch(requestWithSession('GET', PATHS[recordType], {params: {query: {since: cursor ?? 0}}}));
+        const {cursor, isFirstPullDone} = selectRecordTable(getState(), recordType);
+        page = await dispatch(requestWithSession('GET', PATHS[recordType], {params: {query: {since: cursor}}}));
         // Applying an empty page would copy the table and re-render every list of its records.
-        if (page.records.length > 0 || cursor === null) {
-            dispatch(applyPulledPage({userId, recordType, records: page.records, cursor: page.cursor}));
+        if (page.records.length > 0 || !isFirstPullDone) {
+            dispatch(applyPulledPage({userId, recordType, ...page}));
         }
     } while (page.hasMore);
 }

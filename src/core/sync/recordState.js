@@ -80,6 +80,13 @@ export function discardPendingMutation(recordState) {
     return {...recordState, pendingMutation: null};
 }
 
+/** Discards an owned item's pending mutation if it was made without the server's record and does not exceed that record's quantity. */
+export function keepHigherQuantity(recordState) {
+    const {pendingMutation, serverRecord} = recordState;
+    const isSuperseded = pendingMutation?.baseRevision === 0 && pendingMutation.content.quantity <= serverRecord.content.quantity;
+    return isSuperseded ? discardPendingMutation(recordState) : recordState;
+}
+
 /** Keeps the higher revision. Equal content keeps its object identity, so that memoized selectors do not recompute. */
 export function mergeServerRecord(recordState, serverRecord) {
     if (recordState.serverRecord && recordState.serverRecord.revision >= serverRecord.revision) {

@@ -4,14 +4,15 @@ import {EMPTY_RECORD_STATE, getLatestMutation, mergeServerRecord} from './record
  * A record table holds one user's records of one type. The functions here update it in place, but never mutate a record's state.
  *
  * @typedef {object} RecordTable
- * @property {?number} cursor The revision up to which records have been pulled, or null before the first pull.
+ * @property {number} cursor The revision up to which records have been pulled.
+ * @property {boolean} isFirstPullDone Whether a pull has reached the last page. Until then, the server may hold records that the table lacks.
  * @property {Object<string, import('./recordState').RecordState>} statesById
  */
 
-export const EMPTY_RECORD_TABLE = {cursor: null, statesById: {}};
+export const EMPTY_RECORD_TABLE = {cursor: 0, isFirstPullDone: false, statesById: {}};
 
-export function copyRecordTable({cursor, statesById}) {
-    return {cursor, statesById: {...statesById}};
+export function copyRecordTable(table) {
+    return {...table, statesById: {...table.statesById}};
 }
 
 /** Replaces a record's state with `update(state)`, and removes the entry if nothing is left in it. */

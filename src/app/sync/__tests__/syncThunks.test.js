@@ -161,7 +161,7 @@ describe('a sync that ends after sign-out', () => {
 
         await switchUserDuringSync(store, pull, nextUserId);
 
-        expect(selectRecordTable(store.getState(), ROSTER)).toEqual({cursor: 0, statesById: {}});
+        expect(selectRecordTable(store.getState(), ROSTER)).toEqual({cursor: 0, isFirstPullDone: true, statesById: {}});
     });
 
     it("sends nothing with the next account's token", async () => {
