@@ -1,7 +1,12 @@
-import {renderAsync, userEvent} from '@testing-library/react-native';
+import {act, renderAsync, userEvent} from '@testing-library/react-native';
 import {AppProviders} from 'app/providers/AppProviders';
 import {RootProviders} from 'app/providers/RootProviders';
 import {createTestStore} from './createTestStore';
+
+/** By default `userEvent` advances timers outside `act`, so React renders their updates in real time, possibly after the action has resolved. */
+function advanceTimers(durationMs) {
+    act(() => jest.advanceTimersByTime(durationMs));
+}
 
 /** Renders `element` inside the app's providers. `storeOptions` are those of `createTestStore`. */
 export async function renderWithProviders(element, storeOptions) {
@@ -18,5 +23,5 @@ export async function renderWithProviders(element, storeOptions) {
     }
 
     await renderAsync(element, {wrapper: Providers});
-    return {store, services, user: userEvent.setup()};
+    return {store, services, user: userEvent.setup({advanceTimers})};
 }
