@@ -28,6 +28,9 @@ export async function createDevice(page, {previewUrl, apiUrl, fontScale, safeAre
 
     await trackStorageWrites(page);
 
+    // A screen ignores touches right after a push or pop, so each action and assertion first waits for that to end.
+    await page.addLocatorHandler(page.getByTestId('double-tap-blocker').first(), (blocker) => blocker.waitFor({state: 'hidden'}));
+
     async function setNetworkState(state) {
         await page.context().addCookies([{name: 'network', value: state, url: previewUrl}]);
         await page.evaluate((eventType) => window.dispatchEvent(new Event(eventType)), state);

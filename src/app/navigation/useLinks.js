@@ -10,7 +10,7 @@ export function useLinks() {
 }
 
 function createLinks(navigation, navigationContainer) {
-    /** The second tap of a double tap reaches this screen after the first has covered it, and is ignored. */
+    /** Ignores the second tap of a double tap, which reaches this screen if it lands before the pushed one has mounted. */
     function pushScreen(name, params) {
         const currentRoute = navigationContainer.getCurrentRoute();
         const isRepeated = !navigation.isFocused() && currentRoute.name === name && isEqual(currentRoute.params, params);
@@ -42,9 +42,11 @@ function createLinks(navigation, navigationContainer) {
         editCustomCard: (customCardId) => pushScreen('CustomCardEditor', {customCardId}),
         goBack: () => navigation.goBack(),
         openAffiliation: (affiliationId) => pushScreen('AffiliationDetail', {affiliationId}),
+        openAffiliationProgress: () => pushScreen('AffiliationProgress'),
         openCard,
         openCardErrata: (cardId, cardIds) => pushScreen('CardDetail', {cardId, cardIds, initialSection: 'errata'}),
         openCollection: () => navigation.navigate('Tabs', {screen: 'Collection'}, {pop: true}),
+        openCustomCardPreview: (customCard) => pushScreen('CustomCardPreview', {customCard}),
         openCustomCards: () => pushScreen('CustomCards'),
         openEntry,
         openRoster: (rosterId) => pushScreen('RosterEditor', {rosterId}),
@@ -52,6 +54,7 @@ function createLinks(navigation, navigationContainer) {
         openRule: (target) => pushScreen('RulesReader', target),
         openSharedRoster: (slug) => pushScreen('RosterViewer', {slug}),
         openSquadPlanner: (rosterId) => pushScreen('SquadPlanner', {rosterId}),
+        openTermMentions: (termId) => pushScreen('TermMentions', {termId}),
         openWhatChanged: () => pushScreen('WhatChanged'),
     };
 }

@@ -23,6 +23,15 @@ describe('a double tap', () => {
         expect(screen.getAllByPlaceholderText('Name your roster', {includeHiddenElements: true})).toHaveLength(1);
     });
 
+    it('on Affiliations opens one progress screen', async () => {
+        const {user} = await renderWithProviders(<AppNavigator />, {tables: buildRosterTables()});
+        await user.press(await screen.findByRole('tab', {name: 'Collection'}));
+
+        await pressTwice(await screen.findByRole('button', {name: 'Progress by affiliation'}));
+
+        expect(screen.getAllByText('Progress by affiliation', {includeHiddenElements: true})).toHaveLength(1);
+    });
+
     it('on Save closes the custom card editor only', async () => {
         const {user} = await renderWithProviders(<AppNavigator />, {tables: buildRosterTables(), account: {}});
         await user.press(await screen.findByRole('tab', {name: 'Collection'}));

@@ -3,7 +3,7 @@ import {useRef} from 'react';
 import {CollectionScreen} from 'app/screens/collection/CollectionScreen';
 import {useLinks} from '../../useLinks';
 
-export function CollectionTab({navigation}) {
+export function CollectionTab() {
     const links = useLinks();
     const isFocused = useIsFocused();
     const listRef = useRef(null);
@@ -15,7 +15,7 @@ export function CollectionTab({navigation}) {
             isFocused={isFocused}
             onOpenEntry={links.openEntry}
             onOpenCustomCards={links.openCustomCards}
-            onOpenAffiliationProgress={() => navigation.push('AffiliationProgress')}
+            onOpenAffiliationProgress={links.openAffiliationProgress}
         />
     );
 }

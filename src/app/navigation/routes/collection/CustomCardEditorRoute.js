@@ -28,7 +28,7 @@ export function CustomCardEditorRoute({navigation, route: {params}}) {
             leaveGuard={leaveGuard}
             onBack={links.goBack}
             onDeleted={handleDeleted}
-            onOpenPreview={(customCard) => navigation.push('CustomCardPreview', {customCard})}
+            onOpenPreview={links.openCustomCardPreview}
         />
     );
 }
