@@ -1,5 +1,5 @@
 import {selectHasSendableChanges} from 'app/store/recordSelectors';
-import {selectIsSessionExpired, selectSessionId, selectUserId, setLastSyncedAt} from 'app/store/sessionSlice';
+import {selectIsSessionExpired, selectSessionId, selectUserId, sessionExpired, setLastSyncedAt} from 'app/store/sessionSlice';
 import {selectIsOnline} from 'app/store/statusSlice';
 import {selectHasSyncFailed, syncFailed, syncStarted, syncSucceeded} from 'app/store/syncStatusSlice';
 import {ApiError} from 'core/api/ApiError';
@@ -18,6 +18,9 @@ export const pushUserData =
     () =>
     (dispatch, _getState, {syncQueue}) =>
         syncQueue.enqueue('push', () => dispatch(runSync({isPullRequested: false})));
+
+/** A sync that the player asked for. An expired session cannot sync, so it repeats that session's sign-in dialog instead. */
+export const refreshUserData = () => (dispatch, getState) => dispatch(selectIsSessionExpired(getState()) ? sessionExpired() : syncUserData());
 
 const runSync =
     ({isPullRequested}) =>

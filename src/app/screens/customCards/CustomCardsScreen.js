@@ -21,7 +21,7 @@ import {Text} from 'app/components/Text';
 import {useRefreshControl} from 'app/hooks/useRefreshControl';
 import {selectCustomEntriesWithDrafts} from 'app/store/customCardSelectors';
 import {selectFirstPullStatus} from 'app/store/syncStatusSlice';
-import {syncUserData} from 'app/sync/syncThunks';
+import {refreshUserData} from 'app/sync/syncThunks';
 import {SCREEN_MARGIN} from 'app/theme/tokens';
 import {searchEntries} from 'core/search/searchEntries';
 import {ART_COLORS} from 'server/domain/artColors';
@@ -36,7 +36,7 @@ export function CustomCardsScreen({onBack, onCreateCard, onOpenEntry, onEditCard
     const insets = useSafeAreaInsets();
     const allEntries = useSelector(selectCustomEntriesWithDrafts);
     const firstPullStatus = useSelector(selectFirstPullStatus);
-    const refreshControl = useRefreshControl(() => dispatch(syncUserData()));
+    const refreshControl = useRefreshControl(() => dispatch(refreshUserData()));
     const [queryText, setQueryText] = useState('');
     const entries = searchEntries(allEntries, queryText);
 
@@ -54,7 +54,7 @@ export function CustomCardsScreen({onBack, onCreateCard, onOpenEntry, onEditCard
             return <SkeletonList />;
         }
         if (firstPullStatus === 'failed') {
-            const retryAction = {label: t('common:retry'), icon: RefreshCw, onPress: () => dispatch(syncUserData())};
+            const retryAction = {label: t('common:retry'), icon: RefreshCw, onPress: () => dispatch(refreshUserData())};
             return (
                 <EmptyState icon={CloudAlert} color={ART_COLORS.orange} title={t('list.failedTitle')} message={t('list.failedMessage')} action={retryAction} />
             );
