@@ -2,7 +2,7 @@ import {openSegment, scrollList, searchCatalog} from './support/catalog';
 import {getBoxSetCheckbox, getCollectionSearchField, getQuantityStepper, markBoxSet, openItemType, searchCollection} from './support/collection';
 import {expect, test} from './support/fixtures';
 import {createRoster, importRoster} from './support/rosters';
-import {completeSignIn, signIn, waitUntilSynced} from './support/signIn';
+import {completeSignIn, SAMPLE_EMAIL, signIn, waitUntilSynced} from './support/signIn';
 
 async function launchSignedIn(device, server) {
     await device.launch();
@@ -106,6 +106,22 @@ test('a guest marks a card as owned on Card Detail and signs in', async ({device
     await completeSignIn(device, server);
 
     await expect(page.getByRole('checkbox', {name: 'Owned'})).toBeChecked();
+});
+
+test("a guest's mark keeps the account's higher quantity when the first download fails", async ({device, page, server}) => {
+    await device.launch();
+    await page.route('**/owned?*', (route) => route.abort());
+    await device.openTab('Collection');
+    await openItemType(device, 'Cards');
+    await searchCollection(device, 'rolling blackout');
+    await device.getButton('Increase quantity of Rolling Blackout').click();
+    await completeSignIn(device, server, SAMPLE_EMAIL);
+    await expect(getQuantityStepper(device, 'Rolling Blackout')).toHaveText('1');
+
+    await page.unroute('**/owned?*');
+    await device.returnToForeground();
+
+    await expect(getQuantityStepper(device, 'Rolling Blackout')).toHaveText('2');
 });
 
 test('a collection marked offline survives a restart and reaches a second device', async ({device, addDevice, server}) => {

@@ -21,10 +21,35 @@ test('collection of a guest, and its first download', async ({device, page, serv
     await completeSignIn(device, server, SAMPLE_EMAIL);
     await captureScreen('collection-loading');
 
+    await device.openTab('Catalog');
+    await device.getButton('Owned only').click();
+    await captureScreen('collection-loading-owned-only');
+
+    // While the device is online, each automatic retry would bring the loading state back.
+    await device.goOffline();
     server.setFaults({isFailing: true});
     resumeRequests();
-    await expect(device.getText('Couldn’t download your collection.')).toBeVisible();
+    await expect(page.getByRole('heading', {name: 'Couldn’t load your collection'})).toBeVisible();
+    await captureScreen('collection-download-failed-owned-only');
+
+    await device.openTab('Collection');
     await captureScreen('collection-download-failed');
+
+    await device.getButton('Progress by affiliation').click();
+    await captureScreen('collection-download-failed-affiliations');
+    await device.goBack();
+
+    await page.getByRole('radio', {name: 'Missing'}).click();
+    await device.getButton('Show all').scrollIntoViewIfNeeded();
+    await captureScreen('collection-download-failed-missing');
+    await device.getButton('Show all').click();
+
+    await openItemType(device, 'Cards');
+    await searchCollection(device, 'storm');
+    await captureScreen('collection-download-failed-cards');
+
+    await device.getButton(/^Stormcaller/).click();
+    await captureScreen('collection-download-failed-owned-control');
 });
 
 test('collection of a player', async ({device, page, server, captureScreen}) => {

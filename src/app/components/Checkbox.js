@@ -4,17 +4,17 @@ import {CheckMark} from './CheckMark';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
-/** `labelPosition` is `start` (a full-width row), `end`, or `hidden` (read by screen readers only). */
-export function Checkbox({label, labelPosition = 'start', isChecked, onChange, style, ...touchableProps}) {
+/** `labelPosition` is `start` (a full-width row), `end`, or `hidden` (read by screen readers only). A press checks one that `isUnknown`. */
+export function Checkbox({label, labelPosition = 'start', isChecked, isUnknown = false, onChange, style, ...touchableProps}) {
     return (
         <Touchable
             role="checkbox"
             aria-label={label}
-            aria-checked={isChecked}
+            aria-checked={isUnknown ? 'mixed' : isChecked}
             onPress={() => onChange(!isChecked)}
             style={[styles.target, styles[labelPosition], style]}
             {...touchableProps}>
-            <CheckMark isChecked={isChecked} />
+            <CheckMark isChecked={isChecked} isUnknown={isUnknown} />
             {labelPosition !== 'hidden' && (
                 <Text variant="bodyStrong" style={styles.label}>
                     {label}

@@ -5,6 +5,7 @@ import {deriveOwnership, getItemOwnership, isEntryOwned} from 'core/collection/o
 import {getBoxSetProgress, listAffiliationProgress, summarizeCollection} from 'core/collection/progress';
 import {selectCatalog} from './catalogSlice';
 import {selectOwnedItems} from './recordSelectors';
+import {selectIsFirstPullDone} from './syncStatusSlice';
 
 export const selectOwnership = createSelector([selectOwnedItems, selectCatalog], deriveOwnership);
 
@@ -16,7 +17,9 @@ export const selectIsEntryOwned = (state, entry) => isEntryOwned(selectOwnership
 /** Every change of ownership creates a new object, so subscribe with a deep comparison. */
 export const selectEntryOwnership = (state, entry) => getItemOwnership(selectOwnership(state), getEntryItem(entry));
 
-export const selectHasCollection = (state) => ITEM_TYPES.some((itemType) => selectOwnership(state).markedQuantities[itemType].size > 0);
+/** Returns false until the first pull is done, so that no item is reported as missing. */
+export const selectHasCollection = (state) =>
+    selectIsFirstPullDone(state) && ITEM_TYPES.some((itemType) => selectOwnership(state).markedQuantities[itemType].size > 0);
 
 /** Returns a new object on every call, so subscribe with `shallowEqual`. */
 export const selectBoxSetProgress = (state, boxSet) => getBoxSetProgress(selectOwnership(state), selectCatalog(state), boxSet);

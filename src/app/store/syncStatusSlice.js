@@ -40,9 +40,14 @@ export const selectHasSyncFailed = (state) => state.syncStatus.failureCount > 0;
 export const selectSyncFailureCount = (state) => state.syncStatus.failureCount;
 export const selectConflicts = (state) => state.syncStatus.conflicts;
 
-/** Returns `done` for a guest and once this device has pulled the user's records. Until then it returns `loading` or `failed`. */
+/** Returns true for a guest and once this device has pulled the user's records. */
+export function selectIsFirstPullDone(state) {
+    return !selectIsSignedIn(state) || RECORD_TYPES.every((recordType) => selectRecordTable(state, recordType).isFirstPullDone);
+}
+
+/** @returns {'done'|'loading'|'failed'} */
 export function selectFirstPullStatus(state) {
-    if (!selectIsSignedIn(state) || RECORD_TYPES.every((recordType) => selectRecordTable(state, recordType).isFirstPullDone)) {
+    if (selectIsFirstPullDone(state)) {
         return 'done';
     }
     return selectIsSyncing(state) ? 'loading' : 'failed';

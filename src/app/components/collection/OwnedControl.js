@@ -1,8 +1,10 @@
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Package from 'lucide-react-native/icons/package';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {selectIsEntryOwned} from 'app/store/collectionSelectors';
+import {selectIsFirstPullDone} from 'app/store/syncStatusSlice';
 import {Checkbox} from '../Checkbox';
 import {Icon} from '../Icon';
 import {Stepper} from '../Stepper';
@@ -14,13 +16,15 @@ export function OwnedControl({entry, children}) {
     const {t} = useTranslation('collection');
     const {quantity, sourceText, checkboxProps, stepperProps} = useOwnedQuantity(entry);
     const hasMiniatureOnly = useSelector((state) => selectIsEntryOwned(state, entry)) && quantity === 0;
-    const note = hasMiniatureOnly ? t('source.miniatureOnly') : sourceText;
+    const isFirstPullDone = useSelector(selectIsFirstPullDone);
+    const sourceNote = hasMiniatureOnly ? t('source.miniatureOnly') : sourceText;
+    const note = isFirstPullDone ? sourceNote : t('download.note');
 
     return (
         <View style={styles.control}>
             {note !== null && (
                 <View style={styles.note}>
-                    <Icon icon={Package} size={16} color="textSecondary" />
+                    <Icon icon={isFirstPullDone ? Package : CloudDownload} size={16} color="textSecondary" />
                     <Text variant="caption" color="textSecondary" maxScale={1.3} numberOfLines={2} style={styles.noteText}>
                         {note}
                     </Text>

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useStore} from 'react-redux';
 import {useShowToast} from 'app/providers/ToastProvider';
 import {selectEntryOwnership} from 'app/store/collectionSelectors';
-import {selectIsSignedIn} from 'app/store/sessionSlice';
+import {selectIsSignedIn, selectUserId} from 'app/store/sessionSlice';
 import {selectFirstPullStatus} from 'app/store/syncStatusSlice';
 import {pushUserData} from 'app/sync/syncThunks';
 import {useRequireSignIn} from 'app/sync/useRequireSignIn';
@@ -18,7 +18,7 @@ export function useMarkOwned() {
     const requireSignIn = useRequireSignIn();
     const saveRecord = useSaveRecord();
 
-    /** Resolves with whether the mark is still needed: a guest's first copy must not overwrite the quantity that the account has. */
+    /** Resolves with whether the mark is still needed: it is not if the account already owns the item, also through a box set, or has signed out. */
     async function signInForMark(entry) {
         if (!(await requireSignIn({notice: t('signInNotice', {name: entry.name})}))) {
             return false;
@@ -26,8 +26,12 @@ export function useMarkOwned() {
         if (selectFirstPullStatus(store.getState()) === 'loading') {
             showToast({tone: 'info', message: t('toast.downloading')});
         }
+        const userId = selectUserId(store.getState());
         // A push waits for the sync that sign-in started, and repeats its pull only if that failed.
         await store.dispatch(pushUserData());
+        if (selectUserId(store.getState()) !== userId) {
+            return false;
+        }
 
         const isAlreadyOwned = selectEntryOwnership(store.getState(), entry).quantity > 0;
         if (isAlreadyOwned) {

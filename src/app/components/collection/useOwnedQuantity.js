@@ -5,6 +5,7 @@ import {formatNames} from 'app/i18n/formatNames';
 import {useShowToast} from 'app/providers/ToastProvider';
 import {selectCatalog} from 'app/store/catalogSlice';
 import {selectEntryOwnership} from 'app/store/collectionSelectors';
+import {selectIsFirstPullDone} from 'app/store/syncStatusSlice';
 import {getRowsByIds} from 'core/catalog/getRowsByIds';
 import {MAX_QUANTITY} from 'server/domain/limits';
 import {useMarkOwned} from './useMarkOwned';
@@ -19,6 +20,8 @@ export function useOwnedQuantity(entry) {
     const markOwned = useMarkOwned();
     const catalog = useSelector(selectCatalog);
     const {quantity, boxedQuantity, boxSetIds} = useSelector((state) => selectEntryOwnership(state, entry), isEqual);
+    const isFirstPullDone = useSelector(selectIsFirstPullDone);
+    const isUnknown = quantity === 0 && !isFirstPullDone;
     const markedQuantity = quantity - boxedQuantity;
     const {name} = entry;
 
@@ -51,10 +54,11 @@ export function useOwnedQuantity(entry) {
     return {
         quantity,
         sourceText: boxedQuantity > 0 ? describeSource() : null,
-        checkboxProps: {isChecked: quantity > 0, onChange: (isChecked) => (isChecked ? addFirstCopy() : removeAllCopies())},
+        checkboxProps: {isChecked: quantity > 0, isUnknown, onChange: (isChecked) => (isChecked ? addFirstCopy() : removeAllCopies())},
         stepperProps: {
             label: t('quantityOf', {name}),
             value: quantity,
+            valueText: isUnknown ? t('common:unknownValue') : quantity,
             minValue: boxedQuantity,
             maxValue: MAX_QUANTITY,
             onChange: (newQuantity) => markOwned(entry, newQuantity - boxedQuantity),

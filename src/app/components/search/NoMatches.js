@@ -3,9 +3,12 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
+import {CollectionDownloadState} from 'app/components/collection/CollectionDownloadState';
 import {EmptyState} from 'app/components/EmptyState';
 import {describeFilters} from 'app/i18n/describeFilter';
 import {selectCatalog} from 'app/store/catalogSlice';
+import {selectIsFirstPullDone} from 'app/store/syncStatusSlice';
+import {hasFilter, OWNED_FILTER} from 'core/browse/filters';
 import {ART_COLORS} from 'server/domain/artColors';
 
 const MAX_QUOTED_QUERY_LENGTH = 32;
@@ -14,6 +17,7 @@ const MAX_QUOTED_QUERY_LENGTH = 32;
 export function NoMatches({queryText, suggestion, onRemoveFilters, onClearSearch}) {
     const {t} = useTranslation('catalog');
     const catalog = useSelector(selectCatalog);
+    const isFirstPullDone = useSelector(selectIsFirstPullDone);
 
     if (!suggestion) {
         return (
@@ -28,6 +32,10 @@ export function NoMatches({queryText, suggestion, onRemoveFilters, onClearSearch
     }
 
     const {removedFilters, hiddenCount} = suggestion;
+    if (!isFirstPullDone && hasFilter(removedFilters, OWNED_FILTER)) {
+        return <CollectionDownloadState secondaryAction={{label: t('empty.removeOwnedFilter'), onPress: () => onRemoveFilters([OWNED_FILTER])}} />;
+    }
+
     const filters = describeFilters(removedFilters, catalog, t);
     return (
         <EmptyState

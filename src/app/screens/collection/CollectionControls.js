@@ -1,18 +1,21 @@
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
 import {Chip} from 'app/components/Chip';
 import {ChipGroup} from 'app/components/ChipGroup';
 import {SearchField} from 'app/components/SearchField';
 import {SegmentedControl} from 'app/components/SegmentedControl';
 import {TextButton} from 'app/components/TextButton';
 import {useBackHandler} from 'app/hooks/useBackHandler';
+import {selectIsFirstPullDone} from 'app/store/syncStatusSlice';
 import {GAP} from 'app/theme/tokens';
 import {OWNERSHIP_FILTERS} from 'core/collection/itemEntries';
 import {ITEM_TYPES} from 'core/collection/items';
 
 /** `onChange` receives the changed fields of `options`. `isFocused` is true while the tab is on screen. */
-export function CollectionControls({options, countsByFilter, isLoading, isFocused, onChange}) {
+export function CollectionControls({options, countsByFilter, isFocused, onChange}) {
     const {t} = useTranslation('collection');
+    const isFirstPullDone = useSelector(selectIsFirstPullDone);
 
     function cancelSearch() {
         Keyboard.dismiss();
@@ -46,7 +49,7 @@ export function CollectionControls({options, countsByFilter, isLoading, isFocuse
                         role="radio"
                         aria-checked={ownershipFilter === options.ownershipFilter}
                         isSelected={ownershipFilter === options.ownershipFilter}
-                        label={t(`filters.${ownershipFilter}`, {count: countsByFilter[ownershipFilter], context: isLoading ? 'loading' : undefined})}
+                        label={t(`filters.${ownershipFilter}`, {count: countsByFilter[ownershipFilter], context: isFirstPullDone ? undefined : 'unknown'})}
                         onPress={() => onChange({ownershipFilter})}
                     />
                 ))}

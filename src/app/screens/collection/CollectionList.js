@@ -1,10 +1,7 @@
 import {useCallback, useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useSelector} from 'react-redux';
 import {PanelItem} from 'app/components/PanelItem';
 import {RecyclerList} from 'app/components/RecyclerList';
-import {SkeletonList} from 'app/components/SkeletonList';
-import {selectFirstPullStatus} from 'app/store/syncStatusSlice';
 import {useSyncRefreshControl} from 'app/sync/useSyncRefreshControl';
 import {GAP, SCREEN_MARGIN} from 'app/theme/tokens';
 import {BoxSetRow} from './BoxSetRow';
@@ -21,7 +18,6 @@ const getEntryKey = (entry) => entry.key;
 export function CollectionList({listRef, isFocused, onOpenEntry, onOpenCustomCards}) {
     const [options, setOptions] = useState(INITIAL_OPTIONS);
     const {entries, countsByFilter} = useListedEntries(options);
-    const isLoading = useSelector(selectFirstPullStatus) === 'loading';
     const refreshControl = useSyncRefreshControl();
 
     const updateOptions = (changes) => setOptions((currentOptions) => ({...currentOptions, ...changes}));
@@ -49,7 +45,7 @@ export function CollectionList({listRef, isFocused, onOpenEntry, onOpenCustomCar
     const header = (
         <View style={styles.header}>
             {!options.isSearching && <CollectionOverview onOpenCustomCards={onOpenCustomCards} />}
-            <CollectionControls options={options} countsByFilter={countsByFilter} isLoading={isLoading} isFocused={isFocused} onChange={updateOptions} />
+            <CollectionControls options={options} countsByFilter={countsByFilter} isFocused={isFocused} onChange={updateOptions} />
         </View>
     );
 
@@ -60,9 +56,7 @@ export function CollectionList({listRef, isFocused, onOpenEntry, onOpenCustomCar
             keyExtractor={getEntryKey}
             renderItem={renderRow}
             ListHeaderComponent={header}
-            ListEmptyComponent={
-                isLoading ? <SkeletonList /> : <CollectionEmptyState options={options} hiddenCount={countsByFilter.all} onChange={updateOptions} />
-            }
+            ListEmptyComponent={<CollectionEmptyState options={options} hiddenCount={countsByFilter.all} onChange={updateOptions} />}
             refreshControl={refreshControl}
             contentContainerStyle={styles.content}
         />

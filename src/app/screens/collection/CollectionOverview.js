@@ -1,4 +1,5 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import LogIn from 'lucide-react-native/icons/log-in';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -7,7 +8,7 @@ import {Banner} from 'app/components/Banner';
 import {CustomCardsLink} from 'app/screens/customCards/CustomCardsLink';
 import {selectIsSignedIn} from 'app/store/sessionSlice';
 import {selectFirstPullStatus} from 'app/store/syncStatusSlice';
-import {syncUserData} from 'app/sync/syncThunks';
+import {refreshUserData} from 'app/sync/syncThunks';
 import {useRequireSignIn} from 'app/sync/useRequireSignIn';
 import {CollectionSummary} from './CollectionSummary';
 
@@ -21,16 +22,17 @@ export const CollectionOverview = memo(function CollectionOverviewContent({onOpe
     return (
         <>
             {!isSignedIn && <Banner icon={LogIn} message={t('banner.guest')} actionLabel={t('banner.signIn')} onPress={() => requireSignIn()} />}
+            {firstPullStatus === 'loading' && <Banner icon={CloudDownload} message={t('banner.downloading')} />}
             {firstPullStatus === 'failed' && (
                 <Banner
                     tone="warning"
                     icon={CloudAlert}
                     message={t('banner.downloadFailed')}
                     actionLabel={t('common:retry')}
-                    onPress={() => dispatch(syncUserData())}
+                    onPress={() => dispatch(refreshUserData())}
                 />
             )}
-            <CollectionSummary isLoading={firstPullStatus === 'loading'} />
+            <CollectionSummary firstPullStatus={firstPullStatus} />
             <CustomCardsLink onPress={onOpenCustomCards} />
         </>
     );

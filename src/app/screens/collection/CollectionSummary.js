@@ -21,24 +21,26 @@ function useCountFontSize() {
     return isLargeText ? 40 : Math.min(Math.round(contentWidth * FONT_SIZE_PER_CONTENT_WIDTH), 32);
 }
 
-export function CollectionSummary({isLoading}) {
+export function CollectionSummary({firstPullStatus}) {
     const {t} = useTranslation('collection');
     const styles = useStyles();
     const summary = useSelector(selectCollectionSummary);
     const fontSize = useCountFontSize();
+    const isKnown = firstPullStatus === 'done';
 
     function renderProgress({itemType, ownedCount, totalCount}) {
         const label = t(`itemTypes.${itemType}`);
+        const description = t(isKnown ? 'summaryLabel' : 'download.summaryLabel', {itemType: label, ownedCount, totalCount});
         return (
-            <View key={itemType} accessible role="img" aria-label={t('summaryLabel', {itemType: label, ownedCount, totalCount})} style={styles.progress}>
+            <View key={itemType} accessible role="img" aria-label={description} style={styles.progress}>
                 <View style={styles.texts}>
-                    {isLoading ? (
+                    {firstPullStatus === 'loading' ? (
                         <Skeleton style={styles.skeleton}>
                             <SkeletonBlock width={64} height={fontSize} />
                         </Skeleton>
                     ) : (
                         <Text variant="heading" style={{fontSize, lineHeight: fontSize + 8}}>
-                            {ownedCount}
+                            {isKnown ? ownedCount : t('common:unknownValue')}
                             <Span color="textSecondary" style={{fontSize: fontSize * 0.58}}>{` / ${totalCount}`}</Span>
                         </Text>
                     )}
@@ -46,7 +48,7 @@ export function CollectionSummary({isLoading}) {
                         {label}
                     </Text>
                 </View>
-                <Meter value={ownedCount} maxValue={totalCount} color={ownedCount === totalCount ? 'success' : 'accent'} />
+                <Meter value={isKnown ? ownedCount : 0} maxValue={totalCount} color={ownedCount === totalCount ? 'success' : 'accent'} />
             </View>
         );
     }

@@ -2,26 +2,33 @@ import {useMemo, useState} from 'react';
 import {useSelector} from 'react-redux';
 import {selectItemEntries, selectOwnership} from 'app/store/collectionSelectors';
 import {selectUserId} from 'app/store/sessionSlice';
-import {selectFirstPullStatus} from 'app/store/syncStatusSlice';
+import {selectIsFirstPullDone} from 'app/store/syncStatusSlice';
 import {matchesOwnershipFilter} from 'core/collection/itemEntries';
 import {searchEntries} from 'core/search/searchEntries';
 
 /**
  * Returns the `entries` to list, and in `countsByFilter` how many search results each ownership filter has.
+ * No entry is listed as missing until the first pull is done.
  *
  * An entry that stops matching `ownershipFilter` stays listed until an argument changes or an account's collection arrives.
  * Otherwise the next row would move under the finger and take the second tap on a stepper.
  */
 export function useListedEntries({itemType, queryText, ownershipFilter}) {
     const userId = useSelector(selectUserId);
-    const isDownloaded = useSelector((state) => selectFirstPullStatus(state) === 'done');
+    const isFirstPullDone = useSelector(selectIsFirstPullDone);
     const itemEntries = useSelector((state) => selectItemEntries(state, itemType));
     const ownership = useSelector(selectOwnership);
-    const initialOwnership = useInitialValue(ownership, [userId, isDownloaded, itemType, ownershipFilter, queryText].join());
+    const initialOwnership = useInitialValue(ownership, [userId, isFirstPullDone, itemType, ownershipFilter, queryText].join());
 
     const searchResults = useMemo(() => searchEntries(itemEntries, queryText), [itemEntries, queryText]);
-    const isListed = (entry) => matchesOwnershipFilter(entry, ownershipFilter, ownership) || matchesOwnershipFilter(entry, ownershipFilter, initialOwnership);
     const ownedCount = searchResults.filter((entry) => matchesOwnershipFilter(entry, 'owned', ownership)).length;
+
+    function isListed(entry) {
+        if (ownershipFilter === 'missing' && !isFirstPullDone) {
+            return false;
+        }
+        return matchesOwnershipFilter(entry, ownershipFilter, ownership) || matchesOwnershipFilter(entry, ownershipFilter, initialOwnership);
+    }
 
     return {
         entries: ownershipFilter === 'all' ? searchResults : searchResults.filter(isListed),

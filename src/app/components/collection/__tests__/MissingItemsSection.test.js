@@ -1,7 +1,9 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
+import {saveRecord} from 'app/sync/recordThunks';
 import {indexCustomEntries} from 'core/customCard/customEntries';
 import {resolveRoster} from 'core/roster/resolveRoster';
 import {createRosterContent} from 'core/roster/rosterContent';
+import {OWNED_ITEM} from 'core/sync/recordTypes';
 import {buildCatalog} from 'test/builders/catalog';
 import {buildCollectionTables, buildOwnedItem} from 'test/builders/collection';
 import {buildCustomCard} from 'test/builders/customCard';
@@ -25,6 +27,14 @@ describe('MissingItemsSection', () => {
 
         expect(screen.getByText('You lack 1 card')).toBeOnTheScreen();
         expect(screen.getByRole('button', {name: /Skywatch Pack/})).toHaveTextContent(/Adds Kestrel/);
+    });
+
+    it('does not say that the player lacks a card before the first pull', async () => {
+        const {store} = await renderSection({characterRefs: buildCharacterRefs(['kestrel'])}, {isFirstPullDone: false});
+
+        await act(() => store.dispatch(saveRecord({recordType: OWNED_ITEM, ...buildOwnedItem('box', 'box-core-set')})));
+
+        expect(screen.getByText('Where to get these cards')).toBeOnTheScreen();
     });
 
     it('opens a suggested box set', async () => {

@@ -6,6 +6,7 @@ import {EmptyState} from 'app/components/EmptyState';
 import {NoMatches} from 'app/components/search/NoMatches';
 import {useUpdateCheckAction} from 'app/hooks/useUpdateCheckAction';
 import {selectHasCollection} from 'app/store/collectionSelectors';
+import {selectIsFirstPullDone} from 'app/store/syncStatusSlice';
 import {hasFilter, OWNED_FILTER} from 'core/browse/filters';
 import {ART_COLORS} from 'server/domain/artColors';
 
@@ -14,6 +15,7 @@ export function EmptySegment({segment, suggestion, onRemoveFilters, onOpenCollec
     const {t} = useTranslation('catalog');
     const updateAction = useUpdateCheckAction();
     const hasCollection = useSelector(selectHasCollection);
+    const isFirstPullDone = useSelector(selectIsFirstPullDone);
 
     if (!suggestion) {
         return (
@@ -26,7 +28,7 @@ export function EmptySegment({segment, suggestion, onRemoveFilters, onOpenCollec
             />
         );
     }
-    if (!hasCollection && hasFilter(suggestion.removedFilters, OWNED_FILTER)) {
+    if (isFirstPullDone && !hasCollection && hasFilter(suggestion.removedFilters, OWNED_FILTER)) {
         return (
             <EmptyState
                 isCompact

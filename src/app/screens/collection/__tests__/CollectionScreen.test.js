@@ -1,8 +1,8 @@
 import {act, screen, within} from '@testing-library/react-native';
 import {createRef} from 'react';
 import {BackHandler, Platform} from 'react-native';
-import {signedIn} from 'app/store/sessionSlice';
-import {syncStarted} from 'app/store/syncStatusSlice';
+import {sessionExpired, signedIn} from 'app/store/sessionSlice';
+import {selectSessionEndReason, setSessionEndReason} from 'app/store/signInPromptSlice';
 import {PUSH_DELAY_MS, startUserDataSync} from 'app/sync/startUserDataSync';
 import {buildCollectionTables, buildOwnedItem} from 'test/builders/collection';
 import {buildUser} from 'test/builders/userData';
@@ -25,15 +25,6 @@ function renderScreen(ownedItems = []) {
         account: {ownedItems},
         services: createFakeServices({api: createFakeSyncApi()}),
     });
-}
-
-async function renderDuringFirstPull() {
-    const {store, user} = await renderWithProviders(<CollectionScreen />, {tables});
-    await act(async () => {
-        store.dispatch(signedIn({user: buildUser(), sessionId: 'session-1'}));
-        store.dispatch(syncStarted());
-    });
-    return {user};
 }
 
 describe('CollectionScreen', () => {
@@ -104,18 +95,16 @@ describe('CollectionScreen', () => {
         expect(screen.queryByRole('checkbox', {name: 'Own Core Set'})).not.toBeOnTheScreen();
     });
 
-    it.each(['Owned', 'Missing'])('omits the count of the filter "%s" during the first pull', async (filterName) => {
-        await renderDuringFirstPull();
+    it('prompts for sign-in on Retry when the session expired before the first pull', async () => {
+        const {store, user} = await renderWithProviders(<CollectionScreen />, {tables, account: {isFirstPullDone: false}});
+        await act(async () => {
+            store.dispatch(sessionExpired());
+            store.dispatch(setSessionEndReason(null));
+        });
 
-        expect(screen.getByRole('radio', {name: filterName})).toBeOnTheScreen();
-    });
+        await user.press(screen.getByRole('button', {name: 'Retry'}));
 
-    it('does not report an empty collection during the first pull', async () => {
-        const {user} = await renderDuringFirstPull();
-
-        await user.press(screen.getByRole('radio', {name: /^Owned/}));
-
-        expect(screen.queryByText('Nothing owned yet')).not.toBeOnTheScreen();
+        expect(selectSessionEndReason(store.getState())).toBe('expired');
     });
 
     it('finds a box set by its SKU', async () => {
