@@ -1,5 +1,6 @@
 import {expect} from '@playwright/test';
 import {searchCatalog} from './catalog';
+import {waitUntilTouchable} from './doubleTapBlocker';
 
 export function getHeading(page, name) {
     return page.getByRole('heading', {name, exact: true});
@@ -22,6 +23,7 @@ export async function openSearchResult(page, name) {
 /** Drags by `offset` through the center of the screen. */
 export async function dragAcrossScreen(page, {x = 0, y = 0}) {
     const {width, height} = page.viewportSize();
+    await waitUntilTouchable(page);
     await page.mouse.move((width - x) / 2, (height - y) / 2);
     await page.mouse.down();
     await page.mouse.move((width + x) / 2, (height + y) / 2, {steps: 12});

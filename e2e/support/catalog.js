@@ -1,4 +1,5 @@
 import {expect} from '@playwright/test';
+import {waitUntilTouchable} from './doubleTapBlocker';
 
 export function getSearchField(page) {
     return page.getByRole('searchbox', {name: 'Search cards, abilities and rules'});
@@ -30,6 +31,7 @@ export async function closeFilterSheet(page) {
 
 export async function scrollList(page, distance) {
     const {width, height} = page.viewportSize();
+    await waitUntilTouchable(page);
     await page.mouse.move(width / 2, height * 0.75);
     await page.mouse.wheel(0, distance);
 }

@@ -1,4 +1,5 @@
 import {expect} from '@playwright/test';
+import {getDoubleTapBlocker, waitUntilTouchable} from './doubleTapBlocker';
 import {trackStorageWrites, waitForStorageWrites} from './storageWrites';
 
 const EXPECTED_CONSOLE_MESSAGES = [
@@ -27,9 +28,7 @@ export async function createDevice(page, {previewUrl, apiUrl, fontScale, safeAre
     await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', {get: () => !document.cookie.includes('network=offline')}));
 
     await trackStorageWrites(page);
-
-    // A screen ignores touches right after a push or pop, so each action and assertion first waits for that to end.
-    await page.addLocatorHandler(page.getByTestId('double-tap-blocker').first(), (blocker) => blocker.waitFor({state: 'hidden'}));
+    await page.addLocatorHandler(getDoubleTapBlocker(page), () => waitUntilTouchable(page));
 
     async function setNetworkState(state) {
         await page.context().addCookies([{name: 'network', value: state, url: previewUrl}]);

@@ -13,7 +13,9 @@ export async function jumpToHeading(device, name) {
 
 /** Returns the distance in points from the bottom of the reader's find field to the top of `locator`. */
 export async function getDistanceFromTop(page, locator) {
-    const [fieldBox, box] = await Promise.all([page.getByRole('searchbox', {name: 'Find in page'}).boundingBox(), locator.boundingBox()]);
+    // One of two concurrent calls never resolves if both trigger the device's locator handler.
+    const fieldBox = await page.getByRole('searchbox', {name: 'Find in page'}).boundingBox();
+    const box = await locator.boundingBox();
     return Math.round(box.y - fieldBox.y - fieldBox.height);
 }
 
