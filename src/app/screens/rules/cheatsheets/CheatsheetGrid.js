@@ -1,23 +1,13 @@
-import clamp from 'lodash/clamp';
 import {StyleSheet, View} from 'react-native';
-import {useContentWidth} from 'app/hooks/useContentWidth';
-import {useTheme} from 'app/theme/ThemeProvider';
-import {GAP, SCREEN_MARGIN} from 'app/theme/tokens';
+import {GAP} from 'app/theme/tokens';
 import {ART_COLORS} from 'server/domain/artColors';
 import {CheatsheetTile} from './CheatsheetTile';
+import {useTileLayout} from './useTileLayout';
 
 const TILE_COLORS = Object.values(ART_COLORS);
-const MIN_TILE_WIDTH = 120;
-/** The width of a tile whose title has one long word a line, at the default text size. */
-const MIN_TITLE_WIDTH = 80;
-const MAX_COLUMN_COUNT = 3;
 
 export function CheatsheetGrid({cheatsheets, maxRowCount = Infinity, onOpenRule}) {
-    const {textScale} = useTheme();
-    const gridWidth = useContentWidth() - 2 * SCREEN_MARGIN + GAP;
-    const minTileWidth = Math.max(MIN_TILE_WIDTH, MIN_TITLE_WIDTH * textScale);
-    const columnCount = clamp(Math.floor(gridWidth / (minTileWidth + GAP)), 1, MAX_COLUMN_COUNT);
-    const tileWidth = Math.floor(gridWidth / columnCount) - GAP;
+    const {columnCount, tileWidth, artHeight} = useTileLayout();
 
     return (
         <View style={styles.grid}>
@@ -27,6 +17,7 @@ export function CheatsheetGrid({cheatsheets, maxRowCount = Infinity, onOpenRule}
                     cheatsheet={cheatsheet}
                     color={TILE_COLORS[index % TILE_COLORS.length]}
                     width={tileWidth}
+                    artHeight={artHeight}
                     onPress={() => onOpenRule({documentId: cheatsheet.id})}
                 />
             ))}

@@ -5,20 +5,11 @@ import {Text} from 'app/components/Text';
 import {Touchable} from 'app/components/Touchable';
 import {GAP} from 'app/theme/tokens';
 
-const ART_ASPECT_RATIO = 1.6;
-
-export function CheatsheetTile({cheatsheet, color, width, onPress}) {
+export function CheatsheetTile({cheatsheet, color, width, artHeight, onPress}) {
     return (
         <Touchable onPress={onPress} style={{width}}>
             <Panel isPadded style={styles.panel}>
-                <Artwork
-                    name={cheatsheet.title}
-                    color={color}
-                    imagePath={cheatsheet.imagePath}
-                    width="100%"
-                    height={Math.round(width / ART_ASPECT_RATIO)}
-                    borderRadius={0}
-                />
+                <Artwork name={cheatsheet.title} color={color} imagePath={cheatsheet.imagePath} width="100%" height={artHeight} borderRadius={0} />
                 <Text variant="rowTitle" style={styles.title}>
                     {cheatsheet.title}
                 </Text>
