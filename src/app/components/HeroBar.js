@@ -1,9 +1,9 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import {useTranslation} from 'react-i18next';
-import {StatusBar, useWindowDimensions, View} from 'react-native';
+import {StatusBar, View} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useContentWidth} from 'app/hooks/useContentWidth';
+import {useGutterWidth} from 'app/hooks/useGutterWidth';
 import {useIsScreenFocused} from 'app/providers/ScreenFocusContext';
 import {createStylesHook} from 'app/theme/createStylesHook';
 import {IconButton} from './IconButton';
@@ -17,7 +17,7 @@ export function HeroBar({title, isCollapsed, backgroundOpacity, onBack, renderAc
     const insets = useSafeAreaInsets();
     const isScreenFocused = useIsScreenFocused();
     // On a tablet the status bar's items lie over the screen's background, on either side of the hero.
-    const isFullWidth = useContentWidth() === useWindowDimensions().width;
+    const isFullWidth = useGutterWidth() === 0;
     const fadeStyle = useAnimatedStyle(() => ({opacity: backgroundOpacity.get()}));
     const buttonVariant = isCollapsed ? 'plain' : 'onArt';
 

@@ -1,8 +1,9 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {clamp, useSharedValue} from 'react-native-reanimated';
+import {useGutterWidth} from 'app/hooks/useGutterWidth';
 import {useTheme} from 'app/theme/ThemeProvider';
-import {SCREEN_MARGIN} from 'app/theme/tokens';
+import {RADIUS, SCREEN_MARGIN} from 'app/theme/tokens';
 import {HeroBar} from './HeroBar';
 import {ScreenScrollView} from './ScreenScrollView';
 
@@ -18,6 +19,7 @@ const FADE_DISTANCE = 32;
  */
 export function HeroScrollView({hero, title, color, onBack, renderActions, children, ...scrollViewProps}) {
     const collapseOffset = useTheme().isLargeText ? LARGE_TEXT_COLLAPSE_OFFSET : COLLAPSE_OFFSET;
+    const hasGutters = useGutterWidth() > 0;
     const [isCollapsed, setIsCollapsed] = useState(false);
     const barOpacity = useSharedValue(0);
 
@@ -32,7 +34,7 @@ export function HeroScrollView({hero, title, color, onBack, renderActions, child
             <ScreenScrollView scrollEventThrottle={16} onScroll={handleScroll} {...scrollViewProps}>
                 <View style={styles.hero}>
                     <View style={[styles.overscrollFill, {backgroundColor: color}]} />
-                    {hero}
+                    <View style={hasGutters && styles.roundedHero}>{hero}</View>
                 </View>
                 {children}
             </ScreenScrollView>
@@ -43,6 +45,7 @@ export function HeroScrollView({hero, title, color, onBack, renderActions, child
 const styles = StyleSheet.create({
     container: {flex: 1},
     hero: {marginHorizontal: -SCREEN_MARGIN},
+    roundedHero: {borderBottomLeftRadius: RADIUS.sheet, borderBottomRightRadius: RADIUS.sheet, overflow: 'hidden'},
     // Keeps the white status bar readable while iOS bounces past the top.
     overscrollFill: {position: 'absolute', left: 0, right: 0, bottom: '100%', height: 600},
 });

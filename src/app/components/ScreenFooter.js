@@ -1,18 +1,20 @@
-import {Platform, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {View} from 'react-native';
+import {useGutterWidth} from 'app/hooks/useGutterWidth';
 import {createStylesHook} from 'app/theme/createStylesHook';
-import {GAP, SCREEN_MARGIN} from 'app/theme/tokens';
+import {ActionBar} from './ActionBar';
 
-/** The bar that keeps a screen's main action within reach of the thumb. */
-export function ScreenFooter({style, ...viewProps}) {
+/** The bar that keeps a screen's main action within reach of the thumb. Its background spans the window, as the tab bar's does. */
+export function ScreenFooter(actionBarProps) {
     const styles = useStyles();
-    const insets = useSafeAreaInsets();
-    // The iOS inset includes a margin above the home indicator. Android's ends at the edge of the navigation bar.
-    const paddingBottom = Platform.OS === 'android' ? insets.bottom + GAP : Math.max(insets.bottom, GAP);
+    const gutterWidth = useGutterWidth();
 
-    return <View style={[styles.footer, {paddingBottom}, style]} {...viewProps} />;
+    return (
+        <View style={[styles.footer, {marginHorizontal: -gutterWidth, paddingHorizontal: gutterWidth}]}>
+            <ActionBar {...actionBarProps} />
+        </View>
+    );
 }
 
 const useStyles = createStylesHook(({colors}) => ({
-    footer: {paddingHorizontal: SCREEN_MARGIN, paddingTop: GAP, gap: 10, borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface},
+    footer: {borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface},
 }));

@@ -1,13 +1,13 @@
 import BottomSheet, {BottomSheetScrollView, BottomSheetTextInput} from '@gorhom/bottom-sheet';
 import {useEffect, useRef, useState} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {Easing} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useContentWidth} from 'app/hooks/useContentWidth';
+import {useGutterWidth} from 'app/hooks/useGutterWidth';
 import {createStylesHook} from 'app/theme/createStylesHook';
 import {GAP, RADIUS, SCREEN_MARGIN, TOUCH_TARGET_SIZE} from 'app/theme/tokens';
+import {ActionBar} from './ActionBar';
 import {TextInputContext} from './InputBox';
-import {ScreenFooter} from './ScreenFooter';
 import {SheetHandle, SheetHeaderContext} from './SheetHandle';
 
 export const SHEET_ANIMATION_DURATION_MS = 250;
@@ -18,7 +18,7 @@ const ANIMATION_CONFIG = {duration: SHEET_ANIMATION_DURATION_MS, easing: Easing.
 export function SheetPanel({isOpen, onClose, onOpened, scrollRef, title, headerAction, footer, children}) {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
-    const marginHorizontal = (useWindowDimensions().width - useContentWidth()) / 2;
+    const marginHorizontal = useGutterWidth();
     const sheetRef = useRef(null);
     const [footerHeight, setFooterHeight] = useState(0);
 
@@ -53,9 +53,9 @@ export function SheetPanel({isOpen, onClose, onOpened, scrollRef, title, headerA
                     </View>
                 </BottomSheetScrollView>
                 {footer && (
-                    <ScreenFooter onLayout={({nativeEvent}) => setFooterHeight(nativeEvent.layout.height)} style={[styles.footer, {marginTop: -footerHeight}]}>
+                    <ActionBar onLayout={({nativeEvent}) => setFooterHeight(nativeEvent.layout.height)} style={{marginTop: -footerHeight}}>
                         {footer}
-                    </ScreenFooter>
+                    </ActionBar>
                 )}
             </BottomSheet>
         </SheetHeaderContext>
@@ -71,5 +71,4 @@ function SheetBackground({style}) {
 const useStyles = createStylesHook(({colors}) => ({
     background: {borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet, backgroundColor: colors.surface},
     content: {paddingHorizontal: SCREEN_MARGIN, gap: GAP},
-    footer: {borderTopWidth: 0},
 }));
