@@ -1,7 +1,5 @@
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
 import Plus from 'lucide-react-native/icons/plus';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -9,6 +7,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
 import {Button} from 'app/components/Button';
 import {EmptyState} from 'app/components/EmptyState';
+import {FirstPullFailure} from 'app/components/FirstPullFailure';
 import {PanelItem} from 'app/components/PanelItem';
 import {RecyclerList} from 'app/components/RecyclerList';
 import {Screen} from 'app/components/Screen';
@@ -54,10 +53,7 @@ export function CustomCardsScreen({onBack, onCreateCard, onOpenEntry, onEditCard
             return <SkeletonList />;
         }
         if (firstPullStatus === 'failed') {
-            const retryAction = {label: t('common:retry'), icon: RefreshCw, onPress: () => dispatch(refreshUserData())};
-            return (
-                <EmptyState icon={CloudAlert} color={ART_COLORS.orange} title={t('list.failedTitle')} message={t('list.failedMessage')} action={retryAction} />
-            );
+            return <FirstPullFailure title={t('list.failedTitle')} message={t('list.failedMessage')} />;
         }
         const action = {label: t('list.emptyAction'), icon: Plus, onPress: onCreateCard};
         return <EmptyState icon={PencilRuler} color={ART_COLORS.orange} title={t('list.emptyTitle')} message={t('list.emptyMessage')} action={action} />;
