@@ -4,10 +4,10 @@ import {getEntryItem, ITEM_TYPES} from 'core/collection/items';
 import {deriveOwnership, getItemOwnership, isEntryOwned} from 'core/collection/ownership';
 import {getBoxSetProgress, listAffiliationProgress, summarizeCollection} from 'core/collection/progress';
 import {selectCatalog} from './catalogSlice';
-import {selectOwnedItems} from './recordSelectors';
+import {selectOwnedItemContents} from './recordSelectors';
 import {selectIsFirstPullDone} from './syncStatusSlice';
 
-export const selectOwnership = createSelector([selectOwnedItems, selectCatalog], deriveOwnership);
+export const selectOwnership = createSelector([selectOwnedItemContents, selectCatalog], deriveOwnership);
 
 /** Returns the `isEntryOwned` argument of `filterEntries`. Its identity changes with every change of ownership. */
 export const selectOwnedPredicate = createSelector([selectOwnership], (ownership) => (entry) => isEntryOwned(ownership, entry));

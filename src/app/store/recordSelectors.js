@@ -3,10 +3,13 @@ import orderBy from 'lodash/orderBy';
 import {createRecord} from 'core/sync/createRecord';
 import {canStartMutation} from 'core/sync/recordState';
 import {CUSTOM_CARD, OWNED_ITEM, RECORD_TYPES, ROSTER} from 'core/sync/recordTypes';
+import {createListSelector} from './createListSelector';
 import {selectRecordTable} from './recordsSlice';
 
 /** A record keeps its identity until its own state changes, so a list re-renders only the changed row. */
 const getRecord = weakMapMemoize((recordState, id) => createRecord(id, recordState));
+
+const getIdAndContent = weakMapMemoize((content, id) => ({id, content}));
 
 function createRecordSelectors(recordType) {
     const selectStatesById = (state) => selectRecordTable(state, recordType).statesById;
@@ -14,12 +17,15 @@ function createRecordSelectors(recordType) {
         Object.entries(statesById).map(([id, recordState]) => getRecord(recordState, id)),
     );
     const selectAll = createSelector([selectWithDeleted], (records) => orderBy(records.filter(isLiveRecord), 'updatedAt', 'desc'));
+    const selectContents = createListSelector([selectWithDeleted], (records) =>
+        records.filter(isLiveRecord).map(({id, content}) => getIdAndContent(content, id)),
+    );
     const selectUnsynced = createSelector([selectWithDeleted, selectStatesById], (records, statesById) =>
         records
             .filter((record) => record.syncState !== 'synced')
             .map(({id, content, rejection}) => ({recordType, id, rejection, content: content ?? statesById[id].serverRecord?.content ?? null})),
     );
-    return {selectAll, selectUnsynced};
+    return {selectAll, selectContents, selectUnsynced};
 }
 
 function isLiveRecord(record) {
@@ -31,6 +37,9 @@ const selectorsByType = Object.fromEntries(RECORD_TYPES.map((recordType) => [rec
 /** Returns the signed-in user's records, most recently updated first. */
 export const selectRecords = (state, recordType) => selectorsByType[recordType].selectAll(state);
 
+/** Returns `{id, content}` for each record. A save changes a record at each step of its sync, but changes this list only once. */
+const selectRecordContents = (state, recordType) => selectorsByType[recordType].selectContents(state);
+
 /** Returns undefined for an unknown or deleted id. */
 export function selectRecord(state, recordType, id) {
     const recordState = selectRecordTable(state, recordType).statesById[id];
@@ -40,7 +49,9 @@ export function selectRecord(state, recordType, id) {
 
 export const selectRosters = (state) => selectRecords(state, ROSTER);
 export const selectCustomCards = (state) => selectRecords(state, CUSTOM_CARD);
-export const selectOwnedItems = (state) => selectRecords(state, OWNED_ITEM);
+
+export const selectCustomCardContents = (state) => selectRecordContents(state, CUSTOM_CARD);
+export const selectOwnedItemContents = (state) => selectRecordContents(state, OWNED_ITEM);
 
 export const selectRostersById = createSelector([selectRosters], (rosters) => new Map(rosters.map((roster) => [roster.id, roster])));
 

@@ -42,9 +42,15 @@ const resolveUnnamedRoster = weakMapMemoize(
         resolveRoster({characterRefs, tacticCardIds, crisisCardIds, affiliationId, formatId, catalogVersion}, catalog, customEntriesById),
 );
 
+const NO_CUSTOM_ENTRIES = new Map();
+
+/** A change to a custom card does not resolve again the rosters that hold none. */
+const selectRosterCustomEntriesById = (state, {characterRefs}) =>
+    characterRefs.some(({custom}) => custom) ? selectCustomEntriesById(state) : NO_CUSTOM_ENTRIES;
+
 /** `selectResolvedRoster(state, content)` is `resolveRoster` with the player's own custom cards. */
 export const selectResolvedRoster = createSelector(
-    [selectCatalog, selectCustomEntriesById, (_state, content) => content],
+    [selectCatalog, selectRosterCustomEntriesById, (_state, content) => content],
     (catalog, customEntriesById, {name, characterRefs, tacticCardIds, crisisCardIds, affiliationId, formatId, catalogVersion}) => ({
         ...resolveUnnamedRoster(catalog, customEntriesById, characterRefs, tacticCardIds, crisisCardIds, affiliationId, formatId, catalogVersion),
         name,

@@ -5,10 +5,10 @@ import {convertToStatCard} from './statCard';
  * Returns a custom card as a character entry, which lists, search, filters and rosters treat like any other.
  * The entry carries the card as `customCard`, because another player's card is not in the store.
  */
-export function createCustomEntry({id, content, updatedAt}, catalog) {
+export function createCustomEntry({id, content}, catalog) {
     return createEntry(
         'character',
-        {id, name: content.name, threat: content.threat, alterEgo: null, updatedAt},
+        {id, name: content.name, threat: content.threat, alterEgo: null},
         {
             key: getEntryKey('custom', id),
             isCustom: true,

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {EntryResultRow} from 'app/components/search/EntryResultRow';
@@ -10,7 +11,7 @@ const COLORS_BY_STATUS = {draft: 'link', unsaved: 'link', local: 'textSecondary'
 /** A card with one of these statuses needs saving, so its row opens the editor instead of the card. */
 const EDITOR_STATUSES = ['draft', 'unsaved', 'conflict'];
 
-export function CustomCardRow({entry, queryText, onOpenEntry, onEditCard}) {
+export const CustomCardRow = memo(function CustomCardRowContent({entry, queryText, onOpenEntry, onEditCard}) {
     const {t} = useTranslation('customCards');
     const status = useSelector((state) => selectCustomCardStatus(state, entry.id));
 
@@ -23,4 +24,4 @@ export function CustomCardRow({entry, queryText, onOpenEntry, onEditCard}) {
             onPress={() => (EDITOR_STATUSES.includes(status) ? onEditCard(entry.id) : onOpenEntry(entry))}
         />
     );
-}
+});

@@ -1,5 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 import times from 'lodash/times';
+import * as listRowModule from 'app/components/ListRow';
 import {setCustomCardDraft} from 'app/store/customCardDraftsSlice';
 import {signedIn, signedOut} from 'app/store/sessionSlice';
 import {saveRecord} from 'app/sync/recordThunks';
@@ -38,6 +39,17 @@ describe('CustomCardsScreen', () => {
         await user.press(screen.getByText('Tin Jackal'));
 
         expect(onOpenEntry).toHaveBeenCalledWith(expect.objectContaining({id: 'custom-tin-jackal', isCustom: true}));
+    });
+
+    it('renders only the row of a new card while its draft is edited', async () => {
+        const rowSpy = jest.spyOn(listRowModule, 'ListRow');
+        const {dispatch} = await renderScreen([buildCustomCard({name: 'Paper Moth'})]);
+        await dispatch(setCustomCardDraft({...buildCustomCard(), baseRecord: null}));
+        rowSpy.mockClear();
+
+        await dispatch(setCustomCardDraft({...buildCustomCard({threat: 9}), baseRecord: null}));
+
+        expect(rowSpy).toHaveBeenCalledTimes(1);
     });
 
     it('opens a card with unsaved changes in the editor', async () => {
