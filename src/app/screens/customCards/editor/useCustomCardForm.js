@@ -1,7 +1,7 @@
-import {useFormik} from 'formik';
 import {useCallback, useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'react-redux';
+import {useValidatedForm} from 'app/hooks/useValidatedForm';
 import {useShowToast} from 'app/providers/ToastProvider';
 import {selectCatalog} from 'app/store/catalogSlice';
 import {discardCustomCardDraft, selectCustomCardDraftsById, setCustomCardDraft} from 'app/store/customCardDraftsSlice';
@@ -36,7 +36,7 @@ export function useCustomCardForm({customCardId, sourceCardId}) {
     const showToast = useShowToast();
     const [{initialDraft, initialValues, baseRecord}] = useState(() => readInitialState(getState(), {customCardId, sourceCardId}, t));
 
-    const formik = useFormik({initialValues, validationSchema: customCardSchema, onSubmit: saveCard});
+    const formik = useValidatedForm({initialValues, validationSchema: customCardSchema, onSubmit: saveCard});
     const draft = useMemo(() => ({id: customCardId, content: convertValuesToContent(formik.values), baseRecord}), [customCardId, formik.values, baseRecord]);
 
     /** Returns the store to its state before the editor opened. */

@@ -14,8 +14,8 @@ import {RosterEditorScreen} from '../editor/RosterEditorScreen';
 
 const ROSTER_ID = 'roster-1';
 
-async function renderEditor({content, tables, visibility, services, rosterId = ROSTER_ID, leaveGuard = createFakeLeaveGuard(), onOpenErrata} = {}) {
-    const editor = <RosterEditorScreen rosterId={rosterId} leaveGuard={leaveGuard} onOpenErrata={onOpenErrata} />;
+async function renderEditor({content, tables, visibility, services, rosterId = ROSTER_ID, leaveGuard = createFakeLeaveGuard(), ...callbacks} = {}) {
+    const editor = <RosterEditorScreen rosterId={rosterId} leaveGuard={leaveGuard} {...callbacks} />;
     const {store, user} = await renderWithProviders(<ScreenFocusContext value={true}>{editor}</ScreenFocusContext>, {
         tables: buildRosterTables(tables),
         account: {rosters: [{id: ROSTER_ID, content: buildRosterContent(content), visibility}]},
@@ -136,6 +136,17 @@ describe('RosterEditorScreen form', () => {
 });
 
 describe('RosterEditorScreen cards', () => {
+    it('opens a card with the entries that the roster holds after an edit', async () => {
+        const onOpenEntry = jest.fn();
+        const {user, pressButton} = await renderEditor({content: {crisisCardIds: []}, onOpenEntry});
+        await pressButton('Remove Stormcaller');
+
+        await user.press(screen.getByText('Air Cover'));
+
+        const expectedEntry = expect.objectContaining({name: 'Air Cover'});
+        expect(onOpenEntry).toHaveBeenCalledWith(expectedEntry, [expectedEntry]);
+    });
+
     const characterRefs = buildCharacterRefs(['stormcaller', 'elan', 'old-fang']);
 
     it('restores a removed card at its index after another edit', async () => {

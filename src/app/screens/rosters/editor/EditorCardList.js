@@ -3,8 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import DraggableFlatList, {ScaleDecorator} from 'react-native-draggable-flatlist';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useStore} from 'react-redux';
 import {Panel} from 'app/components/Panel';
 import {PanelItem} from 'app/components/PanelItem';
+import {selectResolvedRoster, selectWorkingCopy} from 'app/store/rosterSelectors';
 import {createStylesHook} from 'app/theme/createStylesHook';
 import {applyOpacity} from 'app/theme/createTheme';
 import {GAP, SCREEN_MARGIN, TOUCH_TARGET_SIZE} from 'app/theme/tokens';
@@ -28,15 +30,21 @@ export function EditorCardList({listRef, rosterId, roster, header, footer, onOpe
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     const {t} = useTranslation();
+    const {getState} = useStore();
     const {moveItem, removeItemWithUndo} = useRosterEdits(rosterId);
     const [isDragging, setIsDragging] = useState(false);
-    const {items, sections, format, affiliation} = roster;
+    const {sections, format, affiliation} = roster;
     const characterCount = sections.characters.length;
 
     const rowProps = useMemo(() => {
-        const entries = items.map(({entry}) => entry);
-        return {format, affiliationId: affiliation?.id, onPress: (entry) => onOpenEntry(entry, entries), onRemove: removeItemWithUndo};
-    }, [items, format, affiliation, onOpenEntry, removeItemWithUndo]);
+        // The entries are read on press, so that adding or removing a card changes no other row's props.
+        function openEntry(entry) {
+            const {items} = selectResolvedRoster(getState(), selectWorkingCopy(getState(), rosterId).content);
+            const entries = items.map((item) => item.entry);
+            onOpenEntry(entry, entries);
+        }
+        return {format, affiliationId: affiliation?.id, onPress: openEntry, onRemove: removeItemWithUndo};
+    }, [format, affiliation, getState, rosterId, onOpenEntry, removeItemWithUndo]);
 
     const renderCharacter = useCallback(
         ({item, drag, isActive}) => {

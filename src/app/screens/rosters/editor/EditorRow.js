@@ -1,7 +1,9 @@
+import isEqual from 'lodash/isEqual';
 import X from 'lucide-react-native/icons/x';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {shallowEqual} from 'react-redux';
 import {Artwork} from 'app/components/art/Artwork';
 import {IconButton} from 'app/components/IconButton';
 import {ThreatBadge} from 'app/components/ThreatBadge';
@@ -12,6 +14,11 @@ import {ROSTER_ARTWORK_SIZE, RosterItemRow} from '../parts/RosterItemRow';
 
 /** Below this width, at the default text size, the threat moves onto the artwork to leave room for the name. */
 const MIN_WIDTH_FOR_THREAT_COLUMN = 350;
+
+/** Every edit of a roster creates all of its items again, so `item` is compared by value. */
+function arePropsEqual({item, ...props}, {item: nextItem, ...nextProps}) {
+    return shallowEqual(props, nextProps) && isEqual(item, nextItem);
+}
 
 /** A RosterItemRow with a remove button. */
 export const EditorRow = memo(function EditorRowContent({item, onRemove, ...rowProps}) {
@@ -33,7 +40,7 @@ export const EditorRow = memo(function EditorRowContent({item, onRemove, ...rowP
         </View>
     );
     return <RosterItemRow item={item} leading={artwork} trailing={null} trailingControl={removeButton} {...rowProps} />;
-});
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
     threatInCorner: {position: 'absolute', right: -6, bottom: -8},

@@ -1,6 +1,6 @@
-import {useFormik} from 'formik';
-import {useEffect} from 'react';
-import {useDispatch} from 'react-redux';
+import {useEffect, useEffectEvent} from 'react';
+import {shallowEqual, useDispatch} from 'react-redux';
+import {useValidatedForm} from 'app/hooks/useValidatedForm';
 import {editRosterDraft} from 'app/store/rosterThunks';
 import {rosterSchema} from 'core/roster/rosterSchema';
 import {useSubmitRoster} from '../useSubmitRoster';
@@ -10,13 +10,19 @@ export function useRosterForm({id, content}) {
     const dispatch = useDispatch();
     const submitRoster = useSubmitRoster();
     const {name, affiliationId, formatId} = content;
-    const formik = useFormik({initialValues: {name, affiliationId, formatId}, validationSchema: rosterSchema, onSubmit: () => submitRoster(id)});
-    const {values, errors, submitCount, setValues} = formik;
+    const formik = useValidatedForm({initialValues: {name, affiliationId, formatId}, validationSchema: rosterSchema, onSubmit: () => submitRoster(id)});
+    const {values, errors, submitCount} = formik;
+
+    const setChangedValues = useEffectEvent((newValues) => {
+        if (!shallowEqual(newValues, values)) {
+            formik.setValues(newValues);
+        }
+    });
 
     // A sync, a save and "Discard changes" also change the content.
     useEffect(() => {
-        setValues({name, affiliationId, formatId});
-    }, [name, affiliationId, formatId, setValues]);
+        setChangedValues({name, affiliationId, formatId});
+    }, [name, affiliationId, formatId]);
 
     return {
         values,
@@ -27,7 +33,7 @@ export function useRosterForm({id, content}) {
         hasErrors: !formik.isValid,
 
         setField(field, value) {
-            formik.setFieldValue(field, value, false);
+            formik.setFieldValue(field, value);
             dispatch(editRosterDraft(id, (currentContent) => ({...currentContent, [field]: value})));
         },
     };
