@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {RADIUS, THUMBNAIL_SIZE} from 'app/theme/tokens';
 import {CatalogImage} from './CatalogImage';
@@ -7,7 +8,7 @@ import {RayBurst} from './RayBurst';
 const MIN_HALFTONE_HEIGHT = 90;
 
 /** An item's image, or a ray burst with its initials. It is decorative: the name stands beside it. `width` may be a percentage. */
-export function Artwork({
+export const Artwork = memo(function ArtworkContent({
     name,
     color,
     imagePath,
@@ -29,7 +30,7 @@ export function Artwork({
             <CatalogImage imagePath={imagePath} placeholder={placeholder} />
         </View>
     );
-}
+});
 
 const styles = StyleSheet.create({
     frame: {overflow: 'hidden', alignItems: 'center', justifyContent: 'center'},
