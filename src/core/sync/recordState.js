@@ -80,11 +80,15 @@ export function discardPendingMutation(recordState) {
     return {...recordState, pendingMutation: null};
 }
 
-/** Discards an owned item's pending mutation if it was made without the server's record and does not exceed that record's quantity. */
+/** For an owned item's pending mutation that was made without the server's record: rebases a higher quantity, so that it wins, and discards any other. */
 export function keepHigherQuantity(recordState) {
     const {pendingMutation, serverRecord} = recordState;
-    const isSuperseded = pendingMutation?.baseRevision === 0 && pendingMutation.content.quantity <= serverRecord.content.quantity;
-    return isSuperseded ? discardPendingMutation(recordState) : recordState;
+    if (pendingMutation?.baseRevision !== 0) {
+        return recordState;
+    }
+    return pendingMutation.content.quantity > serverRecord.content.quantity
+        ? {...recordState, pendingMutation: {...pendingMutation, baseRevision: serverRecord.contentRevision}}
+        : discardPendingMutation(recordState);
 }
 
 /** Keeps the higher revision. Equal content keeps its object identity, so that memoized selectors do not recompute. */

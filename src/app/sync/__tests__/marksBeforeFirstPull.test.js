@@ -48,6 +48,16 @@ describe('a mark made before the first pull', () => {
         expect(await getServerQuantity()).toBe(4);
     });
 
+    it('raises a lower quantity that another device marked later', async () => {
+        await markCard(newPhone, 4);
+        await markCard(oldPhone, 1);
+        await oldPhone.syncRecords();
+
+        await newPhone.syncRecords();
+
+        expect(await getServerQuantity()).toBe(4);
+    });
+
     it('adds an item that the account lacks', async () => {
         await markCard(newPhone, 1, 'plan-b');
 
