@@ -1,6 +1,6 @@
 import {splitWords} from 'core/search/normalizeText';
 
-const LINE_BREAKS = /[\n\r\v\f\u0085\u2028\u2029]/;
+const LINE_BREAKS = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 /** A horizontal rule or a code fence. */
 const PUNCTUATION_LINE = /^[\s!-/:-@[-`{-~–—•]*$/;
 const BULLET = /^[-*+•–—>]\s+/;
@@ -26,11 +26,10 @@ export function hasLetter(text) {
     return /[a-z]/i.test(text);
 }
 
+/** @returns {{text: string, isParagraphStart: boolean}[]} The lines with content. A paragraph starts below a line without any. */
 export function splitLines(text) {
-    return text
-        .split(LINE_BREAKS)
-        .filter((line) => !PUNCTUATION_LINE.test(line))
-        .map((line) => line.trim().replace(BULLET, ''));
+    const lineTexts = text.split(LINE_BREAKS).map((line) => (PUNCTUATION_LINE.test(line) ? '' : line.trim().replace(BULLET, '')));
+    return lineTexts.map((lineText, index) => ({text: lineText, isParagraphStart: lineTexts[index - 1] === ''})).filter((line) => line.text !== '');
 }
 
 /** Returns the roster sections that a heading such as "Team Tactics (10)" introduces, or null if `text` is not a heading. */

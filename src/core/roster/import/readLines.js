@@ -7,6 +7,7 @@ import {hasCustomLabel, readNames} from './readNames';
 /**
  * @typedef {object} ImportLine
  * @property {string} text
+ * @property {boolean} isParagraphStart
  * @property {'heading'|'names'|'cardCode'|'rosterCode'} kind A `cardCode` line has at most one known code.
  * @property {?string[]} sections The sections of the latest heading.
  * @property {import('./importItems').ImportItem[]} items
@@ -14,6 +15,14 @@ import {hasCustomLabel, readNames} from './readNames';
 
 export function isCodeLine({kind}) {
     return kind === 'rosterCode' || kind === 'cardCode';
+}
+
+export function listCandidates(line) {
+    return line.items.flatMap(({candidates}) => candidates);
+}
+
+export function hasCharacter(line) {
+    return listCandidates(line).some(({type}) => type === 'character');
 }
 
 /** Returns a skipped item for each card that `text` lists by name between its codes, unless a code holds that card. */
@@ -71,11 +80,11 @@ function isHeadingOutdated({sections, items: [item]}) {
 }
 
 /** @returns {ImportLine[]} */
-export function readLines(lineTexts, importIndex, customEntries) {
+export function readLines(sourceLines, importIndex, customEntries) {
     const lookups = {...importIndex, customEntries, matchName: createNameMatcher()};
     let sections = null;
-    return lineTexts.map((lineText) => {
-        const line = readLine(lineText, sections, lookups);
+    return sourceLines.map(({text, isParagraphStart}) => {
+        const line = {...readLine(text, sections, lookups), isParagraphStart};
         sections = isHeadingOutdated(line) ? null : line.sections;
         return line;
     });

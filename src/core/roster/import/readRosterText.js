@@ -45,8 +45,8 @@ function sortCandidates(items) {
 
 /** Reads `lines` again, without the headings above them. A roster code keeps its items, because its text may hold several rosters. */
 function rereadLines(lines, importIndex, customEntries) {
-    const lineTexts = lines.filter(({kind}) => kind !== 'rosterCode').map(({text}) => text);
-    const newLines = readLines(lineTexts, importIndex, customEntries);
+    const otherLines = lines.filter(({kind}) => kind !== 'rosterCode');
+    const newLines = readLines(otherLines, importIndex, customEntries);
     return lines.map((line) => (line.kind === 'rosterCode' ? line : newLines.shift()));
 }
 
@@ -59,7 +59,8 @@ function rereadLines(lines, importIndex, customEntries) {
  */
 export function readRosterText(text, catalog, customEntries, rosterIndex = 0) {
     const importIndex = getImportIndex(catalog);
-    const rosters = splitRosters(readLines(splitLines(repairText(text)), importIndex, customEntries), catalog);
+    const rereadLine = (line) => rereadLines([line], importIndex, customEntries)[0];
+    const rosters = splitRosters(readLines(splitLines(repairText(text)), importIndex, customEntries), catalog, rereadLine);
     const lines = rosterIndex === 0 ? rosters[0] : rereadLines(rosters[rosterIndex], importIndex, customEntries);
     const hasTitle = hasTitleLine(lines);
     const bodyLines = hasTitle ? removeTitleLines(lines) : lines;

@@ -1,22 +1,12 @@
-import findLastIndex from 'lodash/findLastIndex';
-import last from 'lodash/last';
 import {countCodePoints, MAX_ROSTER_NAME_LENGTH, truncateCodePoints} from 'server/domain/limits';
 import {isCertainMatch} from './importItems';
 import {hasLetter} from './lineSyntax';
-import {isCodeLine} from './readLines';
+import {hasCharacter, isCodeLine, listCandidates} from './readLines';
 
 const TABLETOP_LINE = /\[\d{8}\]$/;
 const LINK = /^<?\w+:\/\//;
 const TITLE_PREFIX = /^(?:#+ |(?:roster |list )?name: *)/i;
 const BOLD_MARKERS = /^\*\*|\*\*$/g;
-
-function listCandidates(line) {
-    return line.items.flatMap(({candidates}) => candidates);
-}
-
-function hasCharacter(line) {
-    return listCandidates(line).some(({type}) => type === 'character');
-}
 
 /** Returns whether `lines` are the body of one of the two exports. */
 function hasExportLayout(lines) {
@@ -49,22 +39,6 @@ export function hasTitleLine([firstLine, ...otherLines]) {
     }
     // A list starts with its characters.
     return firstLine.kind === 'names' && (!hasCard || TITLE_PREFIX.test(firstLine.text) || (!hasCharacter(firstLine) && hasCharacter(otherLines[0])));
-}
-
-/** Returns whether `line` is the last card of a list and not the next roster's title, which may also name a card. */
-function isListEnd(line, precedingLine) {
-    if (line.kind !== 'names') {
-        return listCandidates(line).length > 0;
-    }
-    const precedingEntry = last(listCandidates(precedingLine));
-    const hasSameType = listCandidates(line).some(({type}) => !precedingEntry || type === precedingEntry.type);
-    return hasSameType || (line.items.some(isCertainMatch) && !isCodeLine(precedingLine));
-}
-
-/** `lines` end before another roster's first card. Returns the index at which that roster's title and heading start. */
-export function findNextTitleIndex(lines) {
-    const index = findLastIndex(lines, ({items}) => items.length > 0);
-    return index === 0 || isListEnd(lines[index], lines[index - 1]) ? index + 1 : index;
 }
 
 /** Removes the first line, and its copies in a roster that was pasted more than once. */

@@ -3,8 +3,8 @@ import intersection from 'lodash/intersection';
 import unionBy from 'lodash/unionBy';
 import {CLASSIC_FORMAT, getSectionLimits, ROSTER_SECTIONS} from 'server/domain/rosterFormats';
 import {getEntrySection} from '../entryReferences';
+import {findRosterBoundary} from './findRosterBoundary';
 import {isCodeLine} from './readLines';
-import {findNextTitleIndex} from './rosterTitle';
 import {splitRuns} from './splitRuns';
 
 /** A list beside a roster code may be typed from memory, so this fraction of its cards may differ. */
@@ -45,7 +45,7 @@ function isAnotherRoster(runMatches, rosterMatches, catalog) {
 }
 
 /** @returns {import('./readLines').ImportLine[][]} The lines of each roster. Text without a card is one roster. */
-export function splitRosters(lines, catalog) {
+export function splitRosters(lines, catalog, rereadLine) {
     const runs = splitRuns(lines);
     if (runs.length <= 1) {
         return [lines];
@@ -57,8 +57,8 @@ export function splitRosters(lines, catalog) {
         const rosterLines = rosters[rosters.length - 1];
         const runMatches = listMatches(run);
         if (isAnotherRoster(runMatches, rosterMatches, catalog)) {
-            const titleLines = rosterLines.splice(findNextTitleIndex(rosterLines));
-            rosters.push([...titleLines, ...run]);
+            const leadingLines = rosterLines.splice(findRosterBoundary(rosterLines, run[0], rereadLine));
+            rosters.push([...leadingLines, ...run]);
             rosterMatches = runMatches;
         } else {
             rosterLines.push(...run);

@@ -68,6 +68,24 @@ describe('text with several rosters', () => {
         expectSeparateRosters([formatTournament(firstRoster), `${firstNames}\n${formatNames(secondRoster)}`]);
     });
 
+    it('does not apply a heading to several misspelled characters of the next roster', () => {
+        const listWithHeadings = formatTournament(firstRoster).replace(formatCode(firstRoster), '').trim();
+
+        expectSeparateRosters([listWithHeadings, `Stormcaler\nAsh-Walkr\n${formatNames(secondRoster)}`]);
+    });
+
+    it('keeps an unknown card above a blank line with its roster', () => {
+        expectSeparateRosters([`${formatNames(firstRoster)}\nUnheard Of`, formatNames(secondRoster)], '\r\n\r\n');
+    });
+
+    it('keeps a title and a note below a blank line with their roster', () => {
+        expectSeparateRosters([formatNames(firstRoster), `Store qualifier\nAffiliation: Wildkin\n${formatNames(secondRoster)}`], '\n\n');
+    });
+
+    it('does not read a CRLF as a blank line', () => {
+        expectSeparateRosters([formatNames(firstRoster), `Store qualifier\r\n${formatNames(secondRoster)}`]);
+    });
+
     it('does not add a title that names a card to the roster above it', () => {
         expectSeparateRosters([firstRoster, {...secondRoster, name: 'Plan B'}].map(formatTabletop));
     });
