@@ -181,9 +181,16 @@ describe.each([
 ])('the request limits %j', (limits, expectedDelay) => {
     const {server, submitEmail} = setUpDeletionPage({storageKind: 'memory', config: {codeRequestLimits: {...DEV_CONFIG.codeRequestLimits, ...limits}}});
 
-    it('are shared with sign-in, and name the delay', async () => {
+    it('are shared with sign-in', async () => {
         const email = generateEmail();
         await server.requestCode(email);
+
+        expect((await submitEmail(email)).status).toBe(429);
+    });
+
+    it('name the delay', async () => {
+        const email = generateEmail();
+        await submitEmail(email);
 
         expect(getFormError(await submitEmail(email).expect(429))).toMatch(expectedDelay);
     });

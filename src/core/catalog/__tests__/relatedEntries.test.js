@@ -28,7 +28,7 @@ describe('related entries', () => {
         expect(getNames(getCardBoxSets(catalog, statCard))).toEqual(['Core Set', 'Sculpt Pack']);
     });
 
-    it('finds no box set for a retired card, as a box set does not list it', () => {
+    it('finds no box set for a retired card', () => {
         expect(getCardBoxSets(catalog, buildTacticCard({id: 'dangling'}))).toEqual([]);
     });
 
