@@ -18,9 +18,17 @@ function createCardChange(catalog, card, errata) {
 
 const getErrataByCardId = memoizeByIdentity((errata) => new Map(Object.entries(groupBy(errata, 'cardId'))));
 
+function listUnsortedErrata(catalog, cardId) {
+    return getErrataByCardId(catalog.errata).get(cardId) ?? [];
+}
+
 /** Returns the errata of a card, newest first. */
 export function getCardErrata(catalog, cardId) {
-    return orderBy(getErrataByCardId(catalog.errata).get(cardId) ?? [], ['date', 'updatedAt'], ['desc', 'desc']);
+    return orderBy(listUnsortedErrata(catalog, cardId), ['date', 'updatedAt'], ['desc', 'desc']);
+}
+
+export function hasErrataAfterVersion(catalog, cardId, catalogVersion) {
+    return listUnsortedErrata(catalog, cardId).some(({version}) => version > catalogVersion);
 }
 
 /** `seenAt` is the `updatedAt` that the card had when the player last opened it. */

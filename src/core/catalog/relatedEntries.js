@@ -1,5 +1,5 @@
 import uniq from 'lodash/uniq';
-import {getItemIndex} from 'core/collection/itemIndex';
+import {getEntryMiniatureIds, getItemBoxSetIds, getItemIndex} from 'core/collection/itemIndex';
 import {getEntry} from './entries';
 import {getRowsByIds} from './getRowsByIds';
 import {sortByName} from './nameOrder';
@@ -8,16 +8,8 @@ function getEntriesByIds(catalog, type, ids) {
     return sortByName(uniq(ids).flatMap((id) => getEntry(catalog, type, id) ?? []));
 }
 
-function getMiniatureIds(catalog, characterId) {
-    return getItemIndex(catalog).miniatureIdsByCharacterId.get(characterId) ?? [];
-}
-
-function getBoxSetIds(catalog, itemType, itemId) {
-    return getItemIndex(catalog).boxSetIds[itemType].get(itemId) ?? [];
-}
-
 export function getCharacterMiniatures(catalog, characterId) {
-    return getEntriesByIds(catalog, 'miniature', getMiniatureIds(catalog, characterId));
+    return getEntriesByIds(catalog, 'miniature', getEntryMiniatureIds(getItemIndex(catalog), {type: 'character', id: characterId}));
 }
 
 export function getMiniatureCharacters(catalog, miniature) {
@@ -25,14 +17,16 @@ export function getMiniatureCharacters(catalog, miniature) {
 }
 
 export function getMiniatureBoxSets(catalog, miniature) {
-    return getEntriesByIds(catalog, 'boxSet', getBoxSetIds(catalog, 'miniature', miniature.id));
+    return getEntriesByIds(catalog, 'boxSet', getItemBoxSetIds(getItemIndex(catalog), 'miniature', miniature.id));
 }
 
 /** Returns the box sets that hold the card or a miniature of its character. */
 export function getCardBoxSets(catalog, card) {
-    const miniatureBoxSetIds = getMiniatureIds(catalog, card.characterId).flatMap((miniatureId) => getBoxSetIds(catalog, 'miniature', miniatureId));
+    const itemIndex = getItemIndex(catalog);
+    const miniatureIds = getEntryMiniatureIds(itemIndex, {type: 'character', id: card.characterId});
+    const miniatureBoxSetIds = miniatureIds.flatMap((miniatureId) => getItemBoxSetIds(itemIndex, 'miniature', miniatureId));
 
-    return getEntriesByIds(catalog, 'boxSet', [...getBoxSetIds(catalog, 'card', card.id), ...miniatureBoxSetIds]);
+    return getEntriesByIds(catalog, 'boxSet', [...getItemBoxSetIds(itemIndex, 'card', card.id), ...miniatureBoxSetIds]);
 }
 
 /** Returns the entries in a box set, by entry type. The forms of a character count as one entry. */

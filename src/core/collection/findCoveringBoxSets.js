@@ -6,7 +6,7 @@ import uniq from 'lodash/uniq';
 import without from 'lodash/without';
 import {getEntry} from 'core/catalog/entries';
 import {sortByName} from 'core/catalog/nameOrder';
-import {getEntryMiniatureIds, getItemIndex} from './itemIndex';
+import {getEntryMiniatureIds, getItemBoxSetIds, getItemIndex} from './itemIndex';
 
 /**
  * Returns a short list of box sets that hold `entries`, most useful first, and the entries that no box set holds.
@@ -27,8 +27,8 @@ export function findCoveringBoxSets(entries, catalog) {
 /** A card pack that reprints a stat card puts no miniature on the table, so it is a candidate only when no box set holds one. */
 function listCandidateBoxSets(entry, catalog) {
     const itemIndex = getItemIndex(catalog);
-    const miniatureBoxSetIds = getEntryMiniatureIds(itemIndex, entry).flatMap((miniatureId) => itemIndex.boxSetIds.miniature.get(miniatureId));
-    const boxSetIds = miniatureBoxSetIds.length > 0 ? miniatureBoxSetIds : (itemIndex.boxSetIds.card.get(entry.cardId) ?? []);
+    const miniatureBoxSetIds = getEntryMiniatureIds(itemIndex, entry).flatMap((miniatureId) => getItemBoxSetIds(itemIndex, 'miniature', miniatureId));
+    const boxSetIds = miniatureBoxSetIds.length > 0 ? miniatureBoxSetIds : getItemBoxSetIds(itemIndex, 'card', entry.cardId);
 
     return sortByName(uniq(boxSetIds).map((boxSetId) => getEntry(catalog, 'boxSet', boxSetId)));
 }

@@ -12,6 +12,11 @@ import {getItemRowsById, ITEM_TYPES, listBoxSetItems} from './items';
 /** @returns {ItemIndex} */
 export const getItemIndex = memoizeByIdentity((catalog) => ({boxSetIds: indexBoxSetIds(catalog), miniatureIdsByCharacterId: indexMiniatureIds(catalog)}));
 
+/** Returns the box set id of each boxed copy of an item, and none for an item that is not in the catalog. */
+export function getItemBoxSetIds({boxSetIds}, itemType, itemId) {
+    return boxSetIds[itemType].get(itemId) ?? [];
+}
+
 /** Returns the ids of a character's miniatures, and none for an entry of another type. */
 export function getEntryMiniatureIds({miniatureIdsByCharacterId}, {type, id}) {
     return type === 'character' ? (miniatureIdsByCharacterId.get(id) ?? []) : [];

@@ -1,7 +1,7 @@
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 import {MAX_QUANTITY} from 'server/domain/limits';
-import {getEntryMiniatureIds, getItemIndex} from './itemIndex';
+import {getEntryMiniatureIds, getItemBoxSetIds, getItemIndex} from './itemIndex';
 import {getEntryItem} from './items';
 
 /**
@@ -40,7 +40,7 @@ export function deriveOwnership(ownedItems, catalog) {
 
 /** @returns {ItemOwnership} */
 export function getItemOwnership({markedQuantities, itemIndex}, {itemType, itemId}) {
-    const boxSetIds = (itemIndex.boxSetIds[itemType].get(itemId) ?? []).filter((boxSetId) => markedQuantities.box.has(boxSetId));
+    const boxSetIds = getItemBoxSetIds(itemIndex, itemType, itemId).filter((boxSetId) => markedQuantities.box.has(boxSetId));
     const boxedQuantity = sumBy(boxSetIds, (boxSetId) => markedQuantities.box.get(boxSetId));
     const quantity = boxedQuantity + (markedQuantities[itemType].get(itemId) ?? 0);
 
@@ -52,7 +52,7 @@ function isBoxedOrMarked(markedQuantities, itemType, itemId, boxSetIds) {
 }
 
 export function isItemOwned({markedQuantities, itemIndex}, {itemType, itemId}) {
-    return isBoxedOrMarked(markedQuantities, itemType, itemId, itemIndex.boxSetIds[itemType].get(itemId) ?? []);
+    return isBoxedOrMarked(markedQuantities, itemType, itemId, getItemBoxSetIds(itemIndex, itemType, itemId));
 }
 
 export function countOwnedItems({markedQuantities, itemIndex}, itemType) {
